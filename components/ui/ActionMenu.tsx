@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Menu } from 'react-native-paper';
+
+import { COLORS, RADIUS, SPACING } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { LockBadge } from './LockBadge';
+import { Touchable } from './Touchable';
+
+export interface MenuAction {
+  readonly label: string;
+  readonly icon: IconName;
+  readonly onPress: () => void;
+  readonly isChecked?: boolean;
+  readonly isLocked?: boolean;
+  readonly isDisabled?: boolean;
+  readonly isDestructive?: boolean;
+}
+
+interface ActionMenuProps {
+  label: string;
+  icon?: IconName;
+  actions: readonly MenuAction[];
+}
+
+/** An icon button that opens a menu. */
+export function ActionMenu({
+  label,
+  icon = 'dots-vertical',
+  actions,
+}: ActionMenuProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <Menu
+      visible={isOpen}
+      onDismiss={() => setIsOpen(false)}
+      anchorPosition="bottom"
+      contentStyle={styles.menu}
+      anchor={<IconButton icon={icon} label={label} onPress={() => setIsOpen(true)} />}
+    >
+      {actions.map((action) => (
+        <Touchable
+          key={action.label}
+          role="menuitem"
+          aria-label={action.label}
+          aria-checked={action.isChecked}
+          disabled={action.isDisabled}
+          style={styles.item}
+          onPress={() => {
+            setIsOpen(false);
+            action.onPress();
+          }}
+        >
+          <Icon name={action.icon} size={22} color={action.isDestructive ? 'error' : 'textMuted'} />
+          <AppText color={action.isDestructive ? 'error' : 'text'} style={styles.label}>
+            {action.label}
+          </AppText>
+          {action.isChecked && <Icon name="check" size={20} color="link" />}
+          {action.isLocked && <LockBadge />}
+        </Touchable>
+      ))}
+    </Menu>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: { backgroundColor: COLORS.control, borderRadius: RADIUS.md },
+  item: {
+    minWidth: 210,
+    minHeight: 46,
+    paddingHorizontal: SPACING.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
+  label: { flexGrow: 1 },
+});

@@ -1,0 +1,120 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { COLORS, FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/theme';
+import { useApp } from '@/hooks/app/useApp';
+import type { FeedbackState, Message } from '@/storage/feedback/feedbackStore';
+
+import { AppDialog } from './AppDialog';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { TextPromptDialog } from './TextPromptDialog';
+
+const MESSAGE_DURATION_MS = 6000;
+/** Clears the action button and the canvas's two tool bars. */
+const SNACKBAR_BOTTOM = 132;
+
+function Snackbar({ message }: { message: Message }): ReactElement {
+  const { store } = useApp().feedback;
+  const bottom = useSafeAreaInsets().bottom + SNACKBAR_BOTTOM;
+  const { text, action } = message;
+
+  useEffect(() => {
+    const timer = setTimeout(() => store.setState({ message: null }), MESSAGE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [store, message]);
+
+  return (
+    <View style={[styles.snackbarArea, { bottom }]}>
+      <Animated.View role="alert" aria-live="polite" entering={FadeInDown} style={styles.snackbar}>
+        <AppText variant="compactLabel" style={styles.snackbarText}>
+          {text}
+        </AppText>
+        {action && (
+          <Button
+            variant="link"
+            label={action.label}
+            onPress={() => {
+              store.setState({ message: null });
+              action.onPress();
+            }}
+          />
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+function ConfirmationDialog(props: NonNullable<FeedbackState['confirmation']>): ReactElement {
+  const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, resolve } = props;
+  const { store } = useApp().feedback;
+
+  function closeDialog(answer: boolean): void {
+    store.setState({ confirmation: null });
+    resolve(answer);
+  }
+
+  return (
+    <AppDialog
+      title={title}
+      onDismiss={() => closeDialog(false)}
+      actions={
+        <>
+          {cancelLabel !== null && (
+            <Button variant="link" label={cancelLabel} onPress={() => closeDialog(false)} />
+          )}
+          <Button
+            variant={isDestructive ? 'destructive' : 'link'}
+            label={confirmLabel}
+            onPress={() => closeDialog(true)}
+          />
+        </>
+      }
+    >
+      <AppText color="textMuted" style={styles.message}>
+        {message}
+      </AppText>
+    </AppDialog>
+  );
+}
+
+export function FeedbackHost(): ReactElement {
+  const { store } = useApp().feedback;
+  const { message, confirmation, prompt } = useStore(store);
+  return (
+    <>
+      {message && <Snackbar message={message} />}
+      {prompt && (
+        <TextPromptDialog prompt={prompt} onClose={() => store.setState({ prompt: null })} />
+      )}
+      {confirmation && <ConfirmationDialog {...confirmation} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  snackbarArea: {
+    position: 'absolute',
+    left: SPACING.md,
+    right: SPACING.md,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  snackbar: {
+    ...FLOATING_SHADOW,
+    width: '100%',
+    maxWidth: 480,
+    minHeight: 52,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.md,
+    backgroundColor: COLORS.control,
+  },
+  snackbarText: { flex: 1, paddingVertical: SPACING.md, paddingRight: SPACING.md },
+  message: { lineHeight: 23 },
+});

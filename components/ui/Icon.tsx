@@ -1,0 +1,17 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { ComponentProps, ReactElement } from 'react';
+
+import { COLORS } from '@/constants/theme';
+
+export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: keyof typeof COLORS;
+}
+
+/** Decorative: the control around it carries the accessibility label. */
+export function Icon({ name, size = 24, color = 'text' }: IconProps): ReactElement {
+  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={COLORS[color]} />;
+}

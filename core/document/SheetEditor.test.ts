@@ -1,0 +1,75 @@
+import { createStroke } from '@/core/elements/stroke';
+import { createTestSheet, TEST_PEN_STYLE } from '@/testing/createToolDriver';
+
+import { createElementEdit } from './operations';
+import { SheetEditor } from './SheetEditor';
+
+const EVERYWHERE = { minX: -1e6, minY: -1e6, maxX: 1e6, maxY: 1e6 };
+
+function createEditor() {
+  const editor = new SheetEditor(createTestSheet());
+  const layerId = editor.sheet.layers[0].id;
+  const createAddition = (order) =>
+    createElementEdit(layerId, [], [createStroke(TEST_PEN_STYLE, [order, 0, 0.5, 0], order)]);
+  const findOrders = () => editor.findElements(layerId, EVERYWHERE).map(({ order }) => order);
+  return { editor, createAddition, findOrders };
+}
+
+it('undoes at most 200 steps', () => {
+  const { editor, createAddition, findOrders } = createEditor();
+  for (let order = 0; order < 203; order++) editor.apply([createAddition(order)]);
+  while (editor.canUndo) editor.undo();
+  expect(findOrders()).toEqual([0, 1, 2]);
+});
+
+it('redoes an undone step', () => {
+  const { editor, createAddition } = createEditor();
+  editor.apply([createAddition(0)]);
+  const expected = editor.sheet;
+  editor.undo();
+  editor.redo();
+  expect(editor.sheet).toEqual(expected);
+});
+
+it('discards the redo steps on a new edit', () => {
+  const { editor, createAddition } = createEditor();
+  editor.apply([createAddition(0)]);
+  editor.undo();
+  editor.apply([createAddition(1)]);
+  expect(editor.canRedo).toBe(false);
+});
+
+it('commits several drafts as one undo step', () => {
+  const { editor, createAddition, findOrders } = createEditor();
+  editor.applyDraft([createAddition(0)]);
+  editor.applyDraft([createAddition(1)]);
+  editor.commitDraft();
+  editor.undo();
+  expect(findOrders()).toEqual([]);
+});
+
+it('reports no commit for a cancelled draft', () => {
+  const { editor, createAddition } = createEditor();
+  const listener = jest.fn();
+  editor.subscribeToCommits(listener);
+  editor.applyDraft([createAddition(0)]);
+  editor.cancelDraft();
+  expect(listener).not.toHaveBeenCalled();
+});
+
+it('keeps a built index in step with edits', () => {
+  const { editor, createAddition, findOrders } = createEditor();
+  findOrders();
+  [2, 0, 1].forEach((order) => editor.apply([createAddition(order)]));
+  editor.undo();
+  expect(findOrders()).toEqual([0, 2]);
+});
+
+it('replaces only the last chunk when a stroke is added', () => {
+  const { editor, createAddition } = createEditor();
+  for (let order = 0; order < 1000; order++) editor.apply([createAddition(order)]);
+  const before = editor.sheet.layers[0].elements;
+  editor.apply([createAddition(1000)]);
+  const actual = editor.sheet.layers[0].elements.filter((chunk) => !before.includes(chunk));
+  expect(actual).toHaveLength(1);
+});

@@ -1,0 +1,28 @@
+import type { ObjectSchema } from 'joi';
+
+import type { SheetElement } from '@/types/elements';
+import type { Bounds, Matrix, SheetPoint } from '@/types/geometry';
+import type { Primitive } from '@/types/primitives';
+import type { SheetScale } from '@/types/units';
+
+/** The area within `radius` of a segment: what an eraser sweeps between two samples. */
+export interface Capsule {
+  readonly start: SheetPoint;
+  readonly end: SheetPoint;
+  readonly radius: number;
+}
+
+/** Everything that the app knows about one kind of element. */
+export interface ElementDefinition<T extends SheetElement> {
+  readonly schema: ObjectSchema;
+  getPrimitives(element: T, scale: SheetScale): Primitive[];
+  /** Moves the geometry. Pen widths and text sizes are on paper and do not change. */
+  transform(element: T, matrix: Matrix): T;
+  /** A faster equivalent of the bounds of the primitives. */
+  getBounds?(element: T): Bounds;
+  /**
+   * Returns what is left outside `capsule`, or null when the element is not touched. Without this
+   * method, the eraser removes the whole element when it touches one of its primitives.
+   */
+  erase?(element: T, capsule: Capsule): SheetElement[] | null;
+}

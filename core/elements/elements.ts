@@ -1,0 +1,35 @@
+import type { SheetElement } from '@/types/elements';
+import type { Bounds, Matrix } from '@/types/geometry';
+import type { Primitive } from '@/types/primitives';
+import type { SheetScale } from '@/types/units';
+
+import type { ElementDefinition } from './ElementDefinition';
+import { getPrimitivesBounds } from './primitiveBounds';
+import { scaleLineDefinition } from './scaleLine';
+import { strokeDefinition } from './stroke';
+
+export const ELEMENT_DEFINITIONS: {
+  readonly [Kind in SheetElement['kind']]: ElementDefinition<Extract<SheetElement, { kind: Kind }>>;
+} = {
+  stroke: strokeDefinition,
+  scaleLine: scaleLineDefinition,
+};
+
+export function getElementDefinition(element: SheetElement): ElementDefinition<SheetElement> {
+  return ELEMENT_DEFINITIONS[element.kind];
+}
+
+export function getElementPrimitives(element: SheetElement, scale: SheetScale): Primitive[] {
+  return getElementDefinition(element).getPrimitives(element, scale);
+}
+
+export function getElementBounds(element: SheetElement, scale: SheetScale): Bounds {
+  const definition = getElementDefinition(element);
+  return (
+    definition.getBounds?.(element) ?? getPrimitivesBounds(definition.getPrimitives(element, scale))
+  );
+}
+
+export function transformElement(element: SheetElement, matrix: Matrix): SheetElement {
+  return getElementDefinition(element).transform(element, matrix);
+}

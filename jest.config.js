@@ -1,0 +1,55 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@shopify/react-native-skia',
+  '@gorhom',
+  '@noble',
+  'reanimated-color-picker',
+  'nanoid',
+  'rbush',
+  'quickselect',
+];
+
+const common = {
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/lib/module/index',
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+  modulePathIgnorePatterns: ['<rootDir>/(.*/)?dist/', '<rootDir>/benchmarks/node_modules/'],
+};
+
+const createPlatformProject = (platform, directories) => ({
+  ...common,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testEnvironment: '<rootDir>/testing/skiaEnvironment.js',
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup'],
+  testMatch: [`<rootDir>/@(${directories.join('|')})/**/*.test.ts?(x)`],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...common,
+      displayName: 'node',
+      testEnvironment: 'node',
+      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+      testMatch: ['<rootDir>/@(core|utils|storage|dev)/**/*.test.ts'],
+    },
+    createPlatformProject('ios', [
+      'app',
+      'components',
+      'hooks',
+      'formats',
+      'rendering',
+      'services',
+    ]),
+    createPlatformProject('android', ['services']),
+  ],
+};

@@ -1,0 +1,22 @@
+import type { Billing } from './billing/Billing';
+import type { FileStore } from './files/FileStore';
+import type { Fonts } from './fonts/Fonts';
+import type { Haptics } from './haptics/Haptics';
+import type { ImageDecoder } from './images/ImageDecoder';
+import type { KeyValueStore } from './keyValue/KeyValueStore';
+import type { Permissions } from './permissions/Permissions';
+import type { Pickers } from './pickers/Pickers';
+import type { Sharing } from './sharing/Sharing';
+
+/** Every external dependency of the app. */
+export interface Services {
+  readonly billing: Billing;
+  readonly files: FileStore;
+  readonly fonts: Fonts;
+  readonly haptics: Haptics;
+  readonly imageDecoder: ImageDecoder;
+  readonly keyValue: KeyValueStore;
+  readonly permissions: Permissions;
+  readonly pickers: Pickers;
+  readonly sharing: Sharing;
+}

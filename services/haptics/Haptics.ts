@@ -1,0 +1,3 @@
+export interface Haptics {
+  play(feedback: 'snap' | 'reorder' | 'destructive'): void;
+}

@@ -1,0 +1,58 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { FilePath } from '@/services/files/FileStore';
+import type { Project, Sheet, SheetSummary } from '@/types/document';
+
+export interface LibraryState {
+  /** Includes the projects in "Recently deleted". */
+  readonly projects: Readonly<Record<string, Project>>;
+  /** By project id, in the project's order. */
+  readonly sheets: Readonly<Record<string, readonly SheetSummary[]>>;
+  /** Stored projects that failed validation or come from a newer version. They are left untouched. */
+  readonly unreadableProjectCount: number;
+  /** The cause of the last failed autosave, in the user's words, until a retry succeeds. */
+  readonly saveError: string | null;
+}
+
+/** Creating, duplicating or restoring a project would exceed the tier's limit. */
+export class ProjectLimitError extends Error {
+  override name = 'ProjectLimitError';
+}
+
+/**
+ * One account's projects. A method resolves once its change is stored. When it rejects, with a
+ * UserFacingError for a bad name or full storage, nothing has changed.
+ */
+export interface Library {
+  readonly store: StoreApi<LibraryState>;
+
+  createProject(name: string): Promise<Project>;
+  renameProject(projectId: string, name: string): Promise<void>;
+  duplicateProject(projectId: string): Promise<Project>;
+  /** Moves the project to "Recently deleted". */
+  deleteProject(projectId: string): Promise<void>;
+  restoreProject(projectId: string): Promise<void>;
+  /** Deletes a project in "Recently deleted" for good. */
+  purgeProject(projectId: string): Promise<void>;
+
+  /** Inserts all of the sheets at `index`, the end by default, or none of them. */
+  addSheets(projectId: string, sheets: readonly Sheet[], index?: number): Promise<void>;
+  renameSheet(projectId: string, sheetId: string, name: string): Promise<void>;
+  duplicateSheet(projectId: string, sheetId: string): Promise<void>;
+  /** Resolves to the function that undoes the deletion. */
+  deleteSheet(projectId: string, sheetId: string): Promise<() => Promise<void>>;
+  reorderSheets(projectId: string, sheetIds: readonly string[]): Promise<void>;
+
+  /** Returns the latest state, unsaved edits included. */
+  loadSheet(projectId: string, sheetId: string): Promise<Sheet>;
+  /** Autosaves `sheet`. A failure sets `saveError` and is retried. */
+  scheduleSave(projectId: string, sheet: Sheet): void;
+  /** Saves everything that is scheduled. Resolves to whether all of it is stored. */
+  flushPendingSaves(): Promise<boolean>;
+
+  /** Stores the bytes as a file and returns their asset id. */
+  addAsset(bytes: Uint8Array): Promise<string>;
+  getAssetPath(assetId: string): FilePath;
+  /** A directory for this account's derived files, such as thumbnails and underlay tiles. */
+  readonly cacheDirectory: FilePath;
+}

@@ -1,0 +1,40 @@
+import { COLORS } from '@/constants/theme';
+import type { PenSettings } from '@/core/pens/pens';
+import type { PenKind } from '@/types/elements';
+import type { Units } from '@/types/units';
+
+/** Preferences of this device, shared by all accounts. */
+export interface Settings {
+  readonly hasSeenWelcome: boolean;
+  readonly defaultUnits: Units;
+  readonly projectSort: 'updated' | 'created' | 'name';
+  readonly isLeftHanded: boolean;
+  /** With "auto", fingers draw until a stylus has touched the screen. */
+  readonly fingerDrawing: 'auto' | 'always' | 'never';
+  readonly hasUsedStylus: boolean;
+  readonly isGridVisible: boolean;
+  readonly pen: PenKind;
+  /** Only the pens that the user has adjusted. */
+  readonly penSettings: Readonly<Partial<Record<PenKind, PenSettings>>>;
+  readonly color: string;
+  readonly recentColors: readonly string[];
+  readonly eraserMode: 'partial' | 'whole';
+  /** In screen points. */
+  readonly eraserDiameter: number;
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  hasSeenWelcome: false,
+  defaultUnits: 'm',
+  projectSort: 'updated',
+  isLeftHanded: false,
+  fingerDrawing: 'auto',
+  hasUsedStylus: false,
+  isGridVisible: false,
+  pen: 'technical',
+  penSettings: {},
+  color: COLORS.ink,
+  recentColors: [],
+  eraserMode: 'partial',
+  eraserDiameter: 20,
+};

@@ -1,0 +1,47 @@
+import type { SheetPoint } from './geometry';
+
+export type BlendMode = 'normal' | 'multiply';
+
+export interface InkStyle {
+  /** `#rrggbb` */
+  readonly color: string;
+  /** 0..1 */
+  readonly opacity: number;
+  readonly blend: BlendMode;
+}
+
+export interface ElementBase extends InkStyle {
+  readonly id: string;
+  /** Paint order within the layer. Equal values, such as the pieces of an erased stroke, sort by id. */
+  readonly order: number;
+}
+
+export type PenKind = 'technical' | 'pencil' | 'marker' | 'brush';
+
+export interface PenStyle extends InkStyle {
+  readonly pen: PenKind;
+  readonly widthMm: number;
+}
+
+export interface Stroke extends ElementBase, PenStyle {
+  readonly kind: 'stroke';
+  /** POINT_STRIDE values per point, quantized by `quantizePoints`. Never mutated. */
+  readonly points: Float32Array;
+}
+
+/** A dimension. Its label is derived from the sheet's scale. */
+export interface ScaleLine extends ElementBase {
+  readonly kind: 'scaleLine';
+  readonly start: SheetPoint;
+  readonly end: SheetPoint;
+  readonly textSizeMm: number;
+}
+
+/** Every kind except Stroke is plain JSON. */
+export type SheetElement = Stroke | ScaleLine;
+
+/**
+ * Elements sorted by paint order, in non-empty immutable chunks. An edit replaces only the chunks
+ * that it touches, so chunk identity tells persistence what to write.
+ */
+export type ElementList = readonly (readonly SheetElement[])[];

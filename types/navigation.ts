@@ -1,0 +1,12 @@
+export type RootStackParams = {
+  Welcome: undefined;
+  Projects: undefined;
+  RecentlyDeleted: undefined;
+  Project: { projectId: string };
+  Canvas: { projectId: string; sheetId: string };
+  /** `sheetId` preselects one sheet; without it the whole set is selected. */
+  Export: { projectId: string; sheetId?: string };
+  /** `reason` is a key of FEATURES, or "projectLimit". */
+  Upgrade: { reason?: string };
+  Settings: undefined;
+};
