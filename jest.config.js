@@ -7,6 +7,7 @@ const ES_MODULE_PACKAGES = [
   '@shopify/react-native-skia',
   '@gorhom',
   '@noble',
+  '@exodus',
   'reanimated-color-picker',
   'nanoid',
   'rbush',

@@ -1,0 +1,35 @@
+import type { FakeBillingState } from '@/dev/fakes/createFakeBilling';
+import type { Permission } from '@/services/permissions/Permissions';
+
+/**
+ * `window.plumbleafPreview` steers the browser's stand-ins. A test, or a developer in the console,
+ * assigns its fields at any time. Fields assigned before the page loads override the defaults.
+ */
+export interface PreviewControls extends FakeBillingState {
+  refusedPermissions: Permission[];
+  /** Makes every write to the key-value store and the file store fail. */
+  isStorageFull: boolean;
+  /** The stand-ins append what a phone would have done, such as "haptics:snap". */
+  events: string[];
+}
+
+declare global {
+  interface Window {
+    plumbleafPreview: PreviewControls;
+  }
+}
+
+/** Extends `billingState` in place, so that the fake billing sees later assignments. */
+export function installPreviewControls(billingState: FakeBillingState): PreviewControls {
+  const defaults = {
+    refusedPermissions: [],
+    isStorageFull: false,
+    events: [],
+  };
+  window.plumbleafPreview = Object.assign(billingState, defaults, window.plumbleafPreview);
+  return window.plumbleafPreview;
+}
+
+export function assertStorageAvailable(controls: PreviewControls): void {
+  if (controls.isStorageFull) throw new Error('ENOSPC: No space left on device');
+}

@@ -1,0 +1,47 @@
+import { defineConfig } from '@playwright/test';
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+  const directories: string[] = (process.env.PATH ?? '').split(delimiter);
+  const candidates = CHROMIUM_COMMANDS.flatMap((command) =>
+    directories.map((directory) => join(directory, command)),
+  );
+  const path = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!path) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  return path;
+}
+
+const port = Number(process.env.PREVIEW_PORT ?? 8090);
+
+// WebGL runs in software on a machine without a GPU, hence the long timeouts.
+export default defineConfig({
+  testDir: 'e2e',
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    baseURL: `http://127.0.0.1:${port}`,
+    viewport: { width: 390, height: 844 },
+    deviceScaleFactor: 1,
+    hasTouch: true,
+    isMobile: true,
+    locale: 'en-US',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--enable-unsafe-swiftshader', '--disable-quic'],
+    },
+  },
+  projects: [
+    { name: 'e2e', testMatch: '**/*.spec.ts' },
+    { name: 'screenshots', testMatch: 'screenshots/*.shots.ts', use: { deviceScaleFactor: 2 } },
+    { name: 'samples', testMatch: 'samples/*.samples.ts' },
+  ],
+  webServer: { command: `tsx dev/scripts/servePreview.ts ${port}`, port },
+});

@@ -1,0 +1,25 @@
+import { createUnavailableBilling } from './billing/createUnavailableBilling';
+import { createDeviceFileStore } from './files/createDeviceFileStore';
+import { createBundledFonts } from './fonts/createBundledFonts';
+import { createDeviceHaptics } from './haptics/createDeviceHaptics';
+import { createDeviceImageDecoder } from './images/createDeviceImageDecoder';
+import { createDeviceKeyValueStore } from './keyValue/createDeviceKeyValueStore';
+import { createDevicePermissions } from './permissions/createDevicePermissions';
+import { createDevicePickers } from './pickers/createDevicePickers';
+import type { Services } from './Services';
+import { createDeviceSharing } from './sharing/createDeviceSharing';
+
+export function createDeviceServices(): Services {
+  const files = createDeviceFileStore();
+  return {
+    billing: createUnavailableBilling(),
+    files,
+    fonts: createBundledFonts(files),
+    haptics: createDeviceHaptics(),
+    imageDecoder: createDeviceImageDecoder(),
+    keyValue: createDeviceKeyValueStore(),
+    permissions: createDevicePermissions(),
+    pickers: createDevicePickers(),
+    sharing: createDeviceSharing(files),
+  };
+}

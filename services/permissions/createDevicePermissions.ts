@@ -1,0 +1,17 @@
+import { requestCameraPermissionsAsync } from 'expo-image-picker';
+import { Linking } from 'react-native';
+
+import type { Permission, Permissions } from './Permissions';
+
+const PERMISSION_REQUESTS: Record<Permission, () => Promise<boolean>> = {
+  camera: async () => (await requestCameraPermissionsAsync()).granted,
+  // Both systems' photo pickers run outside the app, and hand over only the chosen photo.
+  photos: async () => true,
+};
+
+export function createDevicePermissions(): Permissions {
+  return {
+    request: (permission) => PERMISSION_REQUESTS[permission](),
+    openSystemSettings: () => Linking.openSettings(),
+  };
+}
