@@ -1,0 +1,62 @@
+import Joi from 'joi';
+
+import { MAX_NAME_LENGTHS } from '@/core/document/names';
+import type { Project, SheetSummary } from '@/types/document';
+
+import { hashSchema } from './hashes';
+import { validateRecord } from './recordText';
+import { idSchema, SHEET_PROPERTY_KEYS } from './sheetProperties';
+
+export const PROJECT_SNAPSHOT_VERSION = 1;
+
+export interface SheetEntry extends SheetSummary {
+  /** Names the blob of the sheet's SheetManifest. */
+  readonly manifestHash: string;
+}
+
+/** The whole state of a project. Everything that it names is immutable and content-addressed. */
+export interface ProjectSnapshot extends Omit<Project, 'sheetIds'> {
+  readonly sheets: readonly SheetEntry[];
+}
+
+const timeSchema = Joi.number().integer().min(0);
+
+const SHEET_ENTRY_KEYS: Record<keyof SheetEntry, Joi.Schema> = {
+  ...SHEET_PROPERTY_KEYS,
+  id: idSchema,
+  layerCount: Joi.number().integer().min(1),
+  contentVersion: idSchema,
+  manifestHash: hashSchema,
+};
+
+const sheetEntrySchema = Joi.object<SheetEntry>(SHEET_ENTRY_KEYS);
+
+const PROJECT_KEYS: Record<keyof ProjectSnapshot, Joi.Schema> = {
+  id: idSchema,
+  name: Joi.string().max(MAX_NAME_LENGTHS.project),
+  folderId: idSchema.allow(null),
+  createdAt: timeSchema,
+  updatedAt: timeSchema,
+  deletedAt: timeSchema.allow(null),
+  sheets: Joi.array(),
+};
+
+const projectSchema = Joi.object<ProjectSnapshot>(PROJECT_KEYS);
+
+/** Entries are immutable, so an autosave validates one of them and not the whole project. */
+const validEntries = new WeakSet<SheetEntry>();
+
+export function validateProjectSnapshot(value: unknown): ProjectSnapshot {
+  const snapshot = validateRecord(projectSchema, value);
+  for (const entry of snapshot.sheets) {
+    if (!validEntries.has(entry)) validEntries.add(validateRecord(sheetEntrySchema, entry));
+  }
+  if (new Set(snapshot.sheets.map((entry) => entry.id)).size !== snapshot.sheets.length) {
+    throw new RangeError(`The sheet ids of project ${snapshot.id} must be unique`);
+  }
+  return snapshot;
+}
+
+export function getProject({ sheets, ...properties }: ProjectSnapshot): Project {
+  return { ...properties, sheetIds: sheets.map((entry) => entry.id) };
+}

@@ -1,0 +1,49 @@
+import Joi from 'joi';
+
+import { MAX_NAME_LENGTHS } from '@/core/document/names';
+import { coordinateSchema } from '@/core/elements/schemas';
+import type { SheetProperties, Underlay } from '@/types/document';
+
+import { hashSchema } from './hashes';
+
+// To add a property, declare it in types/document.ts and here, optional in both so that stored
+// sheets stay valid. The compiler reports a key that is missing here.
+
+const positiveSchema = Joi.number().positive().unsafe();
+
+export const idSchema = Joi.string().pattern(/^[\w-]{1,64}$/);
+
+export const opacitySchema = Joi.number().integer().min(0).max(100);
+
+export const unitsSchema = Joi.valid('mm', 'cm', 'm', 'in', 'ft');
+
+const UNDERLAY_KEYS: Record<keyof Underlay, Joi.Schema> = {
+  type: Joi.valid('image', 'photo', 'pdfPage', 'map', 'model3d', 'template'),
+  name: Joi.string().allow(''),
+  assetId: hashSchema,
+  widthPx: positiveSchema,
+  heightPx: positiveSchema,
+  placement: Joi.object({
+    x: coordinateSchema,
+    y: coordinateSchema,
+    scale: positiveSchema,
+    angleRadians: Joi.number(),
+  }),
+  visible: Joi.boolean(),
+  locked: Joi.boolean(),
+  opacity: opacitySchema,
+};
+
+export const SHEET_PROPERTY_KEYS: Record<keyof SheetProperties, Joi.Schema> = {
+  name: Joi.string().max(MAX_NAME_LENGTHS.sheet),
+  scaleRatio: positiveSchema.allow(null),
+  units: unitsSchema,
+  paper: Joi.object({ widthMm: positiveSchema, heightMm: positiveSchema }).allow(null),
+  underlay: Joi.object(UNDERLAY_KEYS).allow(null),
+  isTemplate: Joi.boolean(),
+};
+
+/** Garbage collection keeps exactly these assets, so a new property that names one belongs here. */
+export function getAssetIds(sheet: SheetProperties): string[] {
+  return sheet.underlay ? [sheet.underlay.assetId] : [];
+}

@@ -1,0 +1,103 @@
+import type { ProjectSnapshot, SheetEntry } from '@/core/records/projectSnapshot';
+import { getAssetIds } from '@/core/records/sheetProperties';
+import type { Tier } from '@/core/tiers/tiers';
+import type { FilePath, FileStore } from '@/services/files/FileStore';
+import type { KeyValueStore } from '@/services/keyValue/KeyValueStore';
+import { BlobStore } from '@/storage/records/BlobStore';
+import { toSaveError } from '@/storage/records/storageErrors';
+import type { Sheet } from '@/types/document';
+import { createTaskQueue } from '@/utils/createTaskQueue';
+
+import { AssetStore } from './AssetStore';
+import { Autosaver, getSheetKey } from './Autosaver';
+import { ProjectLimitError } from './Library';
+import type { ProjectStore } from './ProjectStore';
+import { SheetStore } from './SheetStore';
+
+export interface LibraryOptions {
+  readonly keyValue: KeyValueStore;
+  readonly files: FileStore;
+  /** A user id, or "local" for signed-out work. */
+  readonly namespace: string;
+  readonly getTier: () => Tier;
+  readonly now?: () => number;
+}
+
+/** The stores of one namespace, and the steps that the library's commands share. */
+export class LibraryContext {
+  readonly blobs: BlobStore;
+  readonly sheets: SheetStore;
+  readonly assets: AssetStore;
+  readonly autosaver: Autosaver;
+  readonly cacheDirectory: FilePath;
+  readonly now: () => number;
+  /** Lists of entries whose blobs garbage collection keeps although no project names them. */
+  readonly retainedEntries = new Set<readonly SheetEntry[]>();
+  /** By sheet key: edits whose sheet was deleted before they were saved, for undoing the deletion. */
+  readonly detachedSheets = new Map<string, Sheet>();
+  private readonly enqueue = createTaskQueue();
+
+  constructor(
+    readonly options: LibraryOptions,
+    readonly projects: ProjectStore,
+  ) {
+    const { keyValue, files, namespace, now = () => Date.now() } = options;
+    this.blobs = new BlobStore(keyValue, `${namespace}/blobs/`);
+    this.sheets = new SheetStore(this.blobs);
+    this.assets = new AssetStore(files, `documents/${namespace}/assets`);
+    this.cacheDirectory = `cache/${namespace}`;
+    this.now = now;
+    this.autosaver = new Autosaver(
+      (projectId, sheet) => this.runExclusive(() => this.saveSheet(projectId, sheet)),
+      (saveError) => projects.state.setState({ saveError }),
+    );
+  }
+
+  /** Every write and removal runs here, one at a time, so none sees another's partial state. */
+  async runExclusive<T>(task: () => Promise<T>): Promise<T> {
+    try {
+      return await this.enqueue(task);
+    } catch (error) {
+      throw error instanceof ProjectLimitError ? error : toSaveError(error);
+    }
+  }
+
+  /** Call within `runExclusive`. `updatedAt` increases even when the clock has been set back. */
+  updateProject(projectId: string, changes: Partial<ProjectSnapshot>): Promise<void> {
+    const snapshot = this.projects.getSnapshot(projectId);
+    const updatedAt = Math.max(this.now(), snapshot.updatedAt + 1);
+    return this.projects.write({ ...snapshot, ...changes, updatedAt });
+  }
+
+  /** Call within `runExclusive`. */
+  replaceEntry(projectId: string, replacement: SheetEntry): Promise<void> {
+    const { sheets } = this.projects.getSnapshot(projectId);
+    return this.updateProject(projectId, {
+      sheets: sheets.map((entry) => (entry.id === replacement.id ? replacement : entry)),
+    });
+  }
+
+  /** Call within `runExclusive`. Returns an entry that includes the sheet's unsaved edits. */
+  async writeLatestEntry(projectId: string, entry: SheetEntry): Promise<SheetEntry> {
+    const sheet = this.autosaver.getPendingSheet(projectId, entry.id);
+    return sheet ? this.sheets.write({ ...sheet, name: entry.name }) : entry;
+  }
+
+  scheduleSave(projectId: string, sheet: Sheet): void {
+    this.assets.retain(getAssetIds(sheet));
+    this.autosaver.schedule(projectId, sheet);
+  }
+
+  private async saveSheet(projectId: string, sheet: Sheet): Promise<void> {
+    const storedEntry = this.projects.findEntry(projectId, sheet.id);
+    if (!storedEntry) {
+      this.detachedSheets.set(getSheetKey(projectId, sheet.id), sheet);
+      return;
+    }
+    // An open editor still has the name from before a `renameSheet`.
+    const entry = await this.sheets.write({ ...sheet, name: storedEntry.name });
+    if (entry.contentVersion !== storedEntry.contentVersion) {
+      await this.replaceEntry(projectId, entry);
+    }
+  }
+}

@@ -1,0 +1,121 @@
+import { decodeChunk, encodeChunk, MAX_CHUNK_BYTE_COUNT } from '@/core/records/chunkCodec';
+import { hashText } from '@/core/records/hashes';
+import type { SheetEntry } from '@/core/records/projectSnapshot';
+import {
+  decodeManifest,
+  encodeManifest,
+  type LayerManifest,
+  type SheetManifest,
+} from '@/core/records/sheetManifest';
+import type { BlobStore } from '@/storage/records/BlobStore';
+import type { Layer, Sheet } from '@/types/document';
+import type { SheetElement } from '@/types/elements';
+
+type Elements = readonly SheetElement[];
+
+interface StoredChunk {
+  readonly elements: Elements;
+  readonly hashes: readonly string[];
+  /** A chunk that is at least half full is not rewritten to append elements. */
+  readonly isSealed: boolean;
+}
+
+const CONTENT_VERSION_LENGTH = 20;
+
+function createStoredChunk(
+  elements: Elements,
+  hashes: readonly string[],
+  blobs: readonly string[],
+): StoredChunk {
+  return { elements, hashes, isSealed: blobs[0].length >= MAX_CHUNK_BYTE_COUNT / 2 };
+}
+
+/** Converts sheets to and from blobs. Writing a sheet encodes only the chunks that have changed. */
+export class SheetStore {
+  /** An in-memory chunk is limited by element count, so it may need several stored chunks. */
+  private readonly chunksByElements = new WeakMap<Elements, readonly StoredChunk[]>();
+  private readonly chunksByFirstElement = new WeakMap<SheetElement, StoredChunk>();
+
+  constructor(private readonly blobs: BlobStore) {}
+
+  readManifest(manifestHash: string): Promise<SheetManifest> {
+    return this.blobs.read([manifestHash], ([blob]) => decodeManifest(blob));
+  }
+
+  async read(entry: SheetEntry): Promise<Sheet> {
+    const { manifestHash, layerCount, contentVersion, ...properties } = entry;
+    const manifest = await this.readManifest(manifestHash);
+    const validStyles = new Set<string>();
+    const layers: Layer[] = [];
+    for (const { chunks, ...layerProperties } of manifest.layers) {
+      // One chunk per native call, so that touches are handled between chunks.
+      const elements: Elements[] = [];
+      for (const hashes of chunks) elements.push(await this.readChunk(hashes, validStyles));
+      layers.push({ ...layerProperties, elements });
+    }
+    return { ...properties, layers };
+  }
+
+  /** Writes the new chunks, then the manifest. The sheet changes once a project lists the entry. */
+  async write({ id, name, layers, ...appearance }: Sheet): Promise<SheetEntry> {
+    const layerManifests: LayerManifest[] = [];
+    for (const { elements: elementList, ...layerProperties } of layers) {
+      const chunks: StoredChunk[] = [];
+      for (const elements of elementList) chunks.push(...(await this.writeElements(elements)));
+      layerManifests.push({ ...layerProperties, chunks: chunks.map((chunk) => chunk.hashes) });
+    }
+    const [manifestHash] = await this.writeBlobs([encodeManifest({ layers: layerManifests })]);
+    const contentHash = hashText(manifestHash + JSON.stringify(appearance));
+    const contentVersion = contentHash.slice(0, CONTENT_VERSION_LENGTH);
+    return { id, name, ...appearance, layerCount: layers.length, contentVersion, manifestHash };
+  }
+
+  private readChunk(hashes: readonly string[], validStyles: Set<string>): Promise<Elements> {
+    return this.blobs.read(hashes, (blobs) => {
+      const chunk = createStoredChunk(decodeChunk(blobs, validStyles), hashes, blobs);
+      this.chunksByElements.set(chunk.elements, [chunk]);
+      this.chunksByFirstElement.set(chunk.elements[0], chunk);
+      return chunk.elements;
+    });
+  }
+
+  private async writeElements(elements: Elements): Promise<readonly StoredChunk[]> {
+    const cachedChunks = this.chunksByElements.get(elements);
+    if (cachedChunks?.every((chunk) => this.isStored(chunk))) return cachedChunks;
+
+    const chunks: StoredChunk[] = [];
+    for (let remaining = elements; remaining.length > 0;) {
+      const chunk = this.findLeadingChunk(remaining) ?? (await this.writeLeadingChunk(remaining));
+      chunks.push(chunk);
+      remaining = remaining.slice(chunk.elements.length);
+    }
+    this.chunksByElements.set(elements, chunks);
+    return chunks;
+  }
+
+  private findLeadingChunk(elements: Elements): StoredChunk | null {
+    const chunk = this.chunksByFirstElement.get(elements[0]);
+    if (!chunk || !this.isStored(chunk)) return null;
+    const isPrefix = chunk.elements.every((element, index) => element === elements[index]);
+    return isPrefix && (chunk.isSealed || chunk.elements.length === elements.length) ? chunk : null;
+  }
+
+  private async writeLeadingChunk(elements: Elements): Promise<StoredChunk> {
+    const { elementCount, blobs } = encodeChunk(elements);
+    const hashes = await this.writeBlobs(blobs);
+    const chunk = createStoredChunk(elements.slice(0, elementCount), hashes, blobs);
+    this.chunksByFirstElement.set(elements[0], chunk);
+    return chunk;
+  }
+
+  private async writeBlobs(blobs: readonly string[]): Promise<string[]> {
+    const hashes = blobs.map(hashText);
+    await this.blobs.write(new Map(hashes.map((hash, index) => [hash, blobs[index]])));
+    return hashes;
+  }
+
+  /** Undo can bring back elements whose blobs have been collected since. */
+  private isStored(chunk: StoredChunk): boolean {
+    return chunk.hashes.every((hash) => this.blobs.isIntact(hash));
+  }
+}

@@ -1,0 +1,25 @@
+import { toSaveError } from '@/storage/records/storageErrors';
+
+import type { Library } from './Library';
+import { LibraryContext, type LibraryOptions } from './LibraryContext';
+import { createProjectCommands } from './projectCommands';
+import { ProjectStore } from './ProjectStore';
+import { createSheetCommands } from './sheetCommands';
+
+/** Reads the project records of one namespace. A sheet's elements are read when it is loaded. */
+export async function createLibrary(options: LibraryOptions): Promise<Library> {
+  const projects = await ProjectStore.open(options.keyValue, `${options.namespace}/projects/`);
+  const context = new LibraryContext(options, projects);
+
+  return {
+    store: projects.state,
+    cacheDirectory: context.cacheDirectory,
+    ...createProjectCommands(context),
+    ...createSheetCommands(context),
+    scheduleSave: (projectId, sheet) => context.scheduleSave(projectId, sheet),
+    flushPendingSaves: () => context.autosaver.flush(),
+    addAsset: (bytes) =>
+      context.assets.add(bytes).catch((error: unknown) => Promise.reject(toSaveError(error))),
+    getAssetPath: (assetId) => context.assets.getPath(assetId),
+  };
+}

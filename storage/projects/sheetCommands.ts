@@ -1,0 +1,123 @@
+import { getCopyName, parseName, truncateName } from '@/core/document/names';
+import type { SheetEntry } from '@/core/records/projectSnapshot';
+import { NewerVersionError } from '@/core/records/recordText';
+import { getAssetIds } from '@/core/records/sheetProperties';
+import type { Sheet } from '@/types/document';
+import { createId } from '@/utils/createId';
+import { UserFacingError } from '@/utils/UserFacingError';
+
+import { getSheetKey } from './Autosaver';
+import type { Library } from './Library';
+import type { LibraryContext } from './LibraryContext';
+
+type SheetCommands = Pick<Library, Extract<keyof Library, `${string}Sheet${'' | 's'}`>>;
+
+function toLoadError(error: unknown, sheetName: string): UserFacingError {
+  const message =
+    error instanceof NewerVersionError
+      ? `"${sheetName}" was saved by a newer version of Plumbleaf. Update the app to open it.`
+      : `Couldn't open "${sheetName}": its saved data is damaged or can't be read. It has been left as it is.`;
+  return new UserFacingError(message, { cause: error });
+}
+
+export function createSheetCommands(context: LibraryContext): SheetCommands {
+  const { projects } = context;
+
+  function getSheetIndex(projectId: string, entry: SheetEntry): number {
+    return projects.getSnapshot(projectId).sheets.indexOf(entry);
+  }
+
+  function insertEntries(
+    projectId: string,
+    entries: readonly SheetEntry[],
+    index = Infinity,
+  ): Promise<void> {
+    const { sheets } = projects.getSnapshot(projectId);
+    return context.updateProject(projectId, {
+      sheets: [...sheets.slice(0, index), ...entries, ...sheets.slice(index)],
+    });
+  }
+
+  async function restoreEntry(projectId: string, entry: SheetEntry, index: number): Promise<void> {
+    if (projects.findEntry(projectId, entry.id)) return;
+    await insertEntries(projectId, [entry], index);
+    const sheetKey = getSheetKey(projectId, entry.id);
+    const unsavedSheet =
+      context.autosaver.getPendingSheet(projectId, entry.id) ??
+      context.detachedSheets.get(sheetKey);
+    context.detachedSheets.delete(sheetKey);
+    if (unsavedSheet) context.scheduleSave(projectId, unsavedSheet);
+  }
+
+  async function loadSheet(projectId: string, sheetId: string): Promise<Sheet> {
+    const entry = projects.getEntry(projectId, sheetId);
+    const pendingSheet = context.autosaver.getPendingSheet(projectId, sheetId);
+    if (pendingSheet) {
+      return pendingSheet.name === entry.name
+        ? pendingSheet
+        : { ...pendingSheet, name: entry.name };
+    }
+    const retainedEntries = [entry];
+    context.retainedEntries.add(retainedEntries);
+    context.assets.retain(getAssetIds(entry));
+    try {
+      return await context.sheets.read(entry);
+    } catch (error) {
+      throw toLoadError(error, entry.name);
+    } finally {
+      context.retainedEntries.delete(retainedEntries);
+    }
+  }
+
+  return {
+    loadSheet,
+
+    addSheets: (projectId, sheets, index) =>
+      context.runExclusive(async () => {
+        const entries: SheetEntry[] = [];
+        for (const sheet of sheets) {
+          const name = truncateName('sheet', sheet.name);
+          entries.push(await context.sheets.write({ ...sheet, name }));
+        }
+        await insertEntries(projectId, entries, index);
+      }),
+
+    renameSheet: (projectId, sheetId, name) =>
+      context.runExclusive(() => {
+        const entry = projects.getEntry(projectId, sheetId);
+        return context.replaceEntry(projectId, { ...entry, name: parseName('sheet', name) });
+      }),
+
+    duplicateSheet: (projectId, sheetId) =>
+      context.runExclusive(async () => {
+        const source = projects.getEntry(projectId, sheetId);
+        const existingNames = projects.getSnapshot(projectId).sheets.map((entry) => entry.name);
+        const copy = {
+          ...(await context.writeLatestEntry(projectId, source)),
+          id: createId(),
+          name: getCopyName('sheet', source.name, existingNames),
+        };
+        await insertEntries(projectId, [copy], getSheetIndex(projectId, source) + 1);
+      }),
+
+    deleteSheet: (projectId, sheetId) =>
+      context.runExclusive(async () => {
+        const entry = projects.getEntry(projectId, sheetId);
+        const index = getSheetIndex(projectId, entry);
+        const sheets = projects.getSnapshot(projectId).sheets.filter((other) => other !== entry);
+        await context.updateProject(projectId, { sheets });
+        context.retainedEntries.add([entry]);
+        return () => context.runExclusive(() => restoreEntry(projectId, entry, index));
+      }),
+
+    reorderSheets: (projectId, sheetIds) =>
+      context.runExclusive(() => {
+        // A sheet that was added during the drag is not in `sheetIds`, and goes last.
+        const indices = new Map(sheetIds.map((sheetId, index) => [sheetId, index]));
+        const getIndex = (entry: SheetEntry): number => indices.get(entry.id) ?? sheetIds.length;
+        const sheets = [...projects.getSnapshot(projectId).sheets];
+        sheets.sort((first, second) => getIndex(first) - getIndex(second));
+        return context.updateProject(projectId, { sheets });
+      }),
+  };
+}

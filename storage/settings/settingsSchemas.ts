@@ -1,0 +1,28 @@
+import Joi from 'joi';
+
+import { colorSchema } from '@/core/elements/schemas';
+import { PENS } from '@/core/pens/pens';
+import { unitsSchema } from '@/core/records/sheetProperties';
+
+import type { Settings } from './Settings';
+
+const penSchema = Joi.valid(...Object.keys(PENS));
+
+export const SETTINGS_SCHEMAS: Record<keyof Settings, Joi.Schema> = {
+  hasSeenWelcome: Joi.boolean(),
+  defaultUnits: unitsSchema,
+  projectSort: Joi.valid('updated', 'created', 'name'),
+  isLeftHanded: Joi.boolean(),
+  fingerDrawing: Joi.valid('auto', 'always', 'never'),
+  hasUsedStylus: Joi.boolean(),
+  isGridVisible: Joi.boolean(),
+  pen: penSchema,
+  penSettings: Joi.object().pattern(
+    penSchema,
+    Joi.object({ widthMm: Joi.number().positive(), opacity: Joi.number().min(0).max(1) }),
+  ),
+  color: colorSchema,
+  recentColors: Joi.array().items(colorSchema),
+  eraserMode: Joi.valid('partial', 'whole'),
+  eraserDiameter: Joi.number().positive(),
+};
