@@ -1,0 +1,72 @@
+import { getElementPrimitives, transformElement } from '@/core/elements/elements';
+import { transformPoint } from '@/core/geometry/matrix';
+import { getPxPerUnit } from '@/core/units/scale';
+import type { Sheet } from '@/types/document';
+import type { Matrix } from '@/types/geometry';
+import type { Units } from '@/types/units';
+
+import { createElementEdit, createSheetUpdate, type Operation } from './operations';
+import { getPaperBounds } from './sheetBounds';
+
+/**
+ * What choosing a ratio does. "resize" keeps real lengths, "reinterpret" keeps the ink where it is,
+ * and "calibrate" means that the underlay's physical size is unknown, so a ratio says nothing.
+ */
+export function getRatioEffect(sheet: Sheet): 'resize' | 'reinterpret' | 'calibrate' {
+  if (sheet.underlay?.type === 'pdfPage') return 'reinterpret';
+  if (sheet.scaleRatio !== null) return 'resize';
+  return sheet.underlay ? 'calibrate' : 'reinterpret';
+}
+
+/** The ratio at which `lengthPx` sheet pixels are `realLength` in `units`. */
+export function getCalibratedRatio(lengthPx: number, realLength: number, units: Units): number {
+  return (getPxPerUnit(1, units) * realLength) / lengthPx;
+}
+
+/** Whether the sheet holds a label or a real size that another ratio would change. */
+export function hasMeasurements(sheet: Sheet): boolean {
+  const { scaleRatio, units } = sheet;
+  if (scaleRatio === null) return false;
+  const otherScale = { scaleRatio: scaleRatio * 2, units };
+  return sheet.layers
+    .flatMap((layer) => layer.elements.flat())
+    .filter((element) => element.kind !== 'stroke')
+    .some(
+      (element) =>
+        JSON.stringify(getElementPrimitives(element, sheet)) !==
+        JSON.stringify(getElementPrimitives(element, otherScale)),
+    );
+}
+
+/** Changes what the paper means. Nothing moves, and every label is derived again. */
+export function reinterpretScale(sheet: Sheet, scaleRatio: number): Operation[] {
+  return scaleRatio === sheet.scaleRatio ? [] : [createSheetUpdate(sheet, { scaleRatio })];
+}
+
+/** Scales about the center of the paper, so that a drawing stays on it. */
+function getResizeMatrix({ paper }: Sheet, factor: number): Matrix {
+  const { maxX, maxY } = paper ? getPaperBounds(paper) : { maxX: 0, maxY: 0 };
+  return [factor, 0, 0, factor, (maxX / 2) * (1 - factor), (maxY / 2) * (1 - factor)];
+}
+
+/** Resizes the underlay and all ink, hidden and locked layers included, to keep real lengths. */
+export function resizeToRatio(sheet: Sheet, scaleRatio: number): Operation[] {
+  if (sheet.scaleRatio === null) throw new RangeError(`Sheet ${sheet.id} has a null scaleRatio`);
+  if (scaleRatio === sheet.scaleRatio) return [];
+  const factor = sheet.scaleRatio / scaleRatio;
+  const matrix = getResizeMatrix(sheet, factor);
+  const underlay = sheet.underlay && {
+    ...sheet.underlay,
+    placement: {
+      ...sheet.underlay.placement,
+      ...transformPoint(sheet.underlay.placement, matrix),
+      scale: sheet.underlay.placement.scale * factor,
+    },
+  };
+  const edits = sheet.layers.map((layer) => {
+    const elements = layer.elements.flat();
+    const resized = elements.map((element) => transformElement(element, matrix));
+    return createElementEdit(layer.id, elements, resized);
+  });
+  return [createSheetUpdate(sheet, { scaleRatio, underlay }), ...edits];
+}

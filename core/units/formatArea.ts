@@ -1,0 +1,9 @@
+import type { Units } from '@/types/units';
+
+import { getPxPerUnit, isImperial } from './scale';
+
+/** Formats the real area that `areaPx` square sheet pixels stand for, in m² or ft². */
+export function formatArea(areaPx: number, scaleRatio: number, units: Units): string {
+  const areaUnits = isImperial(units) ? 'ft' : 'm';
+  return `${(areaPx / getPxPerUnit(scaleRatio, areaUnits) ** 2).toFixed(2)} ${areaUnits}²`;
+}
