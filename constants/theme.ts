@@ -20,6 +20,7 @@ export const COLORS = {
   exportPaper: '#ffffff',
   /** The area around a bounded paper. */
   pasteboard: '#d9d7d0',
+  instrument: '#dbe4f7',
   grid: '#7f8ea3',
   ink: '#1d1d1f',
 } as const;

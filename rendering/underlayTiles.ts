@@ -6,7 +6,7 @@ import {
   type SkImage,
 } from '@shopify/react-native-skia';
 
-import { transformBounds } from '@/core/geometry/bounds';
+import { intersectBounds, transformBounds } from '@/core/geometry/bounds';
 import { getPlacementMatrix, invertMatrix } from '@/core/geometry/matrix';
 import type { Underlay } from '@/types/document';
 import type { Bounds } from '@/types/geometry';
@@ -27,12 +27,8 @@ export function getUnderlayTileAddresses(
   const idealLevel = Math.ceil(Math.log2(pixelScale * underlay.placement.scale) - 0.25);
   const level = clamp(idealLevel, source.minLevel, source.maxLevel);
   const visible = transformBounds(bounds, invertMatrix(getPlacementMatrix(underlay.placement)));
-  const clipped = {
-    minX: Math.max(0, visible.minX),
-    minY: Math.max(0, visible.minY),
-    maxX: Math.min(underlay.widthPx, visible.maxX),
-    maxY: Math.min(underlay.heightPx, visible.maxY),
-  };
+  const sourceBounds = { minX: 0, minY: 0, maxX: underlay.widthPx, maxY: underlay.heightPx };
+  const clipped = intersectBounds(visible, sourceBounds);
   return getTileAddresses(clipped, level, UNDERLAY_TILE_SIZE / 2 ** level);
 }
 

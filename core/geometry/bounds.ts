@@ -66,3 +66,13 @@ export function getBoundsCorners({ minX, minY, maxX, maxY }: Bounds): Point[] {
 export function transformBounds(bounds: Bounds, matrix: Matrix): Bounds {
   return getPointBounds(getBoundsCorners(bounds).map((corner) => transformPoint(corner, matrix)));
 }
+
+/** The result is inverted, with a minimum above its maximum, when the bounds are apart. */
+export function intersectBounds(first: Bounds, second: Bounds): Bounds {
+  return {
+    minX: Math.max(first.minX, second.minX),
+    minY: Math.max(first.minY, second.minY),
+    maxX: Math.min(first.maxX, second.maxX),
+    maxY: Math.min(first.maxY, second.maxY),
+  };
+}

@@ -5,7 +5,10 @@ import { useStore, type StoreApi } from 'zustand';
 import type { SheetEditor } from '@/core/document/SheetEditor';
 import type { Tool } from '@/core/tools/Tool';
 import type { CanvasState } from '@/storage/canvas/canvasStore';
-import type { Bounds, Viewport } from '@/types/geometry';
+import type { Bounds, Size, Viewport } from '@/types/geometry';
+
+import type { FrameState } from './frameState';
+import type { CanvasEvent } from './runTouchCommands';
 
 export interface EdgeInsets {
   readonly top: number;
@@ -32,6 +35,12 @@ export interface CanvasSession {
   refreshPreview(): void;
   /** Returns whether the active layer can be edited. If not, tells the user why, with a fix. */
   requireEditableLayer(): boolean;
+
+  // The rest is for CanvasSurface.
+  readonly frameState: FrameState;
+  setLayout(size: Size, insets: EdgeInsets): void;
+  trackViewport(viewport: Viewport): void;
+  handleEvent(event: CanvasEvent): void;
 }
 
 export const CanvasSessionContext = createContext<CanvasSession | null>(null);

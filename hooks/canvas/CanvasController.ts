@@ -1,0 +1,197 @@
+import type { SharedValue } from 'react-native-reanimated';
+import type { StoreApi } from 'zustand/vanilla';
+
+import { SPACING } from '@/constants/theme';
+import { getNextOrder } from '@/core/document/elementList';
+import { createElementEdit, getLayer } from '@/core/document/operations';
+import { getContentBounds, getPaperBounds } from '@/core/document/sheetBounds';
+import { SheetEditor } from '@/core/document/SheetEditor';
+import { createStroke } from '@/core/elements/stroke';
+import { expandBounds, uniteBounds } from '@/core/geometry/bounds';
+import { createPenStyle, PENS } from '@/core/pens/pens';
+import type { Tool } from '@/core/tools/Tool';
+import { ToolHost } from '@/core/tools/ToolHost';
+import { DEFAULT_VIEWPORT, fitViewport, getVisibleBounds } from '@/core/viewport/viewport';
+import type { App } from '@/hooks/app/useApp';
+import { createCanvasStore, type CanvasState } from '@/storage/canvas/canvasStore';
+import type { Sheet } from '@/types/document';
+import type { PenStyle } from '@/types/elements';
+import type { Bounds, Size, Viewport } from '@/types/geometry';
+
+import { CanvasPresenter } from './CanvasPresenter';
+import type { CanvasSession, EdgeInsets } from './CanvasSession';
+import { createFrameState, type FrameState, type InputSettings } from './frameState';
+import { requireEditableLayer } from './requireEditableLayer';
+import type { CanvasEvent } from './runTouchCommands';
+
+/** Fitting a small sketch does not enlarge it much beyond its size on paper. */
+const MAX_FIT_ZOOM = 1;
+
+function getFreeArea({ width, height }: Size, insets: EdgeInsets): Bounds {
+  const { top, right, bottom, left } = insets;
+  const area = { minX: left, minY: top, maxX: width - right, maxY: height - bottom };
+  return expandBounds(area, -SPACING.md);
+}
+
+/** Connects an open sheet to input, the mounted tool, the presenter and autosave. */
+export class CanvasController implements CanvasSession {
+  readonly editor: SheetEditor;
+  readonly store: StoreApi<CanvasState>;
+  readonly frameState: FrameState;
+  readonly viewport: SharedValue<Viewport>;
+  private readonly presenter: CanvasPresenter;
+  private readonly toolHost: ToolHost;
+  private readonly unsubscribeFromSettings: () => void;
+
+  constructor(
+    private readonly app: App,
+    readonly projectId: string,
+    sheet: Sheet,
+  ) {
+    const editor = new SheetEditor(sheet);
+    this.editor = editor;
+    this.store = createCanvasStore(editor);
+    this.toolHost = new ToolHost(() => ({
+      editor,
+      activeLayerId: this.activeLayerId,
+      zoom: this.presenter.viewport.scale,
+      penStyle: this.getPenStyle(),
+    }));
+    this.frameState = createFrameState(this.getInputSettings());
+    this.viewport = this.frameState.viewport;
+    this.presenter = new CanvasPresenter(app, editor, this.frameState, this.activeLayerId, () =>
+      this.toolHost.getPreview(),
+    );
+
+    editor.subscribeToCommits(() => {
+      app.library.scheduleSave(projectId, editor.sheet);
+      this.publishReadout();
+    });
+    this.store.subscribe((state, previous) => {
+      if (state.activeLayerId !== previous.activeLayerId) {
+        this.presenter.setActiveLayer(state.activeLayerId);
+      }
+      this.publishInputSettings();
+    });
+    this.unsubscribeFromSettings = app.settingsStore.subscribe(() => this.publishInputSettings());
+  }
+
+  resetView = (): void => {
+    const { sheet } = this.editor;
+    const content = getContentBounds(sheet);
+    const bounds = sheet.paper ? uniteBounds(content, getPaperBounds(sheet.paper)) : content;
+    const { presenter } = this;
+    presenter.setViewport(
+      bounds ? fitViewport(bounds, presenter.area, 0, MAX_FIT_ZOOM) : DEFAULT_VIEWPORT,
+    );
+  };
+
+  showBounds = (bounds: Bounds, insets?: EdgeInsets): void => {
+    const { presenter } = this;
+    const area = insets ? getFreeArea(presenter.size, insets) : presenter.area;
+    presenter.setViewport(fitViewport(bounds, area, presenter.viewport.angleRadians));
+  };
+
+  getVisibleBounds = (): Bounds => getVisibleBounds(this.presenter.viewport, this.presenter.size);
+
+  mountTool = (tool: Tool): (() => void) => {
+    this.toolHost.mount(tool);
+    this.publishInputSettings();
+    this.refreshPreview();
+    return () => {
+      this.toolHost.unmount(tool);
+      this.publishInputSettings();
+      this.refreshPreview();
+    };
+  };
+
+  refreshPreview = (): void => {
+    this.presenter.requestFrame();
+    this.publishReadout();
+  };
+
+  requireEditableLayer = (): boolean =>
+    requireEditableLayer(this.editor, this.activeLayerId, this.app.feedback);
+
+  /** The first layout fits the sheet. Later ones leave the drawing where it is. */
+  setLayout = (size: Size, insets: EdgeInsets): void => {
+    const isFirstLayout = this.presenter.size.width === 0;
+    this.presenter.size = size;
+    this.presenter.area = getFreeArea(size, insets);
+    if (isFirstLayout) this.resetView();
+    this.presenter.requestFrame();
+  };
+
+  trackViewport = (viewport: Viewport): void => this.presenter.trackViewport(viewport);
+
+  handleEvent = (event: CanvasEvent): void => {
+    const { toolHost, editor } = this;
+    switch (event.type) {
+      case 'stroke':
+        return this.commitStroke(event);
+      case 'pointerDown':
+        if (toolHost.tool?.editsActiveLayer === false || this.requireEditableLayer()) {
+          toolHost.pointerDown(event.point);
+        }
+        return this.presenter.requestFrame();
+      case 'pointerMove':
+        toolHost.pointerMove(event.point);
+        return this.presenter.requestFrame();
+      case 'pointerUp':
+        toolHost.pointerUp(event.point);
+        return this.refreshPreview();
+      case 'pointerCancel':
+        toolHost.cancel();
+        return this.refreshPreview();
+      case 'undo':
+        return editor.undo();
+      case 'redo':
+        return editor.redo();
+      case 'stylusDetected':
+        if (this.app.settingsStore.getState().hasUsedStylus) return;
+        return this.app.settingsStore.setState({ hasUsedStylus: true });
+    }
+  };
+
+  dispose(): void {
+    this.toolHost.cancel();
+    this.unsubscribeFromSettings();
+    this.presenter.dispose();
+  }
+
+  private get activeLayerId(): string {
+    return this.store.getState().activeLayerId;
+  }
+
+  private commitStroke({ serial, style, values }: Extract<CanvasEvent, { type: 'stroke' }>): void {
+    const layer = getLayer(this.editor.sheet, this.activeLayerId);
+    const stroke = createStroke(style, values, getNextOrder(layer.elements));
+    this.presenter.lastStrokeSerial = serial;
+    this.editor.apply([createElementEdit(layer.id, [], [stroke])]);
+  }
+
+  private getPenStyle(): PenStyle {
+    const { pen, penSettings, color } = this.app.settingsStore.getState();
+    return createPenStyle(pen, penSettings[pen] ?? PENS[pen].defaults, color);
+  }
+
+  private getInputSettings(): InputSettings {
+    const { fingerDrawing, hasUsedStylus } = this.app.settingsStore.getState();
+    const { sheet, isRotationLocked } = this.store.getState();
+    const { visible, locked } = getLayer(sheet, this.activeLayerId);
+    return {
+      freehandStyle: !this.toolHost.tool && visible && !locked ? this.getPenStyle() : null,
+      canFingerDraw: fingerDrawing === 'auto' ? !hasUsedStylus : fingerDrawing === 'always',
+      isRotationLocked,
+    };
+  }
+
+  private publishInputSettings(): void {
+    this.frameState.inputSettings.set(this.getInputSettings());
+  }
+
+  private publishReadout(): void {
+    const readout = this.toolHost.getPreview()?.readout?.text ?? null;
+    if (readout !== this.store.getState().readout) this.store.setState({ readout });
+  }
+}

@@ -1,0 +1,116 @@
+'worklet';
+
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { MAX_STROKE_POINT_COUNT, POINT_STRIDE } from '@/constants/sheet';
+import type { TouchCommand } from '@/core/input/touchRouter';
+import { getStrokeValues, startStrokeInput, type PointerSample } from '@/core/pens/strokeInput';
+import { followFingers, getSheetPoint } from '@/core/viewport/viewport';
+import { createLiveStroke, extendLiveStroke, type LiveStroke } from '@/rendering/frame/liveStroke';
+import type { PenStyle } from '@/types/elements';
+import type { ScreenPoint, SheetPoint } from '@/types/geometry';
+
+import { removeLiveStrokes, type FrameState } from './frameState';
+
+/** Leaves room for the points that one more sample can add. */
+const SPLIT_POINT_COUNT = MAX_STROKE_POINT_COUNT - 32;
+
+/** What the UI thread tells the JavaScript thread. */
+export type CanvasEvent =
+  | { readonly type: 'pointerDown' | 'pointerMove' | 'pointerUp'; readonly point: SheetPoint }
+  | { readonly type: 'pointerCancel' | 'undo' | 'redo' | 'stylusDetected' }
+  | {
+      readonly type: 'stroke';
+      readonly serial: number;
+      readonly style: PenStyle;
+      readonly values: number[];
+    };
+
+export type CanvasEventHandler = (event: CanvasEvent) => void;
+
+function getSample(state: FrameState, point: ScreenPoint): PointerSample {
+  const { x, y } = getSheetPoint(state.viewport.get(), point);
+  return { x, y, timeMs: Date.now(), force: state.gesture.get().force };
+}
+
+function startStroke(state: FrameState, style: PenStyle, sample: PointerSample): void {
+  const gesture = state.gesture.get();
+  gesture.strokeCount += 1;
+  const input = startStrokeInput(style, state.viewport.get().scale, sample);
+  gesture.stroke = createLiveStroke(gesture.strokeCount, input);
+  state.liveStrokes.set([...state.liveStrokes.get(), gesture.stroke]);
+}
+
+function finishStroke(state: FrameState, stroke: LiveStroke, onEvent: CanvasEventHandler): void {
+  const { serial, input } = stroke;
+  state.gesture.get().stroke = null;
+  scheduleOnRN(onEvent, {
+    type: 'stroke',
+    serial,
+    style: input.style,
+    values: getStrokeValues(input),
+  });
+}
+
+function startDrawing(state: FrameState, point: ScreenPoint, onEvent: CanvasEventHandler): void {
+  const { freehandStyle } = state.inputSettings.get();
+  if (freehandStyle) return startStroke(state, freehandStyle, getSample(state, point));
+  scheduleOnRN(onEvent, { type: 'pointerDown', point: getSheetPoint(state.viewport.get(), point) });
+}
+
+function continueDrawing(
+  state: FrameState,
+  point: ScreenPoint,
+  isEnd: boolean,
+  onEvent: CanvasEventHandler,
+): void {
+  const { stroke } = state.gesture.get();
+  if (!stroke) {
+    const type = isEnd ? 'pointerUp' : 'pointerMove';
+    return scheduleOnRN(onEvent, { type, point: getSheetPoint(state.viewport.get(), point) });
+  }
+  const sample = getSample(state, point);
+  extendLiveStroke(stroke, sample);
+  state.liveStrokes.modify();
+  const isFull = stroke.input.values.length / POINT_STRIDE >= SPLIT_POINT_COUNT;
+  if (isEnd || isFull) finishStroke(state, stroke, onEvent);
+  if (!isEnd && isFull) startStroke(state, stroke.input.style, sample);
+}
+
+function cancelDrawing(state: FrameState, onEvent: CanvasEventHandler): void {
+  const gesture = state.gesture.get();
+  if (!gesture.stroke) return scheduleOnRN(onEvent, { type: 'pointerCancel' });
+  removeLiveStrokes(state, (stroke) => stroke === gesture.stroke);
+  gesture.stroke = null;
+}
+
+/** Freehand ink and the viewport change here on the UI thread; the rest goes to `onEvent`. */
+export function runTouchCommands(
+  state: FrameState,
+  commands: readonly TouchCommand[],
+  onEvent: CanvasEventHandler,
+): void {
+  for (const command of commands) {
+    switch (command.type) {
+      case 'drawStart':
+        startDrawing(state, command.point, onEvent);
+        break;
+      case 'drawMove':
+      case 'drawEnd':
+        continueDrawing(state, command.point, command.type === 'drawEnd', onEvent);
+        break;
+      case 'drawCancel':
+        cancelDrawing(state, onEvent);
+        break;
+      case 'navigate': {
+        const { isRotationLocked } = state.inputSettings.get();
+        const { from, to } = command;
+        state.viewport.set(followFingers(state.viewport.get(), from, to, isRotationLocked));
+        break;
+      }
+      case 'undo':
+      case 'redo':
+        scheduleOnRN(onEvent, { type: command.type });
+    }
+  }
+}

@@ -1,0 +1,92 @@
+import type { SkPicture } from '@shopify/react-native-skia';
+import { useEffect, useMemo, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+import type { PanGesture } from 'react-native-gesture-handler';
+import { useAnimatedReaction, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { useApp, useSettings } from '@/hooks/app/useApp';
+import { drawFrame } from '@/rendering/frame/drawFrame';
+import { recordPicture } from '@/rendering/skiaGeometry';
+
+import { useCanvasSession, type EdgeInsets } from './CanvasSession';
+import { createCanvasGesture } from './createCanvasGesture';
+
+export interface CanvasSurfaceLayout {
+  /** The edges that tool bars cover. */
+  readonly insets: EdgeInsets;
+  readonly scaleBarPosition: { readonly left: number; readonly bottom: number };
+}
+
+interface CanvasSurfaceLogic {
+  readonly frame: DerivedValue<SkPicture>;
+  readonly gesture: PanGesture;
+  readonly onLayout: (event: LayoutChangeEvent) => void;
+}
+
+export function useCanvasSurface(layout: CanvasSurfaceLayout): CanvasSurfaceLogic {
+  const { frameState, handleEvent, trackViewport, setLayout } = useCanvasSession();
+  const { viewport, scene, preview, liveStrokes } = frameState;
+  const { grainShaders, fonts } = useApp().inkResources;
+  const monoFont = fonts.mono;
+  const isGridVisible = useSettings((settings) => settings.isGridVisible);
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const { top, right, bottom, left } = layout.insets;
+  const scaleBarX = layout.scaleBarPosition.left;
+  const scaleBarY = size.height - layout.scaleBarPosition.bottom;
+
+  useEffect(() => {
+    if (size.width > 0) setLayout(size, { top, right, bottom, left });
+  }, [setLayout, size, top, right, bottom, left]);
+
+  useAnimatedReaction(
+    () => viewport.get(),
+    (current, previous) => {
+      if (previous) scheduleOnRN(trackViewport, current);
+    },
+  );
+
+  const frame = useDerivedValue(() => {
+    const currentScene = scene.get();
+    return recordPicture((canvas) => {
+      if (!currentScene) return;
+      drawFrame(canvas, {
+        size,
+        viewport: viewport.get(),
+        scene: currentScene,
+        liveStrokes: liveStrokes.get(),
+        preview: preview.get(),
+        isGridVisible,
+        scaleBarOrigin: { x: scaleBarX, y: scaleBarY },
+        grainShaders,
+        monoFont,
+      });
+    });
+  });
+
+  // An old frame holds on to its tiles. It outlives one more frame, for a reader on the JS thread.
+  useAnimatedReaction(
+    () => frame.get(),
+    (current, previous) => {
+      if (previous && previous !== current) requestAnimationFrame(() => previous.dispose());
+    },
+  );
+
+  const gesture = useMemo(
+    () => createCanvasGesture(frameState, handleEvent),
+    [frameState, handleEvent],
+  );
+
+  return {
+    frame,
+    gesture,
+    onLayout({
+      nativeEvent: {
+        layout: { width, height },
+      },
+    }) {
+      // A screen that another covers can report an empty layout.
+      if (width > 0 && height > 0) setSize({ width, height });
+    },
+  };
+}

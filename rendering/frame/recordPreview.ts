@@ -1,0 +1,66 @@
+import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
+
+import type { SheetEditor } from '@/core/document/SheetEditor';
+import { getPaperBounds } from '@/core/document/sheetBounds';
+import { getPlacementMatrix, invertMatrix } from '@/core/geometry/matrix';
+import type { ToolPreview } from '@/core/tools/Tool';
+import { getScreenPoint } from '@/core/viewport/viewport';
+import { drawLayers } from '@/rendering/drawLayers';
+import { drawPrimitives } from '@/rendering/drawPrimitives';
+import type { InkResources } from '@/rendering/InkResources';
+import { concatMatrix, recordPicture } from '@/rendering/skiaGeometry';
+import type { SheetView } from '@/rendering/tiles/UnderlayCache';
+import type { Bounds, Viewport } from '@/types/geometry';
+
+import { drawMagnifier, getMagnifiedView } from './drawMagnifier';
+import { drawPaper } from './drawPaper';
+import { drawReadout } from './drawReadout';
+import type { SceneBuilder } from './SceneBuilder';
+
+/** A tool's preview, in sheet coordinates. The receiver disposes of the pictures. */
+export interface PreviewPictures {
+  readonly ink: SkPicture;
+  readonly overlay: SkPicture;
+}
+
+export interface PreviewOptions {
+  readonly editor: SheetEditor;
+  readonly sceneBuilder: SceneBuilder;
+  readonly resources: InkResources;
+  readonly viewport: Viewport;
+  /** The part of the screen that no tool bar covers. */
+  readonly area: Bounds;
+  readonly pixelRatio: number;
+}
+
+/** Draws from the elements, since magnified tiles would blur the point that the user aims at. */
+function drawSharpSheet(canvas: SkCanvas, view: SheetView, options: PreviewOptions): void {
+  const { editor, sceneBuilder, resources } = options;
+  const { sheet } = editor;
+  drawPaper(canvas, sheet.paper && getPaperBounds(sheet.paper));
+  sceneBuilder.drawUnderlay(canvas, view);
+  const layers = sheet.layers
+    .filter((layer) => layer.visible)
+    .map((layer) => ({ ...layer, elements: editor.findElements(layer.id, view.bounds) }));
+  Array.from(drawLayers(canvas, layers, { resources, scale: sheet, pixelScale: view.pixelScale }));
+}
+
+export function recordPreview(preview: ToolPreview, options: PreviewOptions): PreviewPictures {
+  const { sceneBuilder, resources, viewport, area, pixelRatio } = options;
+  const { ink = [], overlay = [], readout, magnifierPoint } = preview;
+  const view = magnifierPoint && getMagnifiedView(magnifierPoint, viewport.scale, pixelRatio);
+  sceneBuilder.setMagnifiedView(view ?? null);
+  return {
+    ink: recordPicture((canvas) => drawPrimitives(canvas, ink, resources)),
+    overlay: recordPicture((canvas) => {
+      drawPrimitives(canvas, overlay, resources);
+      concatMatrix(canvas, invertMatrix(getPlacementMatrix(viewport)));
+      if (readout) {
+        drawReadout(canvas, readout.text, getScreenPoint(viewport, readout.point), area, resources);
+      }
+      if (magnifierPoint && view) {
+        drawMagnifier(canvas, magnifierPoint, options, () => drawSharpSheet(canvas, view, options));
+      }
+    }),
+  };
+}
