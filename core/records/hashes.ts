@@ -4,7 +4,11 @@ import Joi from 'joi';
 
 export const hashSchema = Joi.string().pattern(/^[0-9a-f]{64}$/);
 
+export function hashBytes(bytes: Uint8Array): string {
+  return bytesToHex(sha256(bytes));
+}
+
 /** Returns the SHA-256 that names a blob, in hexadecimal. */
 export function hashText(text: string): string {
-  return bytesToHex(sha256(utf8ToBytes(text)));
+  return hashBytes(utf8ToBytes(text));
 }

@@ -1,7 +1,7 @@
+import { bstr as computeCrc32 } from 'crc-32';
 import type { Schema } from 'joi';
 
-const CHECKSUM_LENGTH = 16;
-const CHECKSUM_MODULUS = 2 ** 32 - 5;
+const CHECKSUM_LENGTH = 8;
 
 /** Stored data is missing, torn or invalid. */
 export class CorruptRecordError extends Error {
@@ -13,17 +13,9 @@ export class NewerVersionError extends Error {
   override name = 'NewerVersionError';
 }
 
-/** A Fletcher checksum. Without a JIT it is many times faster than SHA-256. */
+/** Detects a torn or damaged value. Without a JIT it is many times faster than SHA-256. */
 function computeChecksum(text: string): string {
-  let sum = 1;
-  let weightedSum = 0;
-  for (let index = 0, { length } = text; index < length; index++) {
-    sum += text.charCodeAt(index);
-    weightedSum += sum;
-  }
-  return [sum, weightedSum]
-    .map((value) => (value % CHECKSUM_MODULUS).toString(16).padStart(CHECKSUM_LENGTH / 2, '0'))
-    .join('');
+  return (computeCrc32(text) >>> 0).toString(16).padStart(CHECKSUM_LENGTH, '0');
 }
 
 /** JSON in ASCII only, so its length is its size in bytes and it can be split at any index. */

@@ -1,21 +1,8 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex } from '@noble/hashes/utils.js';
-
 import type { FilePath, FileStore } from '@/services/files/FileStore';
+import type { Hashing } from '@/services/hashing/Hashing';
 import { createTaskQueue } from '@/utils/createTaskQueue';
-import { runInSlices } from '@/utils/runInSlices';
 
-const HASH_STEP_BYTE_COUNT = 16_384;
 const ASSET_ID_PATTERN = /^[0-9a-f]{64}$/;
-
-function* hashBytes(bytes: Uint8Array): Generator<void, string> {
-  const hash = sha256.create();
-  for (let offset = 0; offset < bytes.length; offset += HASH_STEP_BYTE_COUNT) {
-    hash.update(bytes.subarray(offset, offset + HASH_STEP_BYTE_COUNT));
-    yield;
-  }
-  return bytesToHex(hash.digest());
-}
 
 /** Immutable files, each named by its SHA-256. */
 export class AssetStore {
@@ -25,6 +12,7 @@ export class AssetStore {
 
   constructor(
     private readonly files: FileStore,
+    private readonly hashing: Hashing,
     private readonly directory: FilePath,
   ) {}
 
@@ -36,8 +24,12 @@ export class AssetStore {
     assetIds.forEach((assetId) => this.retainedIds.add(assetId));
   }
 
+  isRetained(assetId: string): boolean {
+    return this.retainedIds.has(assetId);
+  }
+
   async add(bytes: Uint8Array): Promise<string> {
-    const assetId = await runInSlices(hashBytes(bytes));
+    const assetId = await this.hashing.computeSha256(bytes);
     const path = this.getPath(assetId);
     this.retain([assetId]);
     await this.enqueue(async () => {
@@ -46,16 +38,13 @@ export class AssetStore {
     return assetId;
   }
 
-  /** Removes the assets that are neither in `referencedIds` nor retained, and returns the others. */
-  removeUnreferenced(referencedIds: ReadonlySet<string>): Promise<string[]> {
+  removeUnreferenced(referencedIds: ReadonlySet<string>): Promise<void> {
     return this.enqueue(async () => {
       const names = await this.files.list(this.directory);
-      const keptIds: string[] = [];
       for (const assetId of names.filter((name) => ASSET_ID_PATTERN.test(name))) {
-        if (referencedIds.has(assetId) || this.retainedIds.has(assetId)) keptIds.push(assetId);
-        else await this.files.remove(this.getPath(assetId));
+        if (referencedIds.has(assetId) || this.isRetained(assetId)) continue;
+        await this.files.remove(this.getPath(assetId));
       }
-      return keptIds;
     });
   }
 }

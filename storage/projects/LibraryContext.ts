@@ -1,7 +1,9 @@
+import { hashBytes } from '@/core/records/hashes';
 import type { ProjectSnapshot, SheetEntry } from '@/core/records/projectSnapshot';
 import { getAssetIds } from '@/core/records/sheetProperties';
 import type { Tier } from '@/core/tiers/tiers';
 import type { FilePath, FileStore } from '@/services/files/FileStore';
+import type { Hashing } from '@/services/hashing/Hashing';
 import type { KeyValueStore } from '@/services/keyValue/KeyValueStore';
 import { BlobStore } from '@/storage/records/BlobStore';
 import { toSaveError } from '@/storage/records/storageErrors';
@@ -10,6 +12,7 @@ import { createTaskQueue } from '@/utils/createTaskQueue';
 
 import { AssetStore } from './AssetStore';
 import { Autosaver, getSheetKey } from './Autosaver';
+import { GarbageCollector } from './GarbageCollector';
 import { ProjectLimitError } from './Library';
 import type { ProjectStore } from './ProjectStore';
 import { SheetStore } from './SheetStore';
@@ -21,7 +24,14 @@ export interface LibraryOptions {
   readonly namespace: string;
   readonly getTier: () => Tier;
   readonly now?: () => number;
+  /** Defaults to SHA-256 in JavaScript, which takes seconds for a large asset on Hermes. */
+  readonly hashing?: Hashing;
 }
+
+const JAVASCRIPT_HASHING: Hashing = { computeSha256: async (bytes) => hashBytes(bytes) };
+
+/** Each autosave leaves its previous chunk and manifest behind. */
+const AUTOSAVES_PER_COLLECTION = 200;
 
 /** The stores of one namespace, and the steps that the library's commands share. */
 export class LibraryContext {
@@ -29,6 +39,7 @@ export class LibraryContext {
   readonly sheets: SheetStore;
   readonly assets: AssetStore;
   readonly autosaver: Autosaver;
+  readonly garbageCollector = new GarbageCollector(this);
   readonly cacheDirectory: FilePath;
   readonly now: () => number;
   /** Lists of entries whose blobs garbage collection keeps although no project names them. */
@@ -36,20 +47,27 @@ export class LibraryContext {
   /** By sheet key: edits whose sheet was deleted before they were saved, for undoing the deletion. */
   readonly detachedSheets = new Map<string, Sheet>();
   private readonly enqueue = createTaskQueue();
+  private autosaveCount = 0;
 
   constructor(
     readonly options: LibraryOptions,
     readonly projects: ProjectStore,
   ) {
-    const { keyValue, files, namespace, now = () => Date.now() } = options;
+    const {
+      keyValue,
+      files,
+      namespace,
+      hashing = JAVASCRIPT_HASHING,
+      now = () => Date.now(),
+    } = options;
     this.blobs = new BlobStore(keyValue, `${namespace}/blobs/`);
     this.sheets = new SheetStore(this.blobs);
-    this.assets = new AssetStore(files, `documents/${namespace}/assets`);
+    this.assets = new AssetStore(files, hashing, `documents/${namespace}/assets`);
     this.cacheDirectory = `cache/${namespace}`;
     this.now = now;
     this.autosaver = new Autosaver(
       (projectId, sheet) => this.runExclusive(() => this.saveSheet(projectId, sheet)),
-      (saveError) => projects.state.setState({ saveError }),
+      (saveError) => this.reportAutosave(saveError),
     );
   }
 
@@ -86,6 +104,15 @@ export class LibraryContext {
   scheduleSave(projectId: string, sheet: Sheet): void {
     this.assets.retain(getAssetIds(sheet));
     this.autosaver.schedule(projectId, sheet);
+  }
+
+  private reportAutosave(saveError: string | null): void {
+    const isFirstFailure = saveError !== null && this.projects.state.getState().saveError === null;
+    this.projects.state.setState({ saveError });
+    // After a failure, a collection may free the space that the retry needs.
+    if (isFirstFailure || ++this.autosaveCount % AUTOSAVES_PER_COLLECTION === 0) {
+      void this.garbageCollector.collect();
+    }
   }
 
   private async saveSheet(projectId: string, sheet: Sheet): Promise<void> {

@@ -18,6 +18,7 @@ export async function createLibrary(options: LibraryOptions): Promise<Library> {
     ...createSheetCommands(context),
     scheduleSave: (projectId, sheet) => context.scheduleSave(projectId, sheet),
     flushPendingSaves: () => context.autosaver.flush(),
+    collectGarbage: () => context.garbageCollector.collect(),
     addAsset: (bytes) =>
       context.assets.add(bytes).catch((error: unknown) => Promise.reject(toSaveError(error))),
     getAssetPath: (assetId) => context.assets.getPath(assetId),

@@ -83,6 +83,7 @@ export function createProjectCommands(context: LibraryContext): ProjectCommands 
           throw new UserFacingError('Only a project in Recently deleted can be deleted for good.');
         }
         await projects.remove(projectId);
+        void context.garbageCollector.collect();
       }),
   };
 }
