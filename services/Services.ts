@@ -2,6 +2,7 @@ import type { Billing } from './billing/Billing';
 import type { FileStore } from './files/FileStore';
 import type { Fonts } from './fonts/Fonts';
 import type { Haptics } from './haptics/Haptics';
+import type { Hashing } from './hashing/Hashing';
 import type { ImageDecoder } from './images/ImageDecoder';
 import type { KeyValueStore } from './keyValue/KeyValueStore';
 import type { Permissions } from './permissions/Permissions';
@@ -14,6 +15,7 @@ export interface Services {
   readonly files: FileStore;
   readonly fonts: Fonts;
   readonly haptics: Haptics;
+  readonly hashing: Hashing;
   readonly imageDecoder: ImageDecoder;
   readonly keyValue: KeyValueStore;
   readonly permissions: Permissions;

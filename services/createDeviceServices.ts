@@ -2,6 +2,7 @@ import { createUnavailableBilling } from './billing/createUnavailableBilling';
 import { createDeviceFileStore } from './files/createDeviceFileStore';
 import { createBundledFonts } from './fonts/createBundledFonts';
 import { createDeviceHaptics } from './haptics/createDeviceHaptics';
+import { createDeviceHashing } from './hashing/createDeviceHashing';
 import { createDeviceImageDecoder } from './images/createDeviceImageDecoder';
 import { createDeviceKeyValueStore } from './keyValue/createDeviceKeyValueStore';
 import { createDevicePermissions } from './permissions/createDevicePermissions';
@@ -16,6 +17,7 @@ export function createDeviceServices(): Services {
     files,
     fonts: createBundledFonts(files),
     haptics: createDeviceHaptics(),
+    hashing: createDeviceHashing(),
     imageDecoder: createDeviceImageDecoder(),
     keyValue: createDeviceKeyValueStore(),
     permissions: createDevicePermissions(),

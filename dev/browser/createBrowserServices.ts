@@ -1,3 +1,4 @@
+import { hashBytes } from '@/core/records/hashes';
 import { createFakeBilling } from '@/dev/fakes/createFakeBilling';
 import { createBundledFonts } from '@/services/fonts/createBundledFonts';
 import type { Services } from '@/services/Services';
@@ -18,6 +19,7 @@ export function createBrowserServices(): Services {
     files,
     fonts: createBundledFonts(files),
     haptics: { play: (feedback) => void controls.events.push(`haptics:${feedback}`) },
+    hashing: { computeSha256: async (bytes) => hashBytes(bytes) },
     imageDecoder: createBrowserImageDecoder(),
     keyValue: createBrowserKeyValueStore(controls),
     permissions: {

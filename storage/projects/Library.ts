@@ -45,7 +45,7 @@ export interface Library {
 
   /** Returns the latest state, unsaved edits included. */
   loadSheet(projectId: string, sheetId: string): Promise<Sheet>;
-  /** Autosaves `sheet`. A failure sets `saveError` and is retried. */
+  /** Autosaves all of `sheet` but its name. A failure sets `saveError` and is retried. */
   scheduleSave(projectId: string, sheet: Sheet): void;
   /** Saves everything that is scheduled. Resolves to whether all of it is stored. */
   flushPendingSaves(): Promise<boolean>;
@@ -53,6 +53,15 @@ export interface Library {
   /** Stores the bytes as a file and returns their asset id. */
   addAsset(bytes: Uint8Array): Promise<string>;
   getAssetPath(assetId: string): FilePath;
-  /** A directory for this account's derived files, such as thumbnails and underlay tiles. */
+  /**
+   * A directory for this account's derived files. An entry `<kind>/<name>` whose name contains an
+   * asset id or a `contentVersion` is removed once no sheet has that value.
+   */
   readonly cacheDirectory: FilePath;
+
+  /**
+   * Purges the expired projects of "Recently deleted", then removes what no sheet needs. Safe
+   * during any other call. Never rejects: it resolves to whether it completed.
+   */
+  collectGarbage(): Promise<boolean>;
 }
