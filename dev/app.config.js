@@ -1,3 +1,4 @@
+/* global __dirname */
 const { getConfig } = require('expo/config');
 const { resolve } = require('node:path');
 

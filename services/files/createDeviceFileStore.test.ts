@@ -85,6 +85,16 @@ it('escapes a file name in its URI', async () => {
   expect(actual).toBe(`${Paths.cache.uri}Plan%20%232%20at%2050%25%3F.pdf`);
 });
 
+it("escapes the characters that Android's URI parser rejects", async () => {
+  const actual = new File(await files.getUri('cache/[A]|^.pdf')).uri;
+  expect(actual).toBe(`${Paths.cache.uri}%5BA%5D%7C%5E.pdf`);
+});
+
+it('lists a name as it was written', async () => {
+  await files.write('documents/assets/Кухня [A] 50%.pdf', BYTES);
+  expect(await files.list('documents/assets')).toEqual(['Кухня [A] 50%.pdf']);
+});
+
 it('reads a file by its URI', async () => {
   await files.write('documents/assets/plan', BYTES);
   expect(await files.readUri(await files.getUri('documents/assets/plan'))).toEqual(BYTES);

@@ -5,14 +5,16 @@ import { createId } from '@/utils/createId';
 import type { FilePath, FileStore, FileWriter } from './FileStore';
 
 /** The roots are read on each call, because their absolute paths differ between installs. */
-function getSegments(path: FilePath): [Directory, ...string[]] {
+function resolveUri(path: string): string {
   const [root, ...names] = path.split('/').filter(Boolean);
   if (names.includes('..')) throw new RangeError(`path must not contain "..", got "${path}"`);
-  return [root === 'documents' ? Paths.document : Paths.cache, ...names];
+  const rootDirectory = root === 'documents' ? Paths.document : Paths.cache;
+  // `Paths.join` leaves [ ] | and ^ unescaped, which Android's URI parser rejects.
+  return [rootDirectory.uri.replace(/\/$/, ''), ...names.map(encodeURIComponent)].join('/');
 }
 
-const getFile = (path: FilePath): File => new File(...getSegments(path));
-const getDirectory = (path: FilePath): Directory => new Directory(...getSegments(path));
+const getFile = (path: FilePath): File => new File(resolveUri(path));
+const getDirectory = (path: string): Directory => new Directory(resolveUri(path));
 
 /** Writes are not atomic, so the bytes go to a temporary file that is then moved into place. */
 async function createWriter(path: FilePath): Promise<FileWriter> {
@@ -34,7 +36,8 @@ async function createWriter(path: FilePath): Promise<FileWriter> {
     append: async (bytes) => handle.writeBytes(bytes),
     async finish() {
       closeHandle();
-      destination.parentDirectory.create({ intermediates: true, idempotent: true });
+      const parentPath = path.slice(0, path.lastIndexOf('/'));
+      getDirectory(parentPath).create({ intermediates: true, idempotent: true });
       await temporaryFile.move(destination, { overwrite: true });
     },
     async abort() {
@@ -76,7 +79,7 @@ export function createDeviceFileStore(): FileStore {
       const directory = getDirectory(path);
       return directory.exists ? directory.list().map((entry) => entry.name) : [];
     },
-    getUri: async (path) => getFile(path).uri,
+    getUri: async (path) => resolveUri(path),
     readUri: async (uri) => new File(uri).bytes(),
   };
 }
