@@ -1,0 +1,76 @@
+import type { StackScreenProps } from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ExportNoticeCard } from '@/components/export/ExportNoticeCard';
+import { ExportOptions } from '@/components/export/ExportOptions';
+import { ExportPreview } from '@/components/export/ExportPreview';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ProgressDialog } from '@/components/ui/ProgressDialog';
+import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { SPACING } from '@/constants/theme';
+import { useExportLogic } from '@/hooks/export/useExportLogic';
+import type { RootStackParams } from '@/types/navigation';
+
+type ExportScreenProps = StackScreenProps<RootStackParams, 'Export'>;
+
+export function ExportScreen({ route, navigation }: ExportScreenProps): ReactElement {
+  const logic = useExportLogic(route.params);
+  const { format, notice, progress } = logic;
+  const { width, height } = useWindowDimensions();
+  const isSideBySide = width > height;
+
+  if (logic.sheets.length === 0) {
+    return (
+      <Screen>
+        <ScreenHeader isModal title="Export" />
+        <EmptyState
+          icon="file-hidden"
+          title="Nothing to export yet"
+          message="Add a sheet to this project first."
+        >
+          <Button label="Back to project" onPress={navigation.goBack} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader isModal title="Export" />
+      <View style={styles.body}>
+        {isSideBySide && <ExportPreview logic={logic} style={styles.sidePreview} />}
+        <View style={[styles.controls, isSideBySide && styles.sideControls]}>
+          <ScrollView contentContainerStyle={styles.options}>
+            {!isSideBySide && <ExportPreview logic={logic} style={styles.topPreview} />}
+            {notice && <ExportNoticeCard {...notice} />}
+            <ExportOptions logic={logic} />
+          </ScrollView>
+          <Button
+            icon="export-variant"
+            label={`Share ${format.label}`}
+            isDisabled={!logic.canShare}
+            onPress={logic.share}
+          />
+        </View>
+      </View>
+      {progress !== null && (
+        <ProgressDialog
+          title={`Preparing the ${format.label}`}
+          fraction={progress === 0 ? null : progress}
+          onCancel={logic.cancelExport}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, padding: SPACING.lg, paddingTop: 0, flexDirection: 'row', gap: SPACING.xl },
+  sidePreview: { flex: 1 },
+  topPreview: { flexGrow: 1, minHeight: 236 },
+  controls: { flex: 1, gap: SPACING.md },
+  sideControls: { maxWidth: 380 },
+  options: { flexGrow: 1, gap: SPACING.md },
+});

@@ -1,0 +1,102 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { getPaperLabel } from '@/core/document/papers';
+import { formatRatio } from '@/core/units/formatScale';
+import { EXPORT_FORMATS } from '@/formats/export/exportFormats';
+import type { ExportLogic } from '@/hooks/export/useExportLogic';
+import { useFeatureGate } from '@/hooks/tiers/useFeatureGate';
+
+import { PaperDialog } from './PaperDialog';
+import { ResolutionDialog } from './ResolutionDialog';
+import { ScaleDialog } from './ScaleDialog';
+import { SheetsDialog } from './SheetsDialog';
+
+const DIALOGS = {
+  sheets: SheetsDialog,
+  paper: PaperDialog,
+  scale: ScaleDialog,
+  resolution: ResolutionDialog,
+};
+
+function describeSheets({ sheets, selectedIds }: ExportLogic): string | undefined {
+  if (selectedIds.length === 1) return sheets.find(({ id }) => id === selectedIds[0])?.name;
+  const isAllSelected = selectedIds.length === sheets.length;
+  return isAllSelected ? `All ${sheets.length}` : `${selectedIds.length} of ${sheets.length}`;
+}
+
+function describePaper({ page, pageOptions }: ExportLogic): string {
+  const paper = page?.status === 'ready' ? page.paper : (pageOptions.paper ?? page?.source.paper);
+  return paper ? getPaperLabel(paper) : 'Automatic';
+}
+
+function describeScale({ page, pageOptions }: ExportLogic): string | undefined {
+  if (!page) return undefined;
+  const { scaleRatio, units } = page.source;
+  if (scaleRatio === null) return 'Not to scale';
+  return page.status === 'ready' && page.printedRatio !== null
+    ? `${formatRatio(page.printedRatio, units)}, true to size`
+    : formatRatio(pageOptions.scaleRatio ?? scaleRatio, units);
+}
+
+export function ExportOptions({ logic }: { logic: ExportLogic }): ReactElement {
+  const { format, pageOptions, changePageOptions } = logic;
+  const { isLocked } = useFeatureGate();
+  const [dialogName, setDialogName] = useState<keyof typeof DIALOGS | null>(null);
+  const Dialog = dialogName && DIALOGS[dialogName];
+  const hasScaledSheet = logic.sheets.some(
+    ({ id, scaleRatio }) => scaleRatio !== null && logic.selectedIds.includes(id),
+  );
+
+  return (
+    <View>
+      <SegmentedControl
+        label="Format"
+        segments={EXPORT_FORMATS.map((value) => ({
+          value,
+          label: value.label,
+          isLocked: isLocked(value.feature),
+        }))}
+        value={format}
+        onChange={logic.selectFormat}
+      />
+      <ListRow label="Sheets" value={describeSheets(logic)} onPress={() => setDialogName('sheets')} />
+      <ListRow label="Paper" value={describePaper(logic)} onPress={() => setDialogName('paper')} />
+      <ListRow
+        label="Scale"
+        value={describeScale(logic)}
+        onPress={hasScaledSheet ? () => setDialogName('scale') : undefined}
+      />
+      {format.raster && (
+        <ListRow
+          label="Resolution"
+          value={`${logic.dpi} dpi`}
+          onPress={() => setDialogName('resolution')}
+        />
+      )}
+      <SwitchRow
+        label="Title block"
+        value={pageOptions.hasTitleBlock}
+        onChange={(hasTitleBlock) => changePageOptions({ hasTitleBlock })}
+      />
+      {hasScaledSheet && (
+        <SwitchRow
+          label="Scale bar"
+          value={pageOptions.hasScaleBar}
+          onChange={(hasScaleBar) => changePageOptions({ hasScaleBar })}
+        />
+      )}
+      {format.raster?.hasAlpha && (
+        <SwitchRow
+          label="Transparent background"
+          value={logic.isTransparent}
+          onChange={logic.setIsTransparent}
+        />
+      )}
+      {Dialog && <Dialog logic={logic} onClose={() => setDialogName(null)} />}
+    </View>
+  );
+}

@@ -1,0 +1,126 @@
+import { findPaperSize, getPaperName } from '@/core/document/papers';
+import { getContentBounds, getPaperBounds } from '@/core/document/sheetBounds';
+import { doBoundsIntersect, transformBounds } from '@/core/geometry/bounds';
+import { getPlacementMatrix, invertMatrix } from '@/core/geometry/matrix';
+import { formatRatio } from '@/core/units/formatScale';
+import { getScalePresets } from '@/core/units/scalePresets';
+import type { Paper, Sheet } from '@/types/document';
+import type { Bounds } from '@/types/geometry';
+import type { Primitive } from '@/types/primitives';
+import type { Units } from '@/types/units';
+
+import { getBorderBounds } from './frameGeometry';
+import type { LayoutResult, PageOptions, PageSource, SetContext } from './PageLayout';
+import { placeDrawing, type PlacedDrawing } from './placeDrawing';
+import { getScaleBarPrimitives } from './scaleBarPrimitives';
+import { getTitleBlockCells, getTitleBlockPrimitives } from './titleBlock';
+
+interface ScaledDrawing extends PlacedDrawing {
+  readonly printedRatio: number | null;
+}
+
+/** Ink beside a sheet's paper is not printed. */
+function getPrintableBounds(sheet: Sheet): Bounds | null {
+  const content = getContentBounds(sheet);
+  if (!content || !sheet.paper) return content;
+  const paper = getPaperBounds(sheet.paper);
+  if (!doBoundsIntersect(content, paper)) return null;
+  return {
+    minX: Math.max(content.minX, paper.minX),
+    minY: Math.max(content.minY, paper.minY),
+    maxX: Math.min(content.maxX, paper.maxX),
+    maxY: Math.min(content.maxY, paper.maxY),
+  };
+}
+
+export function createPageSource(sheet: Sheet, sheetNumber: number): PageSource {
+  const { id: sheetId, name, paper, scaleRatio, units } = sheet;
+  const contentBounds = getPrintableBounds(sheet);
+  return { sheetId, name, paper, scaleRatio, units, contentBounds, sheetNumber };
+}
+
+/** The standard ratios that print smaller than `ratio` does, nearest first. */
+export function getReducedRatios(ratio: number, units: Units): number[] {
+  return getScalePresets(units)
+    .map((preset) => preset.ratio)
+    .filter((candidate) => candidate > ratio);
+}
+
+/** Null when the drawing does not fit the paper at any ratio that `options` allows. */
+export function fitDrawing(source: PageSource, options: PageOptions): ScaledDrawing | null {
+  if (source.scaleRatio === null) {
+    const placed = placeDrawing(source, null, { ...options, hasScaleBar: false });
+    return placed && { ...placed, printedRatio: null };
+  }
+  const requestedRatio = options.scaleRatio ?? source.scaleRatio;
+  const reducedRatios = options.isReducedToFit ? getReducedRatios(requestedRatio, source.units) : [];
+  for (const printedRatio of [requestedRatio, ...reducedRatios]) {
+    const placed = placeDrawing(source, source.scaleRatio / printedRatio, options);
+    if (placed) return { ...placed, printedRatio };
+  }
+  return null;
+}
+
+function formatPrintedScale(printedRatio: number | null, units: Units, paper: Paper): string {
+  if (printedRatio === null) return 'Not to scale';
+  const paperText = findPaperSize(paper) ? getPaperName(paper) : 'full size';
+  return `${formatRatio(printedRatio, units)} at ${paperText}`;
+}
+
+function getFramePrimitives(
+  { paper, frame, printedRatio }: ScaledDrawing,
+  source: PageSource,
+  options: PageOptions,
+  context: SetContext,
+): Primitive[] {
+  if (frame.kind === 'none') return [];
+  const border = getBorderBounds(frame, paper);
+  // Without a title block, the bar takes the place of the column's lowest cell.
+  const scaleBarCell =
+    frame.kind === 'scaleBar'
+      ? getTitleBlockCells({ ...frame, kind: 'column' }, border).sheetNumber
+      : getTitleBlockCells(frame, border).scaleBar;
+  const scaleBar =
+    options.hasScaleBar && printedRatio !== null
+      ? getScaleBarPrimitives(scaleBarCell, frame.unitPx, printedRatio, source.units)
+      : [];
+  if (frame.kind === 'scaleBar') return scaleBar;
+
+  const text = {
+    projectName: context.projectName,
+    sheetName: source.name,
+    scale: formatPrintedScale(printedRatio, source.units, paper),
+    date: context.dateText,
+    sheetNumber: `${source.sheetNumber} / ${context.sheetCount}`,
+  };
+  return [...getTitleBlockPrimitives(frame, border, text, context.measureText), ...scaleBar];
+}
+
+export function isEmptyPage(source: PageSource): boolean {
+  return !source.paper && !source.contentBounds;
+}
+
+export function layOutPage(
+  source: PageSource,
+  options: PageOptions,
+  context: SetContext,
+): LayoutResult {
+  if (isEmptyPage(source)) return { status: 'empty', source };
+  const drawing = fitDrawing(source, options);
+  if (!drawing) return { status: 'overflow', source };
+
+  const { paper, placement, printedRatio, frame } = drawing;
+  const isFrameRequested = options.hasTitleBlock || (options.hasScaleBar && printedRatio !== null);
+  return {
+    status: 'ready',
+    source,
+    paper,
+    placement,
+    printedRatio,
+    sheetBounds: source.paper
+      ? getPaperBounds(source.paper)
+      : transformBounds(getPaperBounds(paper), invertMatrix(getPlacementMatrix(placement))),
+    framePrimitives: getFramePrimitives(drawing, source, options, context),
+    isFrameOmitted: isFrameRequested && frame.kind === 'none',
+  };
+}

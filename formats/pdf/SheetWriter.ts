@@ -1,0 +1,75 @@
+import type { PDFRef } from '@cantoo/pdf-lib';
+
+import { getElementBounds, getElementPrimitives } from '@/core/elements/elements';
+import { doBoundsIntersect } from '@/core/geometry/bounds';
+import { getPlacementMatrix } from '@/core/geometry/matrix';
+import type { ExportJob } from '@/formats/export/Exporter';
+import { hasMultiplyInk } from '@/rendering/drawLayers';
+import type { Layer, Sheet, Underlay } from '@/types/document';
+import type { Bounds } from '@/types/geometry';
+import { runInSlices } from '@/utils/runInSlices';
+
+import { embedUnderlay } from './embedUnderlay';
+import { FormWriter } from './FormWriter';
+import type { OptionalContent } from './OptionalContent';
+import type { PdfResources } from './PdfResources';
+import { writePrimitive } from './writePrimitive';
+
+/** Turns the sheets of one document into forms in sheet pixels. */
+export class SheetWriter {
+  /** By asset id, so that sheets over one image share it. */
+  private readonly underlayRefs = new Map<string, PDFRef>();
+
+  constructor(
+    private readonly resources: PdfResources,
+    private readonly optionalContent: OptionalContent,
+    private readonly job: ExportJob,
+  ) {}
+
+  /** Returns a form of the visible underlay and layers within `bounds`. */
+  async writeSheet(sheet: Sheet, bounds: Bounds): Promise<PDFRef> {
+    const form = new FormWriter(this.resources.context);
+    if (sheet.underlay?.visible) {
+      form.paintObject(await this.writeUnderlay(sheet.underlay, bounds), {});
+    }
+    for (const layer of sheet.layers) {
+      if (!layer.visible || layer.elements.length === 0) continue;
+      const ref = await runInSlices(this.writeLayer(sheet, layer, bounds), this.job.signal);
+      const state = this.resources.getGraphicsState(layer.opacity / 100, layer.blend);
+      form.paintObject(ref, { state });
+    }
+    return form.finish(bounds);
+  }
+
+  private async writeUnderlay(underlay: Underlay, bounds: Bounds): Promise<PDFRef> {
+    const { context } = this.resources;
+    const ref =
+      this.underlayRefs.get(underlay.assetId) ?? (await embedUnderlay(context, underlay, this.job));
+    this.underlayRefs.set(underlay.assetId, ref);
+    const form = new FormWriter(context);
+    form.paintObject(ref, {
+      matrix: getPlacementMatrix(underlay.placement),
+      state: this.resources.getGraphicsState(underlay.opacity / 100, 'normal'),
+    });
+    return form.finish(bounds, { OC: this.optionalContent.getGroup('Underlay') });
+  }
+
+  private *writeLayer(sheet: Sheet, layer: Layer, bounds: Bounds): Generator<void, PDFRef> {
+    const form = new FormWriter(this.resources.context);
+    const elements = layer.elements.flat();
+    for (const element of elements) {
+      if (!doBoundsIntersect(getElementBounds(element, sheet), bounds)) continue;
+      for (const primitive of getElementPrimitives(element, sheet)) {
+        writePrimitive(form, primitive, this.resources);
+      }
+      yield;
+    }
+    // The same three cases as rendering/saveLayerGroup.ts.
+    const isGroup = layer.opacity < 100 || layer.blend !== 'normal';
+    const isIsolated = layer.blend !== 'normal' || !hasMultiplyInk(elements);
+    return form.finish(bounds, {
+      OC: this.optionalContent.getGroup(layer.name),
+      Group: isGroup ? { S: 'Transparency', I: isIsolated } : undefined,
+    });
+  }
+}

@@ -1,0 +1,70 @@
+import {
+  concatTransformationMatrix,
+  drawObject,
+  PDFDocument,
+  popGraphicsState,
+  PrintScaling,
+  pushGraphicsState,
+  type PDFRef,
+} from '@cantoo/pdf-lib';
+
+import { getPaperBounds } from '@/core/document/sheetBounds';
+import type { PageLayout } from '@/core/export/PageLayout';
+import { getPlacementMatrix } from '@/core/geometry/matrix';
+import type { Exporter } from '@/formats/export/Exporter';
+import { throwIfAborted } from '@/utils/runInSlices';
+
+import { addBookmarks } from './addBookmarks';
+import { addMeasureViewport } from './addMeasureViewport';
+import { createPage, type SheetPage } from './createPage';
+import { FormWriter } from './FormWriter';
+import { OptionalContent } from './OptionalContent';
+import { PdfResources } from './PdfResources';
+import { SheetWriter } from './SheetWriter';
+import { writePrimitive } from './writePrimitive';
+
+const APP_NAME = 'Plumbleaf';
+
+function paintPage(
+  { page, matrix }: SheetPage,
+  layout: PageLayout,
+  sheetRef: PDFRef,
+  resources: PdfResources,
+): void {
+  const form = new FormWriter(resources.context);
+  form.paintObject(sheetRef, { matrix: getPlacementMatrix(layout.placement) });
+  for (const primitive of layout.framePrimitives) writePrimitive(form, primitive, resources);
+  page.pushOperators(
+    pushGraphicsState(),
+    concatTransformationMatrix(...matrix),
+    drawObject(page.node.newXObject('Sheet', form.finish(getPaperBounds(layout.paper)))),
+    popGraphicsState(),
+  );
+}
+
+export const exportPdf: Exporter = async (job, append) => {
+  const document = await PDFDocument.create();
+  const resources = await PdfResources.create(document.context, job.content.resources);
+  const optionalContent = new OptionalContent(document);
+  const sheetWriter = new SheetWriter(resources, optionalContent, job);
+
+  for (const [index, layout] of job.pages.entries()) {
+    throwIfAborted(job.signal);
+    const sheet = await job.content.loadSheet(layout.source.sheetId);
+    const sheetPage = createPage(document, layout);
+    paintPage(sheetPage, layout, await sheetWriter.writeSheet(sheet, layout.sheetBounds), resources);
+    addMeasureViewport(sheetPage, layout);
+    job.onProgress((index + 1) / job.pages.length);
+  }
+
+  await resources.embedFonts();
+  optionalContent.addToCatalog();
+  const sheetNames = job.pages.map((layout) => layout.source.name);
+  addBookmarks(document, sheetNames);
+  document.setTitle(job.title);
+  document.setCreator(APP_NAME);
+  document.setProducer(APP_NAME);
+  // Print dialogs otherwise default to "fit to page", which changes the scale.
+  document.catalog.getOrCreateViewerPreferences().setPrintScaling(PrintScaling.None);
+  await append(await document.save());
+};

@@ -1,0 +1,111 @@
+import { format as formatDate } from 'date-fns/format';
+import { useMemo, useState } from 'react';
+
+import { layOutPage } from '@/core/export/layOutPage';
+import type { LayoutResult, SetContext } from '@/core/export/PageLayout';
+import { getPageNotice } from '@/core/export/pageNotice';
+import type { ExportContent } from '@/formats/export/Exporter';
+import { findResolutionRefusal } from '@/formats/export/resolutionLimit';
+import { useLibraryState } from '@/hooks/app/useApp';
+import { measureTextWidth } from '@/rendering/drawText';
+import type { SheetSummary } from '@/types/document';
+import type { RootStackParams } from '@/types/navigation';
+
+import { useExportContent } from './useExportContent';
+import { useExportRun, type ExportRun } from './useExportRun';
+import { useExportSettings, type ExportSettings } from './useExportSettings';
+import { usePageSources } from './usePageSources';
+
+const NO_SHEETS: readonly SheetSummary[] = [];
+
+export interface ExportNotice {
+  readonly message: string;
+  /** Whether it prevents the export. */
+  readonly isBlocking: boolean;
+  readonly actions: readonly { readonly label: string; readonly onPress: () => void }[];
+}
+
+export interface ExportLogic extends ExportSettings, Omit<ExportRun, 'shareExport'> {
+  readonly content: ExportContent;
+  readonly sheets: readonly SheetSummary[];
+  readonly selectedIds: readonly string[];
+  /** The previewed page. Undefined while loading and after a failure. */
+  readonly page: LayoutResult | undefined;
+  readonly pageIndex: number;
+  readonly loadError: string | null;
+  readonly notice: ExportNotice | null;
+  readonly canShare: boolean;
+  selectSheets(sheetIds: readonly string[]): void;
+  showPage(pageIndex: number): void;
+  reloadSheets(): void;
+  share(): void;
+}
+
+export function useExportLogic({ projectId, sheetId }: RootStackParams['Export']): ExportLogic {
+  const projectName = useLibraryState((state) => state.projects[projectId]?.name ?? '');
+  const sheets = useLibraryState((state) => state.sheets[projectId] ?? NO_SHEETS);
+  const [selectedIds, setSelectedIds] = useState<readonly string[]>(() =>
+    sheetId ? [sheetId] : sheets.map((sheet) => sheet.id),
+  );
+  const [pageIndex, setPageIndex] = useState(0);
+  const [dateText] = useState(() => formatDate(Date.now(), 'd MMM yyyy'));
+  const content = useExportContent(projectId);
+  const settings = useExportSettings();
+  const { shareExport, ...run } = useExportRun();
+  const { sources, loadError } = usePageSources(content, sheets, selectedIds);
+  const { format, pageOptions, dpi, isTransparent } = settings;
+
+  const results = useMemo(() => {
+    const context: SetContext = {
+      projectName,
+      sheetCount: sheets.length,
+      dateText,
+      measureText: (text) => measureTextWidth(text, content.resources),
+    };
+    return (sources ?? []).map((source) => layOutPage(source, pageOptions, context));
+  }, [sources, pageOptions, projectName, sheets.length, dateText, content]);
+  const pages = results.filter((result) => result.status === 'ready');
+  const page = results.at(pageIndex);
+
+  function getNotice(): ExportNotice | null {
+    const overflow = results.find((result) => result.status === 'overflow');
+    const refusal = findResolutionRefusal(format, pages, dpi);
+    if (refusal && !overflow) {
+      const { message, maxDpi } = refusal;
+      const action = { label: `Use ${maxDpi} dpi`, onPress: () => settings.setDpi(maxDpi) };
+      return { message, isBlocking: true, actions: [action] };
+    }
+    const subject = overflow ?? page;
+    const notice = subject && sources && getPageNotice(subject, sources, pageOptions);
+    if (!notice) return null;
+    const actions = notice.offers.map(({ label, changes }) => ({
+      label,
+      onPress: () => settings.changePageOptions(changes),
+    }));
+    return { message: notice.message, isBlocking: overflow !== undefined, actions };
+  }
+  const notice = getNotice();
+
+  return {
+    ...settings,
+    ...run,
+    content,
+    sheets,
+    selectedIds,
+    page,
+    pageIndex,
+    loadError,
+    notice,
+    canShare: pages.length > 0 && !notice?.isBlocking,
+    selectSheets(sheetIds) {
+      setSelectedIds(sheetIds);
+      setPageIndex(0);
+    },
+    showPage: setPageIndex,
+    reloadSheets: () => setSelectedIds([...selectedIds]),
+    share() {
+      const title = pages.length === 1 ? `${projectName} - ${pages[0].source.name}` : projectName;
+      void shareExport(format, { title, pages, dpi, isTransparent, content });
+    },
+  };
+}

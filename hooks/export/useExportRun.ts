@@ -1,0 +1,48 @@
+import { useEffect, useRef, useState } from 'react';
+
+import type { ExportJob } from '@/formats/export/Exporter';
+import type { ExportFormat } from '@/formats/export/exportFormats';
+import { writeExportFile } from '@/formats/export/writeExportFile';
+import { useApp } from '@/hooks/app/useApp';
+import { getErrorMessage } from '@/utils/UserFacingError';
+
+type ExportRequest = Omit<ExportJob, 'signal' | 'onProgress'>;
+
+export interface ExportRun {
+  /** In 0..1 while a file is being written, and null otherwise. */
+  readonly progress: number | null;
+  shareExport(format: ExportFormat, request: ExportRequest): Promise<void>;
+  cancelExport(): void;
+}
+
+export function useExportRun(): ExportRun {
+  const { services, feedback } = useApp();
+  const [progress, setProgress] = useState<number | null>(null);
+  const controllerRef = useRef<AbortController | null>(null);
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  async function shareExport(format: ExportFormat, request: ExportRequest): Promise<void> {
+    if (controllerRef.current) return;
+    const controller = new AbortController();
+    controllerRef.current = controller;
+    setProgress(0);
+    try {
+      const job = { ...request, signal: controller.signal, onProgress: setProgress };
+      const { path, mimeType } = await writeExportFile(format, job, services.files);
+      setProgress(null);
+      await services.sharing.shareFile(path, mimeType);
+    } catch (error) {
+      if (controller.signal.aborted) return;
+      const message = getErrorMessage(error, `The ${format.label} could not be written.`);
+      void feedback
+        .requestConfirmation({ title: "Couldn't export", message, confirmLabel: 'Try again' })
+        .then((isConfirmed) => (isConfirmed ? shareExport(format, request) : undefined));
+    } finally {
+      controllerRef.current = null;
+      setProgress(null);
+    }
+  }
+
+  return { progress, shareExport, cancelExport: () => controllerRef.current?.abort() };
+}

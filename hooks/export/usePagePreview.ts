@@ -1,0 +1,41 @@
+import { useEffect, useState } from 'react';
+
+import type { PageLayout } from '@/core/export/PageLayout';
+import { MM_PER_UNIT } from '@/core/units/scale';
+import type { ExportContent } from '@/formats/export/Exporter';
+import { createPageRenderer } from '@/formats/raster/PageRenderer';
+import { getErrorMessage } from '@/utils/UserFacingError';
+
+const PREVIEW_SIDE_PX = 1400;
+
+type PagePreview = { readonly uri: string } | { readonly error: string };
+
+async function renderPreview(
+  page: PageLayout,
+  content: ExportContent,
+  signal: AbortSignal,
+): Promise<PagePreview> {
+  const dpi = (PREVIEW_SIDE_PX * MM_PER_UNIT.in) / Math.max(page.paper.widthMm, page.paper.heightMm);
+  try {
+    const renderer = await createPageRenderer(page, { content, dpi, isTransparent: false, signal });
+    const base64 = await renderer.render((image) => image.encodeToBase64());
+    return { uri: `data:image/png;base64,${base64}` };
+  } catch (error) {
+    return { error: getErrorMessage(error, "Couldn't draw the preview.") };
+  }
+}
+
+/** Draws `page` with the code that writes image files. Null until it is drawn. */
+export function usePagePreview(page: PageLayout, content: ExportContent): PagePreview | null {
+  const [rendered, setRendered] = useState<{ page: PageLayout; preview: PagePreview }>();
+
+  useEffect(() => {
+    const controller = new AbortController();
+    void renderPreview(page, content, controller.signal).then((preview) => {
+      if (!controller.signal.aborted) setRendered({ page, preview });
+    });
+    return () => controller.abort();
+  }, [page, content]);
+
+  return rendered?.page === page ? rendered.preview : null;
+}
