@@ -63,7 +63,11 @@ export function ExportOptions({ logic }: { logic: ExportLogic }): ReactElement {
         value={format}
         onChange={logic.selectFormat}
       />
-      <ListRow label="Sheets" value={describeSheets(logic)} onPress={() => setDialogName('sheets')} />
+      <ListRow
+        label="Sheets"
+        value={describeSheets(logic)}
+        onPress={() => setDialogName('sheets')}
+      />
       <ListRow label="Paper" value={describePaper(logic)} onPress={() => setDialogName('paper')} />
       <ListRow
         label="Scale"

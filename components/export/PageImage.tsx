@@ -15,14 +15,18 @@ interface PageImageProps {
 }
 
 export function PreviewSpinner(): ReactElement {
-  return <ActivityIndicator aria-label="Drawing the preview" color={COLORS.link} style={styles.fill} />;
+  return (
+    <ActivityIndicator aria-label="Drawing the preview" color={COLORS.link} style={styles.fill} />
+  );
 }
 
 export function PageImage({ page, content }: PageImageProps): ReactElement {
   const preview = usePagePreview(page, content);
   if (!preview) return <PreviewSpinner />;
   if ('error' in preview) {
-    return <PreviewMessage icon="image-broken-variant" title="No preview" message={preview.error} />;
+    return (
+      <PreviewMessage icon="image-broken-variant" title="No preview" message={preview.error} />
+    );
   }
   return (
     <Image

@@ -22,7 +22,9 @@ const ORIENTATION_SEGMENTS: readonly Segment<Orientation>[] = [
 
 function describeSize({ series, shortSideMm, longSideMm }: PaperSize): string {
   const units = series === 'iso' ? 'mm' : 'in';
-  const sides = [shortSideMm, longSideMm].map((side) => Number((side / MM_PER_UNIT[units]).toFixed(1)));
+  const sides = [shortSideMm, longSideMm].map((side) =>
+    Number((side / MM_PER_UNIT[units]).toFixed(1)),
+  );
   return `${sides.join(' × ')} ${units}`;
 }
 

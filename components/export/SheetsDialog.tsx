@@ -14,7 +14,9 @@ export function SheetsDialog({ logic, onClose }: OptionDialogProps): ReactElemen
   const [sheetIds, setSheetIds] = useState(logic.selectedIds);
   const isAllSelected = sheetIds.length === sheets.length;
   const toggleSheet = (id: string): void =>
-    setSheetIds(sheetIds.includes(id) ? sheetIds.filter((other) => other !== id) : [...sheetIds, id]);
+    setSheetIds(
+      sheetIds.includes(id) ? sheetIds.filter((other) => other !== id) : [...sheetIds, id],
+    );
   const applySelection = (): void => {
     logic.selectSheets(sheetIds);
     onClose();

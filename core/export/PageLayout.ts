@@ -3,7 +3,10 @@ import type { Bounds, Placement } from '@/types/geometry';
 import type { Primitive, TextPrimitive } from '@/types/primitives';
 
 /** What the layout needs to know about a sheet, so that a set need not stay in memory. */
-export interface PageSource extends Pick<SheetProperties, 'name' | 'paper' | 'scaleRatio' | 'units'> {
+export interface PageSource extends Pick<
+  SheetProperties,
+  'name' | 'paper' | 'scaleRatio' | 'units'
+> {
   readonly sheetId: string;
   /** Null when nothing is visible. */
   readonly contentBounds: Bounds | null;

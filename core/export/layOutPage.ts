@@ -53,7 +53,9 @@ export function fitDrawing(source: PageSource, options: PageOptions): ScaledDraw
     return placed && { ...placed, printedRatio: null };
   }
   const requestedRatio = options.scaleRatio ?? source.scaleRatio;
-  const reducedRatios = options.isReducedToFit ? getReducedRatios(requestedRatio, source.units) : [];
+  const reducedRatios = options.isReducedToFit
+    ? getReducedRatios(requestedRatio, source.units)
+    : [];
   for (const printedRatio of [requestedRatio, ...reducedRatios]) {
     const placed = placeDrawing(source, source.scaleRatio / printedRatio, options);
     if (placed) return { ...placed, printedRatio };

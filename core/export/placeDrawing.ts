@@ -71,7 +71,11 @@ function getFrameChoices(paper: Paper, options: PageOptions): { frame: Frame; ar
 }
 
 /** The drawing keeps its size, and moves only as far as it must to clear the frame. */
-function placeOnOwnPaper(paper: Paper, content: Bounds | null, options: PageOptions): PlacedDrawing {
+function placeOnOwnPaper(
+  paper: Paper,
+  content: Bounds | null,
+  options: PageOptions,
+): PlacedDrawing {
   const identity = { x: 0, y: 0, scale: 1, angleRadians: 0 };
   const candidates = getFrameChoices(paper, options).flatMap(({ frame, area }) => {
     if (!content) return [{ paper, frame, placement: identity }];

@@ -20,6 +20,9 @@ export class OptionalContent {
     if (this.groups.size === 0) return;
     const { catalog, context } = this.document;
     const topFirst = [...this.groups.values()].reverse();
-    catalog.set(PDFName.of('OCProperties'), context.obj({ OCGs: topFirst, D: { Order: topFirst } }));
+    catalog.set(
+      PDFName.of('OCProperties'),
+      context.obj({ OCGs: topFirst, D: { Order: topFirst } }),
+    );
   }
 }

@@ -52,7 +52,12 @@ export const exportPdf: Exporter = async (job, append) => {
     throwIfAborted(job.signal);
     const sheet = await job.content.loadSheet(layout.source.sheetId);
     const sheetPage = createPage(document, layout);
-    paintPage(sheetPage, layout, await sheetWriter.writeSheet(sheet, layout.sheetBounds), resources);
+    paintPage(
+      sheetPage,
+      layout,
+      await sheetWriter.writeSheet(sheet, layout.sheetBounds),
+      resources,
+    );
     addMeasureViewport(sheetPage, layout);
     job.onProgress((index + 1) / job.pages.length);
   }

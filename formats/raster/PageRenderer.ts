@@ -53,7 +53,14 @@ export async function createPageRenderer(
     canvas.clipRect(getSkiaRect(page.sheetBounds), ClipOp.Intersect, false);
     // Anti-aliasing reaches one image pixel beyond an element's bounds.
     const bounds = transformBounds(expandBounds(region, 1), invertMatrix(sheetToImage));
-    await drawSheet(canvas, sheet, { resources, underlaySource, bounds, pixelScale, index, signal });
+    await drawSheet(canvas, sheet, {
+      resources,
+      underlaySource,
+      bounds,
+      pixelScale,
+      index,
+      signal,
+    });
     canvas.restore();
     canvas.scale(pageScale, pageScale);
     drawPrimitives(canvas, page.framePrimitives, resources);

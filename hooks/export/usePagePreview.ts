@@ -15,7 +15,8 @@ async function renderPreview(
   content: ExportContent,
   signal: AbortSignal,
 ): Promise<PagePreview> {
-  const dpi = (PREVIEW_SIDE_PX * MM_PER_UNIT.in) / Math.max(page.paper.widthMm, page.paper.heightMm);
+  const dpi =
+    (PREVIEW_SIDE_PX * MM_PER_UNIT.in) / Math.max(page.paper.widthMm, page.paper.heightMm);
   try {
     const renderer = await createPageRenderer(page, { content, dpi, isTransparent: false, signal });
     const base64 = await renderer.render((image) => image.encodeToBase64());
