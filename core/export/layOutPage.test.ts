@@ -122,7 +122,8 @@ it('draws the scale bar at the printed ratio', () => {
 });
 
 it('wraps a name of 80 characters without losing a word', () => {
-  const projectName = 'Extension and refurbishment of the old vicarage at 14 Church Lane, Little Barton';
+  const projectName =
+    'Extension and refurbishment of the old vicarage at 14 Church Lane, Little Barton';
   const source = createSource([0, 0, 2000, 2000], { paper: A3 });
   const texts = getTexts(layOutPage(source, FRAMED, { ...CONTEXT, projectName }));
   expect(texts.slice(1, texts.indexOf('DRAWING')).join(' ')).toBe(projectName);
@@ -130,7 +131,9 @@ it('wraps a name of 80 characters without losing a word', () => {
 
 it('ends a name that exceeds two lines in an ellipsis', () => {
   const source = createSource([0, 0, 2000, 2000], { name: 'W'.repeat(200) });
-  expect(getTexts(layOutPage(source, FRAMED, CONTEXT))).toContainEqual(expect.stringMatching(/W…$/));
+  expect(getTexts(layOutPage(source, FRAMED, CONTEXT))).toContainEqual(
+    expect.stringMatching(/W…$/),
+  );
 });
 
 it('never puts the title block or the scale bar over the drawing', () => {
@@ -140,15 +143,22 @@ it('never puts the title block or the scale bar over the drawing', () => {
   const paper = fc.option(fc.constantFrom(...papers), { freq: 3 });
   const length = fc.integer({ min: 1, max: 6000 });
   fc.assert(
-    fc.property(paper, paper, length, length, fc.boolean(), (own, chosen, width, height, isTitled) => {
-      const source = createSource([20, 20, 20 + width, 20 + height], { paper: own });
-      const options = { ...FRAMED, paper: chosen, hasTitleBlock: isTitled, isReducedToFit: true };
-      const { placement, framePrimitives } = layOutPage(source, options, CONTEXT);
-      const drawing = transformBounds(source.contentBounds, getPlacementMatrix(placement));
-      return framePrimitives
-        .filter(({ type }) => type !== 'line')
-        .every((primitive) => !doBoundsIntersect(getPrimitivesBounds([primitive]), drawing));
-    }),
+    fc.property(
+      paper,
+      paper,
+      length,
+      length,
+      fc.boolean(),
+      (own, chosen, width, height, isTitled) => {
+        const source = createSource([20, 20, 20 + width, 20 + height], { paper: own });
+        const options = { ...FRAMED, paper: chosen, hasTitleBlock: isTitled, isReducedToFit: true };
+        const { placement, framePrimitives } = layOutPage(source, options, CONTEXT);
+        const drawing = transformBounds(source.contentBounds, getPlacementMatrix(placement));
+        return framePrimitives
+          .filter(({ type }) => type !== 'line')
+          .every((primitive) => !doBoundsIntersect(getPrimitivesBounds([primitive]), drawing));
+      },
+    ),
     { numRuns: 500 },
   );
 });

@@ -1,3 +1,5 @@
+import '@/utils/installTextDecoder';
+
 import { ImageFormat, Skia } from '@shopify/react-native-skia';
 import { PNG } from 'pngjs';
 

@@ -1,3 +1,5 @@
+import '@/utils/installTextDecoder';
+
 import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
@@ -54,7 +56,9 @@ describe('scale', () => {
   });
 
   it('halves the wall at 1:100, and keeps its label', async () => {
-    const pdf = await writePdf([createWallSheet()], { pageOptions: { ...FRAMED, scaleRatio: 100 } });
+    const pdf = await writePdf([createWallSheet()], {
+      pageOptions: { ...FRAMED, scaleRatio: 100 },
+    });
     expect(measurePdfLines(pdf)[0].lengthPt).toBeCloseTo(141.73, 1);
     expect(readPdfText(pdf)).toContain('5.00 m');
     expect(readPdfText(pdf)).toContain('1:100 at A3');
@@ -136,6 +140,8 @@ describe('layers', () => {
       const pdf = await writePdf([{ ...sheet, layers }]);
       return (await PDFDocument.load(Uint8Array.from(pdf))).context.largestObjectNumber;
     };
-    expect(await countObjects([...sheet.layers, hiddenLayer])).toBe(await countObjects(sheet.layers));
+    expect(await countObjects([...sheet.layers, hiddenLayer])).toBe(
+      await countObjects(sheet.layers),
+    );
   });
 });
