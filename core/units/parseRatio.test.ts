@@ -13,6 +13,6 @@ it.each([
   expect(parseRatio(text)).toBeCloseTo(expected, 9);
 });
 
-it.each(['', '1:0', '1:-5', '1:', 'large', '1:1,250', '1000:1'])('refuses %j', (text) => {
+it.each(['', '1:0', '1:-5', '1:', 'large', '1:1,250', '5000:1'])('refuses %j', (text) => {
   expect(() => parseRatio(text)).toThrow(UserFacingError);
 });

@@ -13,13 +13,16 @@ function parseTerm(text: string): number {
   );
 }
 
+export function assertRatioInRange(ratio: number): void {
+  if (ratio >= 0.001 && ratio <= 100_000_000) return;
+  throw new UserFacingError('That gives a scale outside 1000:1 to 1:100,000,000.');
+}
+
 /** Reads `75`, `1:75`, `1/75`, `2:1` or `1/4" = 1'`. Throws a UserFacingError for anything else. */
 export function parseRatio(text: string): number {
   const [, paper = '1', real = text] =
     /^(.*)[:=](.*)$/.exec(text) ?? /^(.*)\/(.*)$/.exec(text) ?? [];
   const ratio = parseTerm(real) / parseTerm(paper);
-  if (ratio < 0.01 || ratio > 100_000) {
-    throw new UserFacingError('The ratio must be between 100:1 and 1:100,000.');
-  }
+  assertRatioInRange(ratio);
   return ratio;
 }

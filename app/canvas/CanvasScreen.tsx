@@ -1,0 +1,52 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { CanvasWorkspace } from '@/components/canvas/CanvasWorkspace';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { COLORS } from '@/constants/theme';
+import { CanvasSessionContext } from '@/hooks/canvas/CanvasSession';
+import { useOpenSheet } from '@/hooks/canvas/useOpenSheet';
+import type { RootStackParams } from '@/types/navigation';
+
+export function CanvasScreen({ route }: StackScreenProps<RootStackParams, 'Canvas'>): ReactElement {
+  const { projectId, sheetId } = route.params;
+  const openSheet = useOpenSheet(projectId, sheetId);
+  const isFocused = useIsFocused();
+
+  if (openSheet.status === 'ready') {
+    return (
+      <CanvasSessionContext value={openSheet.session}>
+        {isFocused && <StatusBar style="dark" />}
+        <CanvasWorkspace key={sheetId} />
+      </CanvasSessionContext>
+    );
+  }
+  return (
+    <Screen>
+      <ScreenHeader />
+      {openSheet.status === 'loading' ? (
+        <ActivityIndicator
+          aria-label="Opening sheet"
+          size="large"
+          color={COLORS.link}
+          style={styles.spinner}
+        />
+      ) : (
+        <EmptyState
+          icon="file-alert-outline"
+          title="Couldn't open this sheet"
+          message={openSheet.message}
+        >
+          <Button label="Try again" onPress={openSheet.retry} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { flex: 1 } });

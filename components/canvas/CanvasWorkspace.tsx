@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FloatingBar } from '@/components/ui/FloatingBar';
+import { COLORS, SPACING } from '@/constants/theme';
+import {
+  CanvasControlsContext,
+  createCanvasControls,
+  useControlsState,
+} from '@/hooks/canvas/CanvasControls';
+import { useCanvasLayout } from '@/hooks/canvas/useCanvasLayout';
+
+import { ActionBar } from './bars/ActionBar';
+import { BottomBars } from './bars/BottomBars';
+import { SheetBar } from './bars/SheetBar';
+import { ToolRail } from './bars/ToolRail';
+import { ViewButtons } from './bars/ViewButtons';
+import { CanvasSurface } from './CanvasSurface';
+import { GestureHints } from './GestureHints';
+import { Readout } from './Readout';
+
+function OpenPanel(): ReactElement | null {
+  return useControlsState((state) => state.panel);
+}
+
+/** The drawing, with the bars and the open panel above it. */
+export function CanvasWorkspace(): ReactElement {
+  const [controls] = useState(createCanvasControls);
+  const { form, handSide, margins, barInsets, scaleBarPosition } = useCanvasLayout();
+  return (
+    <CanvasControlsContext value={controls}>
+      <View style={styles.workspace}>
+        <CanvasSurface insets={barInsets} scaleBarPosition={scaleBarPosition} />
+        <View style={[styles.overlay, margins]}>
+          <View style={styles.topBars}>
+            <SheetBar />
+            <ActionBar />
+          </View>
+          <View style={styles.notices}>
+            <Readout />
+            <GestureHints />
+          </View>
+          {form === 'portrait' && (
+            <FloatingBar isVertical style={handSide === 'right' ? styles.atRight : styles.atLeft}>
+              <ViewButtons />
+            </FloatingBar>
+          )}
+          <BottomBars />
+        </View>
+        {form === 'tablet' && <ToolRail />}
+        <OpenPanel />
+      </View>
+    </CanvasControlsContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  workspace: { flex: 1, overflow: 'hidden', backgroundColor: COLORS.paper },
+  overlay: { position: 'absolute', gap: SPACING.sm, pointerEvents: 'box-none' },
+  topBars: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+    pointerEvents: 'box-none',
+  },
+  notices: { flex: 1, alignItems: 'center', gap: SPACING.xs, pointerEvents: 'box-none' },
+  atLeft: { alignSelf: 'flex-start' },
+  atRight: { alignSelf: 'flex-end' },
+});

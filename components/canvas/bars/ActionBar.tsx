@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+
+import { LayersPanel } from '@/components/canvas/layers/LayersPanel';
+import { MoreMenu } from '@/components/canvas/menu/MoreMenu';
+import { FloatingBar } from '@/components/ui/FloatingBar';
+import { IconButton } from '@/components/ui/IconButton';
+import { useAppNavigation } from '@/hooks/app/useApp';
+import { useCanvasControls, useIsPanelOpen } from '@/hooks/canvas/CanvasControls';
+import { useCanvasSession, useCanvasState } from '@/hooks/canvas/CanvasSession';
+import { useCanvasLayout } from '@/hooks/canvas/useCanvasLayout';
+
+import { ViewButtons } from './ViewButtons';
+
+export function ActionBar(): ReactElement {
+  const navigation = useAppNavigation();
+  const { projectId, editor } = useCanvasSession();
+  const { togglePanel } = useCanvasControls();
+  const { form } = useCanvasLayout();
+  const canUndo = useCanvasState((state) => state.canUndo);
+  const canRedo = useCanvasState((state) => state.canRedo);
+  const areLayersOpen = useIsPanelOpen(LayersPanel);
+  return (
+    <FloatingBar>
+      <IconButton
+        icon="undo-variant"
+        label="Undo"
+        isDisabled={!canUndo}
+        onPress={() => editor.undo()}
+      />
+      <IconButton
+        icon="redo-variant"
+        label="Redo"
+        isDisabled={!canRedo}
+        onPress={() => editor.redo()}
+      />
+      {form !== 'portrait' && <ViewButtons />}
+      <IconButton
+        icon="layers-outline"
+        label="Layers"
+        isSelected={areLayersOpen}
+        onPress={() => togglePanel(<LayersPanel />)}
+      />
+      <IconButton
+        icon="export-variant"
+        label="Export"
+        onPress={() => navigation.navigate('Export', { projectId, sheetId: editor.sheet.id })}
+      />
+      <MoreMenu />
+    </FloatingBar>
+  );
+}

@@ -1,0 +1,56 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type Animated from 'react-native-reanimated';
+import { useAnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+
+import { Panel } from '@/components/canvas/Panel';
+import { IconButton } from '@/components/ui/IconButton';
+import { SPACING } from '@/constants/theme';
+import { useCanvasState } from '@/hooks/canvas/CanvasSession';
+import { useLayerActions } from '@/hooks/canvas/useLayerActions';
+import type { Layer } from '@/types/document';
+
+import { LayerRow } from './LayerRow';
+import { UnderlayRow } from './UnderlayRow';
+
+function renderRow({ item }: { item: Layer }): ReactElement {
+  return <LayerRow layer={item} />;
+}
+
+export function LayersPanel(): ReactElement {
+  const layers = useCanvasState(({ sheet }) => sheet.layers);
+  const underlay = useCanvasState(({ sheet }) => sheet.underlay);
+  const { addLayer, moveLayer } = useLayerActions();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const layersFromTop = useMemo(() => [...layers].reverse(), [layers]);
+
+  return (
+    <Panel
+      title="Layers"
+      scrollRef={scrollRef}
+      actions={<IconButton icon="plus" label="Add layer" onPress={addLayer} />}
+    >
+      <View role="list" style={styles.list}>
+        <Sortable.Grid
+          customHandle
+          columns={1}
+          data={layersFromTop}
+          renderItem={renderRow}
+          scrollableRef={scrollRef}
+          overDrag="vertical"
+          activeItemScale={1.02}
+          enableActiveItemSnap={false}
+          itemEntering={null}
+          itemExiting={null}
+          onDragEnd={({ key, fromIndex, toIndex }) => {
+            if (fromIndex !== toIndex) moveLayer(key, layers.length - 1 - toIndex);
+          }}
+        />
+        {underlay && <UnderlayRow underlay={underlay} />}
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ list: { marginHorizontal: -SPACING.sm } });

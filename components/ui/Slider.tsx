@@ -1,0 +1,132 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { COLORS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { clamp } from '@/utils/clamp';
+
+import { AppText } from './AppText';
+
+const THUMB_SIZE = 20;
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+/** A screen reader crosses the whole range in at most this many swipes. */
+const MAX_SWIPE_COUNT = 20;
+
+interface SliderProps {
+  label: string;
+  /** Shown before the track. */
+  caption?: string;
+  /** An integer in min..max. */
+  value: number;
+  min: number;
+  max: number;
+  formatValue: (value: number) => string;
+  /** Called for each new value during a drag. */
+  onChange?: (value: number) => void;
+  /** Called once, at the end of a drag or for a tap. */
+  onCommit: (value: number) => void;
+}
+
+/** Fills the width of a row. */
+export function Slider(props: SliderProps): ReactElement {
+  const { label, caption, min, max, formatValue, onChange, onCommit } = props;
+  const [width, setWidth] = useState(0);
+  const [draggedValue, setDraggedValue] = useState<number | null>(null);
+  const value = draggedValue ?? props.value;
+  const travel = Math.max(1, width - THUMB_SIZE);
+  const thumbOffset = (travel * (clamp(value, min, max) - min)) / (max - min);
+
+  function getValueAt(x: number): number {
+    return Math.round(min + clamp((x - THUMB_SIZE / 2) / travel, 0, 1) * (max - min));
+  }
+
+  function commitStep(direction: number): void {
+    onCommit(clamp(value + direction * Math.ceil((max - min) / MAX_SWIPE_COUNT), min, max));
+  }
+
+  // A vertical drag is left to the scroll view around the slider.
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-4, 4])
+    .onUpdate(({ x }) => {
+      const nextValue = getValueAt(x);
+      if (nextValue === draggedValue) return;
+      setDraggedValue(nextValue);
+      onChange?.(nextValue);
+    })
+    .onEnd(({ x }) => {
+      setDraggedValue(null);
+      onCommit(getValueAt(x));
+    });
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(8)
+    .onStart(({ x }) => onCommit(getValueAt(x)));
+
+  return (
+    <View style={styles.row}>
+      {caption !== undefined && (
+        <AppText aria-hidden variant="caption" color="textMuted" style={styles.caption}>
+          {caption}
+        </AppText>
+      )}
+      <GestureDetector gesture={Gesture.Race(drag, tap)}>
+        <View
+          accessible
+          role="slider"
+          aria-label={label}
+          aria-valuemin={min}
+          aria-valuemax={max}
+          aria-valuenow={value}
+          aria-valuetext={formatValue(value)}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            commitStep(nativeEvent.actionName === 'increment' ? 1 : -1)
+          }
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          style={styles.touchArea}
+        >
+          <View style={styles.track}>
+            <View style={[styles.fill, { width: thumbOffset }]} />
+          </View>
+          <View style={[styles.thumb, { left: thumbOffset }]} />
+        </View>
+      </GestureDetector>
+      {/* The widest text reserves the space, so that the track keeps its length during a drag. */}
+      <View
+        aria-hidden
+        style={{ minWidth: Math.max(...[min, max].map((end) => formatValue(end).length)) * 8.2 }}
+      >
+        <AppText variant="readout" maxFontSizeMultiplier={1.15} style={styles.value}>
+          {formatValue(value)}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  caption: { minWidth: 52 },
+  touchArea: {
+    flex: 1,
+    minWidth: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+  },
+  track: {
+    height: 4,
+    marginHorizontal: THUMB_SIZE / 2,
+    borderRadius: 2,
+    backgroundColor: COLORS.textDisabled,
+  },
+  fill: { height: 4, borderRadius: 2, backgroundColor: COLORS.link },
+  thumb: {
+    position: 'absolute',
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: THUMB_SIZE / 2,
+    backgroundColor: COLORS.onPrimary,
+  },
+  value: { textAlign: 'right' },
+});

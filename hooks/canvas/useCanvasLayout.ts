@@ -1,0 +1,66 @@
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { useSettings } from '@/hooks/app/useApp';
+import { useIsTablet } from '@/hooks/app/useIsTablet';
+
+import type { EdgeInsets } from './CanvasSession';
+
+/** A floating bar and the gap after it. */
+export const BAR_PITCH = TOUCH_TARGET_SIZE + 2 * SPACING.xs + SPACING.sm;
+
+/** Below this width, eight buttons need the side margins. */
+const MIN_WIDTH_WITH_MARGINS = 376;
+
+export interface CanvasLayout {
+  /** "portrait" and "landscape" are a phone's. */
+  readonly form: 'portrait' | 'landscape' | 'tablet';
+  /** The side of the drawing hand, which docked panels take. The tool rail takes the other. */
+  readonly handSide: 'left' | 'right';
+  readonly isNarrow: boolean;
+  /** From the screen's edges to the bars, safe area included. */
+  readonly margins: EdgeInsets;
+  /** The area that the bars cover. */
+  readonly barInsets: EdgeInsets;
+  readonly scaleBarPosition: { readonly left: number; readonly bottom: number };
+}
+
+export function useCanvasLayout(): CanvasLayout {
+  const { width, height } = useWindowDimensions();
+  const safeArea = useSafeAreaInsets();
+  const isTablet = useIsTablet();
+  const isLeftHanded = useSettings((settings) => settings.isLeftHanded);
+
+  return useMemo(() => {
+    const form = isTablet ? 'tablet' : width > height ? 'landscape' : 'portrait';
+    const isNarrow = width < MIN_WIDTH_WITH_MARGINS;
+    const vertical = isTablet ? SPACING.lg : SPACING.sm;
+    const horizontal = isTablet ? SPACING.lg : isNarrow ? SPACING.xs : SPACING.md;
+    const margins = {
+      top: safeArea.top + vertical,
+      right: safeArea.right + horizontal,
+      bottom: safeArea.bottom + vertical,
+      left: safeArea.left + horizontal,
+    };
+    const railWidth = isTablet ? BAR_PITCH : 0;
+    const bottom = margins.bottom + (form === 'portrait' ? 2 : 1) * BAR_PITCH;
+    return {
+      form,
+      handSide: isLeftHanded ? 'left' : 'right',
+      isNarrow,
+      margins,
+      barInsets: {
+        top: margins.top + BAR_PITCH,
+        right: margins.right + (isLeftHanded ? railWidth : 0),
+        bottom,
+        left: margins.left + (isLeftHanded ? 0 : railWidth),
+      },
+      scaleBarPosition: {
+        left: margins.left + SPACING.sm + (isLeftHanded && !isTablet ? BAR_PITCH : 0),
+        bottom: (isTablet ? margins.bottom : bottom) + SPACING.xs,
+      },
+    };
+  }, [width, height, safeArea, isTablet, isLeftHanded]);
+}
