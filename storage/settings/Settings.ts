@@ -6,6 +6,7 @@ import type { Units } from '@/types/units';
 /** Preferences of this device, shared by all accounts. */
 export interface Settings {
   readonly hasSeenWelcome: boolean;
+  readonly hasSeenGestureHints: boolean;
   readonly defaultUnits: Units;
   readonly projectSort: 'updated' | 'created' | 'name';
   readonly isLeftHanded: boolean;
@@ -25,6 +26,7 @@ export interface Settings {
 
 export const DEFAULT_SETTINGS: Settings = {
   hasSeenWelcome: false,
+  hasSeenGestureHints: false,
   defaultUnits: 'm',
   projectSort: 'updated',
   isLeftHanded: false,

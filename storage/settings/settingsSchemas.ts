@@ -10,6 +10,7 @@ const penSchema = Joi.valid(...Object.keys(PENS));
 
 export const SETTINGS_SCHEMAS: Record<keyof Settings, Joi.Schema> = {
   hasSeenWelcome: Joi.boolean(),
+  hasSeenGestureHints: Joi.boolean(),
   defaultUnits: unitsSchema,
   projectSort: Joi.valid('updated', 'created', 'name'),
   isLeftHanded: Joi.boolean(),

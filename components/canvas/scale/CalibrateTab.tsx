@@ -23,7 +23,7 @@ export function CalibrateTab(): ReactElement {
   const [tool] = useState(() =>
     createCalibrateTool({
       initialLine: null,
-      onLineChange: (line) => setEnds(line && [line.start, line.end]),
+      onLineChange: (line) => setEnds([line.start, line.end]),
     }),
   );
   useCanvasTool(tool);
