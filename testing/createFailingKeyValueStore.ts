@@ -9,7 +9,7 @@ const FAILED_VALUES = {
   'a write that completes unacknowledged': (value) => value,
 } satisfies Record<string, (value: string, previous?: string) => string | undefined>;
 
-export type WriteFault = keyof typeof FAILED_VALUES;
+type WriteFault = keyof typeof FAILED_VALUES;
 
 export const WRITE_FAULTS = Object.keys(FAILED_VALUES) as WriteFault[];
 

@@ -3,7 +3,7 @@ import { UserFacingError } from '@/utils/UserFacingError';
 /** In UTF-16 code units, as joi and a text field's `maxLength` count. */
 export const MAX_NAME_LENGTHS = { project: 80, sheet: 80, layer: 80, folder: 60 } as const;
 
-export type NameKind = keyof typeof MAX_NAME_LENGTHS;
+type NameKind = keyof typeof MAX_NAME_LENGTHS;
 
 const COPY_SUFFIX_PATTERN = / copy(?: \d+)?$/;
 

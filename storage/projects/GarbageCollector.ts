@@ -52,7 +52,7 @@ export class GarbageCollector {
         await this.readManifest(entry);
         entries.push(entry);
       }
-      for (const entry of record.getFallbackValue()?.sheets ?? []) {
+      for (const entry of record.getFallbackValues().flatMap((value) => value.sheets)) {
         // A fallback entry whose manifest is gone cannot be loaded, so it needs no chunks.
         await this.readManifest(entry).catch(() => undefined);
         entries.push(entry);

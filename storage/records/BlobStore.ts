@@ -7,6 +7,8 @@ import { writeValues } from './storageErrors';
 export class BlobStore {
   /** Blobs that were written or decoded during this launch. Any other key may hold a torn value. */
   private readonly intactHashes = new Set<string>();
+  /** After a failed write, AsyncStorage on iOS returns the value from memory as if it were on disk. */
+  private readonly unconfirmedHashes = new Set<string>();
 
   constructor(
     private readonly keyValue: KeyValueStore,
@@ -33,14 +35,19 @@ export class BlobStore {
   /** Skips a blob that is stored already: an interrupted rewrite would tear it for every sheet. */
   async write(blobsByHash: ReadonlyMap<string, string>): Promise<void> {
     const hashes = [...blobsByHash.keys()];
-    const keys = this.getKeys(hashes);
-    const storedValues = await this.keyValue.getMany(keys);
-    const entries = [...blobsByHash.values()].map((blob, index) => [keys[index], blob] as const);
+    await this.remove(hashes.filter((hash) => this.unconfirmedHashes.has(hash)));
+    const storedValues = await this.keyValue.getMany(this.getKeys(hashes));
+    const newBlobs = [...blobsByHash].filter(([, blob], index) => storedValues[index] !== blob);
+
+    newBlobs.forEach(([hash]) => this.unconfirmedHashes.add(hash));
     await writeValues(
       this.keyValue,
-      entries.filter(([, blob], index) => storedValues[index] !== blob),
+      newBlobs.map(([hash, blob]) => [this.prefix + hash, blob]),
     );
-    hashes.forEach((hash) => this.intactHashes.add(hash));
+    for (const hash of hashes) {
+      this.unconfirmedHashes.delete(hash);
+      this.intactHashes.add(hash);
+    }
   }
 
   async listHashes(): Promise<string[]> {

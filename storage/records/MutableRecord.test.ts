@@ -45,3 +45,13 @@ it.each([
   await expect((await readRecord()).write('c')).rejects.toThrow();
   expect(values).toEqual(expected);
 });
+
+it('lists the previous value and every failed write as fallbacks', async () => {
+  const keyValue = createMemoryKeyValueStore();
+  const record = new MutableRecord(keyValue, 'key', FORMAT);
+  await record.write('a');
+  await record.write('b');
+  jest.spyOn(keyValue, 'setMany').mockRejectedValue(new Error('ENOSPC'));
+  for (const value of ['c', 'd']) await record.write(value).catch(() => undefined);
+  expect(record.getFallbackValues()).toEqual(['a', 'c', 'd']);
+});

@@ -44,7 +44,7 @@ export class MutableRecord<T> {
   /** Why the stored record cannot be used. Such a record is never written. */
   readonly readError: unknown = null;
   private sequence = -1;
-  private inactiveValue: unknown = null;
+  private inactiveValues: unknown[] = [];
 
   /** Without `slotTexts`, creates a record that is not stored yet. */
   constructor(
@@ -59,7 +59,7 @@ export class MutableRecord<T> {
       if (active) {
         this.value = format.validate(active.value);
         this.sequence = active.sequence;
-        this.inactiveValue = inactive?.value ?? null;
+        this.inactiveValues = inactive ? [inactive.value] : [];
       } else if (slotTexts[1] !== null) {
         // A torn slot 0 without a slot 1 is only a first write that never finished.
         throw new Error(`Both slots of ${key} are corrupt`);
@@ -98,15 +98,17 @@ export class MutableRecord<T> {
   }
 
   /**
-   * Returns the other value that a later launch could load: the previous one, or that of a write
-   * that was reported as failed.
+   * Returns the other values that a later launch could load: the previous one, and those of writes
+   * that were reported as failed since.
    */
-  getFallbackValue(): T | null {
-    try {
-      return this.inactiveValue === null ? null : this.format.validate(this.inactiveValue);
-    } catch {
-      return null;
-    }
+  getFallbackValues(): T[] {
+    return this.inactiveValues.flatMap((value) => {
+      try {
+        return [this.format.validate(value)];
+      } catch {
+        return [];
+      }
+    });
   }
 
   async write(value: T): Promise<void> {
@@ -122,16 +124,16 @@ export class MutableRecord<T> {
     await this.keyValue.removeMany([getSlotKey(this.key, (this.sequence + 1) % SLOT_COUNT)]);
     await this.keyValue.removeMany([getSlotKey(this.key, 0), getSlotKey(this.key, 1)]);
     this.value = null;
-    this.inactiveValue = null;
+    this.inactiveValues = [];
     this.sequence = -1;
   }
 
   private async writeSlot(value: T): Promise<void> {
     const sequence = this.sequence + 1;
     const text = serializeRecord(this.format.version, { sequence, value });
-    this.inactiveValue = value;
+    this.inactiveValues.push(value);
     await writeValues(this.keyValue, [[getSlotKey(this.key, sequence % SLOT_COUNT), text]]);
-    this.inactiveValue = this.value;
+    this.inactiveValues = this.value === null ? [] : [this.value];
     this.value = value;
     this.sequence = sequence;
   }
