@@ -3,6 +3,8 @@ export type RootStackParams = {
   Projects: undefined;
   RecentlyDeleted: undefined;
   Project: { projectId: string };
+  NewSheet: { projectId: string };
+  BlankSheet: { projectId: string };
   Canvas: { projectId: string; sheetId: string };
   /** `sheetId` preselects one sheet; without it the whole set is selected. */
   Export: { projectId: string; sheetId?: string };

@@ -1,0 +1,46 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+
+import { NAVIGATION_THEME } from '@/components/app/libraryThemes';
+import { useApp } from '@/hooks/app/useApp';
+import type { RootStackParams } from '@/types/navigation';
+
+import { CanvasScreen } from './canvas/CanvasScreen';
+import { ExportScreen } from './export/ExportScreen';
+import { ProjectScreen } from './projects/ProjectScreen';
+import { ProjectsScreen } from './projects/ProjectsScreen';
+import { RecentlyDeletedScreen } from './projects/RecentlyDeletedScreen';
+import { SettingsScreen } from './settings/SettingsScreen';
+import { BlankSheetScreen } from './sheets/BlankSheetScreen';
+import { NewSheetScreen } from './sheets/NewSheetScreen';
+import { UpgradeScreen } from './tiers/UpgradeScreen';
+import { WelcomeScreen } from './welcome/WelcomeScreen';
+
+const Stack = createStackNavigator<RootStackParams>();
+
+export function RootNavigator(): ReactElement {
+  const { hasSeenWelcome } = useApp().settingsStore.getState();
+  return (
+    <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        initialRouteName={hasSeenWelcome ? 'Projects' : 'Welcome'}
+        screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+      >
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        <Stack.Screen name="Projects" component={ProjectsScreen} />
+        <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+        <Stack.Screen name="Project" component={ProjectScreen} />
+        <Stack.Screen name="BlankSheet" component={BlankSheetScreen} />
+        {/* A stroke that starts at the edge of the screen must not leave the canvas. */}
+        <Stack.Screen name="Canvas" component={CanvasScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+          <Stack.Screen name="NewSheet" component={NewSheetScreen} />
+          <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="Upgrade" component={UpgradeScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ACTION_BUTTON_CLEARANCE } from '@/components/ui/ActionButton';
+import { SPACING } from '@/constants/theme';
+import type { Project } from '@/types/document';
+
+import { ProjectCard } from './ProjectCard';
+
+const MIN_COLUMN_WIDTH = 200;
+
+interface ProjectGridProps {
+  projects: readonly Project[];
+  footer: ReactElement | null;
+}
+
+export function ProjectGrid({ projects, footer }: ProjectGridProps): ReactElement {
+  const { left, right } = useSafeAreaInsets();
+  const width = useWindowDimensions().width - left - right - 2 * SPACING.lg;
+  const columnCount = Math.max(2, Math.floor(width / MIN_COLUMN_WIDTH));
+  const cardWidth = (width - (columnCount - 1) * SPACING.md) / columnCount;
+  return (
+    <FlatList
+      // FlatList cannot change its column count while it is mounted.
+      key={columnCount}
+      data={projects}
+      numColumns={columnCount}
+      initialNumToRender={4}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      columnWrapperStyle={styles.row}
+      contentContainerStyle={styles.content}
+      renderItem={({ item }) => <ProjectCard key={item.id} project={item} width={cardWidth} />}
+      ListFooterComponent={footer}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: ACTION_BUTTON_CLEARANCE },
+  row: { gap: SPACING.md, marginBottom: SPACING.lg },
+});

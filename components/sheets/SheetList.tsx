@@ -1,0 +1,85 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
+
+import { ACTION_BUTTON_CLEARANCE } from '@/components/ui/ActionButton';
+import { COLORS, RADIUS, SPACING, TABLET_MIN_WIDTH } from '@/constants/theme';
+import { useSheetActions } from '@/hooks/sheets/useSheetActions';
+import type { SheetSummary } from '@/types/document';
+
+import { SheetRow } from './SheetRow';
+
+const ROW_HEIGHT = 112;
+
+interface SheetListProps {
+  projectId: string;
+  sheets: readonly SheetSummary[];
+}
+
+/**
+ * The sortable grid is not virtualized, so a row stays an empty card until the list has scrolled
+ * to within a screen of it.
+ */
+export function SheetList({ projectId, sheets }: SheetListProps): ReactElement {
+  const { moveSheet } = useSheetActions(projectId);
+  const { width, height } = useWindowDimensions();
+  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const [reachedPageIndex, setReachedPageIndex] = useState(0);
+  const columnCount = width >= TABLET_MIN_WIDTH ? 2 : 1;
+  const filledCount = Math.ceil(((reachedPageIndex + 2) * height) / ROW_HEIGHT) * columnCount;
+  const lastIndex = sheets.length - 1;
+
+  const renderItem = useCallback<SortableGridRenderItem<SheetSummary>>(
+    ({ item, index }) => (
+      <View style={styles.card}>
+        {index < filledCount && (
+          <SheetRow projectId={projectId} sheet={item} index={index} isLast={index === lastIndex} />
+        )}
+      </View>
+    ),
+    [projectId, filledCount, lastIndex],
+  );
+
+  return (
+    <Animated.ScrollView
+      ref={scrollViewRef}
+      scrollEventThrottle={16}
+      contentContainerStyle={styles.content}
+      onScroll={({ nativeEvent }) => {
+        const pageIndex = Math.floor(nativeEvent.contentOffset.y / height);
+        if (pageIndex > reachedPageIndex) setReachedPageIndex(pageIndex);
+      }}
+    >
+      <Sortable.Grid
+        customHandle
+        data={sheets as SheetSummary[]}
+        renderItem={renderItem}
+        columns={columnCount}
+        rowGap={SPACING.sm}
+        columnGap={SPACING.sm}
+        scrollableRef={scrollViewRef}
+        overDrag={columnCount === 1 ? 'vertical' : 'both'}
+        dragActivationDelay={0}
+        activeItemScale={1.02}
+        enableActiveItemSnap={false}
+        itemEntering={null}
+        itemExiting={null}
+        onDragEnd={({ fromIndex, toIndex }) => moveSheet(fromIndex, toIndex)}
+      />
+    </Animated.ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: ACTION_BUTTON_CLEARANCE },
+  card: {
+    height: ROW_HEIGHT,
+    paddingLeft: 10,
+    paddingRight: SPACING.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.lg,
+    backgroundColor: COLORS.surface,
+  },
+});

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { LockBadge } from '@/components/ui/LockBadge';
+import { Touchable } from '@/components/ui/Touchable';
+import { COLORS, RADIUS, SPACING } from '@/constants/theme';
+import type { SheetSource } from '@/hooks/sheets/sources/SheetSource';
+
+interface SheetSourceCardProps {
+  source: SheetSource;
+  isLocked: boolean;
+  onPress: () => void;
+}
+
+export function SheetSourceCard({ source, isLocked, onPress }: SheetSourceCardProps): ReactElement {
+  return (
+    <Touchable aria-label={source.label} style={styles.card} onPress={onPress}>
+      <View style={styles.icon}>
+        <Icon name={source.icon} size={26} color="link" />
+      </View>
+      <View style={styles.labels}>
+        <AppText variant="label">{source.label}</AppText>
+        <AppText variant="caption" color="textMuted">
+          {source.description}
+        </AppText>
+      </View>
+      {isLocked && <LockBadge />}
+      <Icon name="chevron-right" size={20} color="textMuted" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    padding: SPACING.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    borderRadius: RADIUS.lg,
+    backgroundColor: COLORS.surface,
+  },
+  icon: {
+    width: 48,
+    height: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.md,
+    backgroundColor: COLORS.selection,
+  },
+  labels: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { TIER_LABELS } from '@/core/tiers/tiers';
+import type { UpgradeLogic } from '@/hooks/tiers/useUpgradeLogic';
+import type { Offer } from '@/services/billing/Billing';
+
+function getTrialTerms({ trialDayCount, price }: Offer): string {
+  const duration = `${trialDayCount} days free`;
+  return price === null ? `${duration}.` : `${duration}, then ${price}.`;
+}
+
+export function PurchaseFooter({ logic }: { logic: UpgradeLogic }): ReactElement {
+  const { problem, offersStatus, selectedOffer, currentTier, pendingRequest } = logic;
+  const isOwned = currentTier === 'pro' || currentTier === selectedOffer?.tier;
+  const offer = isOwned ? undefined : selectedOffer;
+  const hasTrial = offer !== undefined && offer.trialDayCount > 0;
+  return (
+    <>
+      {problem !== null && <Notice text={problem} />}
+      {offersStatus === 'failed' && (
+        <Button variant="secondary" label="Try again" onPress={logic.reloadOffers} />
+      )}
+      {offer && (
+        <Button
+          label={hasTrial ? 'Start free trial' : `Subscribe to ${TIER_LABELS[offer.tier]}`}
+          isBusy={pendingRequest === 'purchase'}
+          isDisabled={pendingRequest === 'restore'}
+          onPress={() => logic.purchaseOffer(offer)}
+        />
+      )}
+      <AppText variant="caption" color="textMuted" style={styles.terms}>
+        {hasTrial && `${getTrialTerms(offer)}\n`}Your drawings stay yours on every plan.
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ terms: { textAlign: 'center', lineHeight: 19 } });

@@ -1,0 +1,14 @@
+import { truncateName } from './names';
+
+/** Returns "Sheet 3" for the third item, or the next higher number that no item is named with. */
+export function getNumberedName(prefix: string, items: readonly { name: string }[]): string {
+  const existingNames = new Set(items.map((item) => item.name));
+  let number = items.length + 1;
+  while (existingNames.has(`${prefix} ${number}`)) number++;
+  return `${prefix} ${number}`;
+}
+
+/** Returns `fileName` without its extension, as a valid sheet name. */
+export function getNameFromFile(fileName: string): string {
+  return truncateName('sheet', fileName.replace(/\.[a-z][a-z\d]{1,3}$/i, ''));
+}

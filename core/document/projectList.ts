@@ -1,0 +1,39 @@
+import { format } from 'date-fns/format';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameYear } from 'date-fns/isSameYear';
+
+import type { Project } from '@/types/document';
+
+const COMPARATORS = {
+  updated: (first, second) => second.updatedAt - first.updatedAt,
+  created: (first, second) => second.createdAt - first.createdAt,
+  name: (first, second) => first.name.localeCompare(second.name, undefined, { numeric: true }),
+} satisfies Record<string, (first: Project, second: Project) => number>;
+
+/** Removes case and accents, so that "cafe" finds "Café". */
+function normalizeForSearch(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** Returns the projects whose names contain every word of `query`, in the order of `sort`. */
+export function findProjects(
+  projects: readonly Project[],
+  query: string,
+  sort: keyof typeof COMPARATORS,
+): Project[] {
+  const words = normalizeForSearch(query).split(/\s+/);
+  return projects
+    .filter((project) => words.every((word) => normalizeForSearch(project.name).includes(word)))
+    .sort(COMPARATORS[sort]);
+}
+
+/** "Today, 09:41", "Yesterday", "4 Jan" or "4 Jan 2025". */
+export function formatUpdatedDate(time: number, now: number = Date.now()): string {
+  const dayCount = differenceInCalendarDays(now, time);
+  if (dayCount === 0) return `Today, ${format(time, 'HH:mm')}`;
+  if (dayCount === 1) return 'Yesterday';
+  return format(time, isSameYear(time, now) ? 'd MMM' : 'd MMM yyyy');
+}

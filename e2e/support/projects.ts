@@ -1,0 +1,65 @@
+import { expect, type Page } from '@playwright/test';
+
+import { pickFile } from './files';
+
+interface BlankSheet {
+  name?: string;
+  /** The labels of the form's choices, such as "A3", "m" and "1:100". */
+  paper?: string;
+  units?: string;
+  scale?: string;
+}
+
+export function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function tapButton(page: Page, name: string) {
+  return getButton(page, name).tap();
+}
+
+export async function chooseMenuItem(page: Page, menuLabel: string, name: string) {
+  await tapButton(page, menuLabel);
+  const item = page.getByRole('menuitem', { name, exact: true });
+  await item.tap();
+  await expect(item).toBeHidden();
+}
+
+/** From Welcome to Projects. */
+export function continueOffline(page: Page) {
+  return tapButton(page, 'Continue offline');
+}
+
+/** From Projects to the new project's screen. */
+export async function createProject(page: Page, name: string) {
+  await tapButton(page, 'New project');
+  await page.getByRole('textbox', { name: 'Project name' }).fill(name);
+  await tapButton(page, 'Create');
+  await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+/** From Project to the new sheet's canvas. By default it is "Sheet 1", unbounded, at 1:50 m. */
+export async function createBlankSheet(page: Page, { name, paper, units, scale }: BlankSheet = {}) {
+  await tapButton(page, 'New sheet');
+  await tapButton(page, 'Blank paper');
+  if (name) await page.getByRole('textbox', { name: 'Sheet name' }).fill(name);
+  for (const choice of [paper, units, scale]) {
+    if (choice) await page.getByRole('radio', { name: choice, exact: true }).tap();
+  }
+  await tapButton(page, 'Create sheet');
+  await expect(getButton(page, 'Create sheet')).toBeHidden();
+}
+
+/** From Project to the new sheet's canvas. The sheet is named after the file. */
+export async function createImageSheet(page: Page, file: Parameters<typeof pickFile>[1]) {
+  await tapButton(page, 'New sheet');
+  await pickFile(page, file, () => tapButton(page, 'Image file'));
+  await expect(getButton(page, 'Image file')).toBeHidden({ timeout: 90_000 });
+}
+
+/** From Projects, where a reload arrives, to a sheet's canvas. */
+export async function openSheet(page: Page, projectName: string, sheetName: string) {
+  await tapButton(page, `Open ${projectName}`);
+  await tapButton(page, `Open ${sheetName}`);
+}

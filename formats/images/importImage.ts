@@ -1,0 +1,56 @@
+import { MAX_SURFACE_SIDE_PX } from '@/rendering/createSurface';
+import type { ImageDecoder, NormalizedImage } from '@/services/images/ImageDecoder';
+import type { Underlay } from '@/types/document';
+import { throwIfAborted } from '@/utils/runInSlices';
+import { UserFacingError } from '@/utils/UserFacingError';
+
+import type { BuildOptions } from './buildTilePyramid';
+import { prepareImageTiles, type AssetAccess } from './imageUnderlaySource';
+import { readImageHeader } from './readImageHeader';
+
+interface ImportDependencies extends AssetAccess {
+  readonly imageDecoder: ImageDecoder;
+}
+
+interface ImageFile extends Pick<Underlay, 'type' | 'name'> {
+  readonly uri: string;
+}
+
+async function normalizeFile(
+  uri: string,
+  { files, imageDecoder }: ImportDependencies,
+): Promise<NormalizedImage> {
+  const { format } = readImageHeader(await files.readUri(uri));
+  // PNG and WebP can hold transparency and line art, which JPEG would flatten and blur.
+  const storedFormat = format === 'png' || format === 'webp' ? 'png' : 'jpeg';
+  try {
+    return await imageDecoder.normalizeImage(uri, MAX_SURFACE_SIDE_PX, storedFormat);
+  } catch (cause) {
+    const message = `This ${format.toUpperCase()} image is damaged, or this device can't read it.`;
+    throw new UserFacingError(message, { cause });
+  }
+}
+
+/** Stores the image upright as an asset, and returns an underlay of one sheet pixel per pixel. */
+export async function importImage(
+  { uri, type, name }: ImageFile,
+  dependencies: ImportDependencies,
+  options: BuildOptions = {},
+): Promise<Underlay> {
+  const { bytes, widthPx, heightPx } = await normalizeFile(uri, dependencies);
+  throwIfAborted(options.signal);
+  const underlay: Underlay = {
+    type,
+    name,
+    assetId: await dependencies.library.addAsset(bytes),
+    widthPx,
+    heightPx,
+    placement: { x: 0, y: 0, scale: 1, angleRadians: 0 },
+    visible: true,
+    locked: true,
+    opacity: 100,
+  };
+  await prepareImageTiles(underlay, dependencies, options);
+  throwIfAborted(options.signal);
+  return underlay;
+}

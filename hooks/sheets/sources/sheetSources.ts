@@ -1,0 +1,13 @@
+import { blankPaperSource } from './blankPaperSource';
+import { cameraSource } from './cameraSource';
+import { imageFileSource } from './imageFileSource';
+import { photoLibrarySource } from './photoLibrarySource';
+import type { SheetSource } from './SheetSource';
+
+/** In the order that New sheet lists them. */
+export const SHEET_SOURCES: readonly SheetSource[] = [
+  blankPaperSource,
+  photoLibrarySource,
+  imageFileSource,
+  cameraSource,
+];

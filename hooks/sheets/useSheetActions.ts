@@ -1,0 +1,53 @@
+import { useApp, useAppNavigation } from '@/hooks/app/useApp';
+import { useLibraryAction } from '@/hooks/projects/useLibraryAction';
+import type { SheetSummary } from '@/types/document';
+
+interface SheetActions {
+  openSheet(sheet: SheetSummary): void;
+  exportSheet(sheet: SheetSummary): void;
+  renameSheet(sheet: SheetSummary): void;
+  duplicateSheet(sheet: SheetSummary): void;
+  deleteSheet(sheet: SheetSummary): void;
+  moveSheet(fromIndex: number, toIndex: number): void;
+}
+
+export function useSheetActions(projectId: string): SheetActions {
+  const { library, feedback, services } = useApp();
+  const navigation = useAppNavigation();
+  const runAction = useLibraryAction();
+  return {
+    openSheet: ({ id }) => navigation.navigate('Canvas', { projectId, sheetId: id }),
+    exportSheet: ({ id }) => navigation.navigate('Export', { projectId, sheetId: id }),
+    renameSheet: ({ id, name }) =>
+      feedback.requestText({
+        title: 'Rename sheet',
+        label: 'Sheet name',
+        initialText: name,
+        submitLabel: 'Rename',
+        onSubmit: (text) => library.renameSheet(projectId, id, text),
+      }),
+    duplicateSheet: ({ id }) =>
+      runAction("Couldn't duplicate the sheet.", () => library.duplicateSheet(projectId, id)),
+    deleteSheet: ({ id, name }) =>
+      runAction("Couldn't delete the sheet.", async () => {
+        const undoDeletion = await library.deleteSheet(projectId, id);
+        services.haptics.play('destructive');
+        feedback.showMessage({
+          text: `Deleted “${name}”.`,
+          action: {
+            label: 'Undo',
+            onPress: () => runAction("Couldn't restore the sheet.", undoDeletion),
+          },
+        });
+      }),
+    moveSheet(fromIndex, toIndex) {
+      if (fromIndex === toIndex) return;
+      const sheetIds = library.store.getState().sheets[projectId].map((sheet) => sheet.id);
+      sheetIds.splice(toIndex, 0, ...sheetIds.splice(fromIndex, 1));
+      services.haptics.play('reorder');
+      void runAction("Couldn't reorder the sheets.", () =>
+        library.reorderSheets(projectId, sheetIds),
+      );
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import { ImageFormat, Skia } from '@shopify/react-native-skia';
+
+import { COLORS } from '@/constants/theme';
+import { getContentBounds } from '@/core/document/sheetBounds';
+import type { Sheet } from '@/types/document';
+import type { Bounds } from '@/types/geometry';
+
+import { drawSheet, type DrawSheetOptions } from './drawSheet';
+import { renderImage } from './renderImage';
+
+const THUMBNAIL_SIDE_PX = 512;
+const MARGIN_FRACTION = 0.05;
+/** Keeps a single dot from filling the thumbnail. */
+const MIN_SPAN_PX = 200;
+
+function getSquareBounds({ minX, minY, maxX, maxY }: Bounds): Bounds {
+  const radius = Math.max(maxX - minX, maxY - minY, MIN_SPAN_PX) * (0.5 + MARGIN_FRACTION);
+  const [x, y] = [(minX + maxX) / 2, (minY + maxY) / 2];
+  return { minX: x - radius, minY: y - radius, maxX: x + radius, maxY: y + radius };
+}
+
+/** Returns a square JPEG of the sheet's visible content, or null when nothing is visible. */
+export async function renderThumbnail(
+  sheet: Sheet,
+  options: Pick<DrawSheetOptions, 'resources' | 'underlaySource' | 'signal'>,
+): Promise<Uint8Array | null> {
+  const contentBounds = getContentBounds(sheet);
+  if (!contentBounds) return null;
+  const bounds = getSquareBounds(contentBounds);
+  const pixelScale = THUMBNAIL_SIDE_PX / (bounds.maxX - bounds.minX);
+  const size = { width: THUMBNAIL_SIDE_PX, height: THUMBNAIL_SIDE_PX };
+  const image = await renderImage(size, (canvas) => {
+    canvas.clear(Skia.Color(COLORS.paper));
+    canvas.scale(pixelScale, pixelScale);
+    canvas.translate(-bounds.minX, -bounds.minY);
+    return drawSheet(canvas, sheet, { ...options, bounds, pixelScale });
+  });
+  const bytes = image.encodeToBytes(ImageFormat.JPEG, 90);
+  image.dispose();
+  return bytes;
+}

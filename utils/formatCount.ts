@@ -1,0 +1,4 @@
+/** "1 sheet" or "3 sheets". `noun` must form its plural with an s. */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
