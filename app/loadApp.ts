@@ -27,7 +27,7 @@ const INTERFACE_FONTS = {
 
 /** Loads what the first screen needs. It reads only the device, so it never waits for a network. */
 export async function loadApp(services: Services): Promise<App> {
-  const { keyValue, files, fonts } = services;
+  const { keyValue, files, fonts, hashing } = services;
   const feedback = createFeedback();
   const entitlementStore = createEntitlementStore();
   const [fontFiles] = await Promise.all([fonts.loadFontFiles(), loadAsync(INTERFACE_FONTS)]);
@@ -37,6 +37,7 @@ export async function loadApp(services: Services): Promise<App> {
   const library = await createLibrary({
     keyValue,
     files,
+    hashing,
     namespace: 'local',
     getTier: () => entitlementStore.getState().tier,
   });
