@@ -6,8 +6,8 @@ import { createTaskQueue } from '@/utils/createTaskQueue';
 
 import type { LibraryContext } from './LibraryContext';
 
-/** Matches an asset id or a content version within the name of a cache entry. */
-const CACHE_KEY_PATTERN = /[0-9a-f]{20,}/g;
+/** Finds an asset id within the name of a cache entry. */
+const ASSET_ID_PATTERN = /[0-9a-f]{64}/;
 
 /**
  * Mark and sweep. The slow part of marking, reading every manifest, runs beside saves. Only the
@@ -79,19 +79,24 @@ export class GarbageCollector {
     deadHashes.forEach((hash) => this.chunkHashesByManifest.delete(hash));
     await blobs.remove(deadHashes);
 
-    const assetIds = entries.flatMap(getAssetIds);
-    await assets.removeUnreferenced(new Set(assetIds));
-    await this.sweepCache(new Set(assetIds.concat(entries.map((entry) => entry.contentVersion))));
+    const assetIds = new Set(entries.flatMap(getAssetIds));
+    await assets.removeUnreferenced(assetIds);
+    await this.sweepCache(assetIds);
   }
 
-  private async sweepCache(liveKeys: ReadonlySet<string>): Promise<void> {
-    const { assets, cacheDirectory, options } = this.context;
+  private async sweepCache(assetIds: ReadonlySet<string>): Promise<void> {
+    const { assets, projects, cacheDirectory, options } = this.context;
+    const projectIds = new Set(projects.getSnapshots().map((snapshot) => snapshot.id));
+
+    function isStale(kind: string, name: string): boolean {
+      if (kind === 'thumbnails') return !projectIds.has(name);
+      const assetId = ASSET_ID_PATTERN.exec(name)?.[0];
+      return assetId !== undefined && !assetIds.has(assetId) && !assets.isRetained(assetId);
+    }
+
     for (const kind of await options.files.list(cacheDirectory)) {
       for (const name of await options.files.list(`${cacheDirectory}/${kind}`)) {
-        const keys = name.match(CACHE_KEY_PATTERN);
-        if (keys?.every((key) => !liveKeys.has(key) && !assets.isRetained(key))) {
-          await options.files.remove(`${cacheDirectory}/${kind}/${name}`);
-        }
+        if (isStale(kind, name)) await options.files.remove(`${cacheDirectory}/${kind}/${name}`);
       }
     }
   }

@@ -54,8 +54,8 @@ export interface Library {
   addAsset(bytes: Uint8Array): Promise<string>;
   getAssetPath(assetId: string): FilePath;
   /**
-   * A directory for this account's derived files. An entry `<kind>/<name>` whose name contains an
-   * asset id or a `contentVersion` is removed once no sheet has that value.
+   * A directory for this account's derived files. `thumbnails/<projectId>` is removed with its
+   * project, and any `<kind>/<name>` whose name contains an asset id is removed with that asset.
    */
   readonly cacheDirectory: FilePath;
 
