@@ -45,9 +45,9 @@ export function renderPdfPage(pdf: Uint8Array, dpi: number, pageNumber = 1) {
 
 /** Returns the printed length in points of each stroked path that is one straight line. */
 export function measurePdfLines(pdf: Uint8Array) {
-  const svg = runPoppler('pdftocairo', pdf, ['-svg'], ['-']).toString();
+  const svg = runPoppler('pdftocairo', pdf, ['-svg', '-noshrink', '-nocenter'], ['-']).toString();
   const linePattern =
-    /<path [^>]*stroke-linecap="(\w+)"[^>]* d="M (\S+) (\S+) L (\S+) (\S+) "(?: transform="matrix\((.*?)\)")?/g;
+    /<path [^>]*stroke-linecap\W+(\w+)[^>]* d="M (\S+) (\S+) L (\S+) (\S+) "(?: transform="matrix\((.*?)\)")?/g;
   return [...svg.matchAll(linePattern)].map(([, cap, x1, y1, x2, y2, matrix = '1, 0']) => {
     const [a, b] = matrix.split(',').map(Number);
     return { cap, lengthPt: Math.hypot(+x2 - +x1, +y2 - +y1) * Math.hypot(a, b) };

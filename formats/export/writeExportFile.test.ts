@@ -1,4 +1,4 @@
-import '@/utils/installTextDecoder';
+import '@/testing/installPhoneTextDecoder';
 
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';

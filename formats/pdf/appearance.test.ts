@@ -1,4 +1,4 @@
-import '@/utils/installTextDecoder';
+import '@/testing/installPhoneTextDecoder';
 
 import { ImageFormat, Skia } from '@shopify/react-native-skia';
 import { PNG } from 'pngjs';
@@ -9,7 +9,6 @@ import {
   createExportJob,
   createLayerWith,
   createLine,
-  getPixel,
   runExporter,
 } from '@/testing/createExportFixture';
 import { createTestSheet } from '@/testing/createToolDriver';
@@ -18,7 +17,9 @@ import { renderPdfPage } from '@/testing/poppler';
 import { exportPdf } from './exportPdf';
 
 const PAPER = { widthMm: 32, heightMm: 32 };
-const BLOCK_SIZE = 16;
+/** Both renderers snap glyphs to whole pixels, so a pixel must be small beside a block of 1.6 mm. */
+const DPI = 508;
+const BLOCK_SIZE = 32;
 const ACROSS = [40, 160, 280, 160];
 const DOWN = [160, 40, 160, 280];
 const DIAGONAL = [60, 60, 260, 260];
@@ -26,15 +27,16 @@ const DIAGONAL = [60, 60, 260, 260];
 function getBlockMean(image, left, top, channel) {
   let sum = 0;
   for (let y = top; y < top + BLOCK_SIZE; y++) {
-    for (let x = left; x < left + BLOCK_SIZE; x++) sum += getPixel(image, x, y)[channel];
+    for (let x = left; x < left + BLOCK_SIZE; x++)
+      sum += image.data[(y * image.width + x) * 4 + channel];
   }
   return sum / BLOCK_SIZE ** 2;
 }
 
 /** Compares block means, which differences in anti-aliasing hardly change. */
 async function expectSameAppearance(job) {
-  const actual = renderPdfPage(await runExporter(exportPdf, job), job.dpi);
-  const expected = PNG.sync.read(await runExporter(exportPng, job));
+  const actual = renderPdfPage(await runExporter(exportPdf, job), DPI);
+  const expected = PNG.sync.read(await runExporter(exportPng, { ...job, dpi: DPI }));
   let maxDifference = 0;
   for (let top = 0; top < expected.height; top += BLOCK_SIZE) {
     for (let left = 0; left < expected.width; left += BLOCK_SIZE) {

@@ -1,4 +1,4 @@
-import '@/utils/installTextDecoder';
+import '@/testing/installPhoneTextDecoder';
 
 import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
 import { execFileSync } from 'node:child_process';

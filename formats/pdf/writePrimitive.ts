@@ -6,8 +6,9 @@ import { formatNumbers, type FormWriter } from './FormWriter';
 import type { PdfResources } from './PdfResources';
 import { writeText } from './writeText';
 
-/** Coordinates are rounded to a micrometer of paper. */
-const STEPS_PER_PX = 100;
+/** Paths are written in whole steps of 5 µm: integers format faster than fractions, and are shorter. */
+const STEPS_PER_PX = 20;
+const SCALE_TO_STEPS = `${formatNumbers([1 / STEPS_PER_PX, 0, 0, 1 / STEPS_PER_PX, 0, 0])} cm`;
 
 const LINE_CAPS = { butt: 0, round: 1 } as const;
 const ROUND_JOIN = 1;
@@ -17,12 +18,16 @@ function formatColor(color: string): string {
   return formatNumbers([r / 255, g / 255, b / 255]);
 }
 
+function formatLengths(lengthsPx: readonly number[]): string {
+  return formatNumbers(lengthsPx.map((lengthPx) => lengthPx * STEPS_PER_PX));
+}
+
 function formatPath(polylines: readonly Coordinates[], isClosed: boolean): string {
-  const operators: string[] = [];
+  const operators: string[] = [SCALE_TO_STEPS];
   for (const values of polylines) {
     for (let index = 0; index < values.length; index += 2) {
-      const x = Math.round(values[index] * STEPS_PER_PX) / STEPS_PER_PX;
-      const y = Math.round(values[index + 1] * STEPS_PER_PX) / STEPS_PER_PX;
+      const x = Math.round(values[index] * STEPS_PER_PX);
+      const y = Math.round(values[index + 1] * STEPS_PER_PX);
       operators.push(`${x} ${y} ${index === 0 ? 'm' : 'l'}`);
     }
     if (isClosed) operators.push('h');
@@ -42,9 +47,9 @@ function writeFill(form: FormWriter, fill: FillPrimitive, resources: PdfResource
 }
 
 function writeLine(form: FormWriter, line: LinePrimitive): void {
-  form.write(`${formatColor(line.color)} RG ${formatNumbers([line.widthPx])} w`);
+  form.write(`${formatColor(line.color)} RG ${formatLengths([line.widthPx])} w`);
   form.write(`${LINE_CAPS[line.cap ?? 'round']} J ${ROUND_JOIN} j`);
-  if (line.dashPx) form.write(`[${formatNumbers(line.dashPx)}] 0 d`);
+  if (line.dashPx) form.write(`[${formatLengths(line.dashPx)}] 0 d`);
   form.write(formatPath(line.polylines, line.isClosed ?? false));
   form.write('S');
 }
