@@ -18,6 +18,8 @@ const common = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/lib/module/index',
+    // The build that Metro selects through joi's `browser` field. The Node build needs Buffer.
+    '^joi$': 'joi/dist/joi-browser.min.js',
   },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
   modulePathIgnorePatterns: ['<rootDir>/(.*/)?dist/', '<rootDir>/benchmarks/node_modules/'],
@@ -40,6 +42,8 @@ module.exports = {
       ...common,
       displayName: 'node',
       testEnvironment: 'node',
+      // joi's bundle refers to `self`, which React Native defines.
+      globals: { self: {} },
       transform: { '\\.m?[jt]sx?$': 'babel-jest' },
       testMatch: ['<rootDir>/@(core|utils|storage|dev)/**/*.test.ts'],
     },

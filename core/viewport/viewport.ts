@@ -64,14 +64,14 @@ export function fitViewport(
   bounds: Bounds,
   area: Bounds,
   angleRadians: number,
-  maxZoom = MAX_ZOOM,
+  maxZoom?: number,
 ): Viewport {
   const turned = transformBounds(
     bounds,
     getPlacementMatrix({ x: 0, y: 0, scale: 1, angleRadians }),
   );
   const zoom = Math.min(
-    maxZoom,
+    maxZoom ?? MAX_ZOOM,
     Math.max(1, area.maxX - area.minX) / (turned.maxX - turned.minX),
     Math.max(1, area.maxY - area.minY) / (turned.maxY - turned.minY),
   );

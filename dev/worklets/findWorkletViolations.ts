@@ -19,6 +19,9 @@ const UI_THREAD_PACKAGES = [
   'react-native-reanimated',
   'react-native-worklets',
 ];
+/** Globals that react-native-worklets installs on the UI runtime. */
+const UI_THREAD_GLOBAL_NAME =
+  /^((request|cancel)AnimationFrame|(set|clear)(Immediate|Interval|Timeout)|(console|performance)\.\w+)$/;
 /** These take a function that runs on the React Native thread. */
 const THREAD_SWITCH_NAMES = ['scheduleOnRN', 'runOnJS'];
 
@@ -68,7 +71,8 @@ export function findWorkletViolations(program: ts.Program): WorkletViolation[] {
   function checkUsedFunction(node: ts.Expression, worklet: FunctionNode): void {
     const declaration = ts.isIdentifier(node) && getValueSymbol(node, checker)?.valueDeclaration;
     if (declaration && contains(worklet, declaration)) return;
-    if (!ts.isCallExpression(node)) checkFunction(node);
+    if (ts.isCallExpression(node) || UI_THREAD_GLOBAL_NAME.test(node.getText())) return;
+    checkFunction(node);
   }
 
   function checkCall(call: ts.CallExpression, worklet: FunctionNode): void {

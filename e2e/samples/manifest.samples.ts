@@ -1,0 +1,33 @@
+import { readFileSync } from 'node:fs';
+import { extname, join } from 'node:path';
+
+import { test } from '../support/fixtures';
+import { checkImage } from './checkImage';
+import type { SampleCheck } from './SampleCheck';
+
+const CHECKS_BY_EXTENSION: Record<string, SampleCheck | undefined> = {
+  '.jpeg': checkImage,
+  '.jpg': checkImage,
+  '.png': checkImage,
+  '.webp': checkImage,
+};
+const PHONE_ONLY_EXTENSIONS = ['.heic', '.heif'];
+
+const directory = process.env.SAMPLES_DIRECTORY;
+const entries = directory ? JSON.parse(readFileSync(join(directory, 'manifest.json'), 'utf8')) : [];
+
+for (const { file, expected } of entries) {
+  const extension = extname(file).toLowerCase();
+  const checkSample = CHECKS_BY_EXTENSION[extension];
+  if (checkSample) {
+    test(file, async ({ page, touch, openApp }) => {
+      await openApp({ tier: 'pro' });
+      await checkSample({ path: join(directory, file), expected }, { page, touch });
+    });
+  } else {
+    const reason = PHONE_ONLY_EXTENSIONS.includes(extension)
+      ? 'only a phone decodes HEIC'
+      : `no importer for ${extension}`;
+    test.skip(`${file} (${reason})`, () => {});
+  }
+}
