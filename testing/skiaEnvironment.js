@@ -5,6 +5,8 @@ const initializeCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
 module.exports = class SkiaEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
+    // React Native defines `self` at startup, and its Jest preset does not.
+    this.global.self = this.global;
     this.global.CanvasKit = await initializeCanvasKit();
   }
 };
