@@ -1,5 +1,13 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
+import {
+  chooseMenuItem,
+  continueOffline,
+  createBlankSheet,
+  createImageSheet,
+  createProject,
+  getButton,
+} from './projects';
 import type { ScreenPoint, TouchDriver } from './touchDriver';
 
 const KEY_LABELS = {
@@ -11,8 +19,6 @@ const KEY_LABELS = {
 };
 const UNIT_KEY_LABELS = { m: 'Meters', cm: 'Centimeters', mm: 'Millimeters' };
 
-const getButton = (scope, name: string) => scope.getByRole('button', { name, exact: true });
-
 export const getScaleChip = (page: Page) => page.getByRole('button', { name: /^Scale: / });
 
 export const getReadout = (page: Page) => page.getByRole('status', { name: 'Measurement' });
@@ -23,6 +29,22 @@ export const getPanel = (page: Page, name: string) =>
 /** Resolves once the screen's transition has ended, so that touches land where they are aimed. */
 export async function waitForCanvas(page: Page) {
   await getScaleChip(page).tap({ trial: true });
+}
+
+/** From Welcome to a blank sheet of a new project, "Studio". */
+export async function openBlankCanvas(page: Page, sheet?: Parameters<typeof createBlankSheet>[1]) {
+  await continueOffline(page);
+  await createProject(page, 'Studio');
+  await createBlankSheet(page, sheet);
+  await waitForCanvas(page);
+}
+
+/** From Welcome to a sheet made from an image, in a new project, "Studio". */
+export async function openImageCanvas(page: Page, file: Parameters<typeof createImageSheet>[1]) {
+  await continueOffline(page);
+  await createProject(page, 'Studio');
+  await createImageSheet(page, file);
+  await waitForCanvas(page);
 }
 
 /** `group` is a tool bar button, such as "Measure", and `tool` one of the buttons that it shows. */
@@ -42,16 +64,8 @@ export async function closePanel(page: Page) {
 }
 
 /** Needs the Layers panel open. */
-export async function runLayerAction(page: Page, layerName: string, action: string) {
-  await getButton(page, `Actions for ${layerName}`).tap();
-  await page.getByRole('menuitem', { name: action, exact: true }).tap();
-  await expect(page.getByRole('menuitem')).toHaveCount(0);
-}
-
-export async function runMoreAction(page: Page, action: string) {
-  await getButton(page, 'More').tap();
-  await page.getByRole('menuitem', { name: action, exact: true }).tap();
-  await expect(page.getByRole('menuitem')).toHaveCount(0);
+export function runLayerAction(page: Page, layerName: string, action: string) {
+  return chooseMenuItem(page, `Actions for ${layerName}`, action);
 }
 
 /** Types a length such as `2`, `345 cm` or `16'5 1/2"` on the open length keypad. */

@@ -1,0 +1,66 @@
+import {
+  closePanel,
+  drawCalibrationLine,
+  getScaleChip,
+  openImageCanvas,
+  openLayers,
+  runLayerAction,
+  selectTool,
+  typeLength,
+} from '../support/canvas';
+import { test } from '../support/fixtures';
+import { createPlanImage } from '../support/planImage';
+import { tapButton } from '../support/projects';
+import { saveScreenshots } from '../support/screenshots';
+
+const WAVE = Array.from({ length: 16 }, (_, index) => ({
+  x: 50 + index * 10,
+  y: 380 + 24 * Math.sin(index / 2),
+}));
+
+test.beforeEach(async ({ page, openApp }) => {
+  await openApp();
+  await openImageCanvas(page, createPlanImage());
+});
+
+test('drawing', async ({ page, touch }) => {
+  await saveScreenshots(page, 'canvas-first-use');
+  await touch.dragThrough(WAVE);
+  await tapButton(page, 'Pen settings');
+  await saveScreenshots(page, 'canvas-pens');
+  await closePanel(page);
+  await tapButton(page, 'Color');
+  await page.getByRole('radio', { name: 'Red', exact: true }).tap();
+  await saveScreenshots(page, 'canvas-swatches');
+  await page.getByRole('radio', { name: 'Picker' }).tap();
+  await saveScreenshots(page, 'canvas-color-picker');
+  await closePanel(page);
+  await selectTool(page, 'Eraser');
+  await saveScreenshots(page, 'canvas-eraser');
+});
+
+test('layers', async ({ page, touch }) => {
+  await touch.dragThrough(WAVE);
+  await openLayers(page);
+  await runLayerAction(page, 'Layer 1', 'Duplicate');
+  await tapButton(page, 'Hide Layer 1');
+  await tapButton(page, 'Add layer');
+  await saveScreenshots(page, 'canvas-layers');
+  await runLayerAction(page, 'Survey', 'Adjust position');
+  await saveScreenshots(page, 'canvas-underlay');
+});
+
+test('scale', async ({ page, touch }) => {
+  await drawCalibrationLine(page, touch, { x: 24, y: 500 }, { x: 366, y: 500 });
+  await typeLength(page, `22'5"`);
+  await saveScreenshots(page, 'canvas-calibrate');
+  await tapButton(page, 'Set scale');
+  await getScaleChip(page).tap();
+  await saveScreenshots(page, 'canvas-instant-scale');
+  await page.getByRole('radio', { name: 'ft', exact: true }).tap();
+  await saveScreenshots(page, 'canvas-instant-scale-imperial');
+  await page.getByRole('radio', { name: `3/16" = 1'-0"` }).tap();
+  await selectTool(page, 'Measure', 'Scale pen');
+  await touch.drag({ x: 24, y: 240 }, { x: 366, y: 240 });
+  await saveScreenshots(page, 'canvas-scale-pen');
+});
