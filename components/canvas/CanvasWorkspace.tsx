@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FloatingBar } from '@/components/ui/FloatingBar';
 import { COLORS, SPACING } from '@/constants/theme';
 import {
   CanvasControlsContext,
@@ -14,7 +13,7 @@ import { ActionBar } from './bars/ActionBar';
 import { BottomBars } from './bars/BottomBars';
 import { SheetBar } from './bars/SheetBar';
 import { ToolRail } from './bars/ToolRail';
-import { ViewButtons } from './bars/ViewButtons';
+import { ViewBar } from './bars/ViewBar';
 import { CanvasSurface } from './CanvasSurface';
 import { GestureHints } from './GestureHints';
 import { Readout } from './Readout';
@@ -26,7 +25,7 @@ function OpenPanel(): ReactElement | null {
 /** The drawing, with the bars and the open panel above it. */
 export function CanvasWorkspace(): ReactElement {
   const [controls] = useState(createCanvasControls);
-  const { form, handSide, margins, barInsets, scaleBarPosition } = useCanvasLayout();
+  const { form, margins, barInsets, scaleBarPosition } = useCanvasLayout();
   return (
     <CanvasControlsContext value={controls}>
       <View style={styles.workspace}>
@@ -40,11 +39,7 @@ export function CanvasWorkspace(): ReactElement {
             <Readout />
             <GestureHints />
           </View>
-          {form === 'portrait' && (
-            <FloatingBar isVertical style={handSide === 'right' ? styles.atRight : styles.atLeft}>
-              <ViewButtons />
-            </FloatingBar>
-          )}
+          {form === 'portrait' && <ViewBar />}
           <BottomBars />
         </View>
         {form === 'tablet' && <ToolRail />}
@@ -64,6 +59,4 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   notices: { flex: 1, alignItems: 'center', gap: SPACING.xs, pointerEvents: 'box-none' },
-  atLeft: { alignSelf: 'flex-start' },
-  atRight: { alignSelf: 'flex-end' },
 });

@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { SPACING } from '@/constants/theme';
 import { useApp, useSettings } from '@/hooks/app/useApp';
+import { useControlsState } from '@/hooks/canvas/CanvasControls';
 import { useCanvasSession } from '@/hooks/canvas/CanvasSession';
 
 const HINTS = [
@@ -20,6 +21,7 @@ export function GestureHints(): ReactElement | null {
   const { settingsStore } = useApp();
   const { editor } = useCanvasSession();
   const hasSeenHints = useSettings((settings) => settings.hasSeenGestureHints);
+  const isPanelOpen = useControlsState((state) => state.panel !== null);
   const dismissHints = useCallback(
     () => settingsStore.setState({ hasSeenGestureHints: true }),
     [settingsStore],
@@ -29,7 +31,7 @@ export function GestureHints(): ReactElement | null {
     if (!hasSeenHints) return editor.subscribeToCommits(dismissHints);
   }, [editor, hasSeenHints, dismissHints]);
 
-  if (hasSeenHints) return null;
+  if (hasSeenHints || isPanelOpen) return null;
   return (
     <FloatingBar style={styles.card}>
       <View style={styles.hints}>

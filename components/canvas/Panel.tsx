@@ -1,7 +1,13 @@
-import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
-import Animated, { type AnimatedRef } from 'react-native-reanimated';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type AnimatedRef,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
@@ -11,7 +17,9 @@ import { useCanvasControls } from '@/hooks/canvas/CanvasControls';
 import { useCanvasLayout } from '@/hooks/canvas/useCanvasLayout';
 
 const DOCKED_WIDTH = 368;
-const HANDLE_HEIGHT = 20;
+/** A sheet slides in over this distance, and closes when its handle is dragged down as far. */
+const SLIDE_DISTANCE = 80;
+const SLIDE_TIMING = { duration: 160 };
 /** The height of the drawing that a bottom sheet always leaves below the top bars. */
 const MIN_DRAWING_HEIGHT = 120;
 
@@ -26,21 +34,69 @@ interface PanelProps {
   children: ReactNode;
 }
 
-function PanelContent({ title, header, actions, scrollRef, children }: PanelProps): ReactElement {
-  const { closePanel } = useCanvasControls();
+/**
+ * A bottom sheet on an upright phone, and otherwise docked at the side. It is not modal: the
+ * drawing stays where it is and takes touches. Open one with `useCanvasControls().openPanel`.
+ *
+ * Both forms are one view tree, so turning the device keeps what the user has entered.
+ */
+export function Panel({ title, header, actions, scrollRef, children }: PanelProps): ReactElement {
+  const { store, closePanel } = useCanvasControls();
+  const { form, handSide, margins, barInsets } = useCanvasLayout();
+  const { height } = useWindowDimensions();
+  const isSheet = form === 'portrait';
+  const offset = useSharedValue(isSheet ? SLIDE_DISTANCE : 0);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  useEffect(() => offset.set(withTiming(0, SLIDE_TIMING)), [offset]);
+  useBackButton(closePanel);
+
+  const drag = Gesture.Pan()
+    .enabled(isSheet)
+    .activeOffsetY(SPACING.md)
+    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }, isCompleted) => {
+      if (isCompleted && translationY > SLIDE_DISTANCE) scheduleOnRN(closePanel);
+      else offset.set(withTiming(0, SLIDE_TIMING));
+    });
+
+  function reportInsets({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const panelInsets = isSheet
+      ? { bottom: layout.height }
+      : { [handSide]: margins[handSide] + layout.width };
+    store.setState({ panelInsets });
+  }
+
+  const top = form === 'tablet' ? barInsets.top : margins.top;
+  const frame = isSheet
+    ? {
+        maxHeight: height - barInsets.top - MIN_DRAWING_HEIGHT,
+        paddingBottom: margins.bottom - SPACING.sm,
+      }
+    : { top, maxHeight: height - top - margins.bottom, [handSide]: margins[handSide] };
+
   return (
-    <View role="dialog" aria-label={title} style={styles.content}>
-      <View style={styles.header}>
-        <View style={styles.title}>
-          {header ?? (
-            <AppText role="heading" variant="heading" numberOfLines={1}>
-              {title}
-            </AppText>
-          )}
+    <Animated.View
+      role="dialog"
+      aria-label={title}
+      onLayout={reportInsets}
+      style={[styles.panel, isSheet ? styles.sheet : styles.docked, frame, slideStyle]}
+    >
+      <GestureDetector gesture={drag}>
+        <View collapsable={false}>
+          {isSheet && <View style={styles.handle} />}
+          <View style={styles.header}>
+            <View style={styles.title}>
+              {header ?? (
+                <AppText role="heading" variant="heading" numberOfLines={1}>
+                  {title}
+                </AppText>
+              )}
+            </View>
+            {actions}
+            <IconButton icon="close" label="Close panel" color="textMuted" onPress={closePanel} />
+          </View>
         </View>
-        {actions}
-        <IconButton icon="close" label="Close panel" color="textMuted" onPress={closePanel} />
-      </View>
+      </GestureDetector>
       <Animated.ScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
@@ -48,70 +104,28 @@ function PanelContent({ title, header, actions, scrollRef, children }: PanelProp
       >
         {children}
       </Animated.ScrollView>
-    </View>
+    </Animated.View>
   );
 }
-
-/**
- * A bottom sheet on an upright phone, and otherwise docked at the side. It is not modal: the
- * drawing stays where it is and takes touches. Open one with `useCanvasControls().openPanel`.
- */
-export function Panel(props: PanelProps): ReactElement {
-  const { store, closePanel } = useCanvasControls();
-  const { form, handSide, margins, barInsets } = useCanvasLayout();
-  const { height } = useWindowDimensions();
-  useBackButton(closePanel);
-
-  function reportInsets({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const covered =
-      form === 'portrait'
-        ? { bottom: layout.height + HANDLE_HEIGHT }
-        : { [handSide]: margins[handSide] + layout.width };
-    store.setState({ panelInsets: { ...barInsets, ...covered } });
-  }
-
-  if (form !== 'portrait') {
-    const top = form === 'tablet' ? barInsets.top : margins.top;
-    const frame = { top, maxHeight: height - top - margins.bottom, [handSide]: margins[handSide] };
-    return (
-      <View onLayout={reportInsets} style={[styles.docked, frame]}>
-        <PanelContent {...props} />
-      </View>
-    );
-  }
-
-  const maxHeight = height - barInsets.top - MIN_DRAWING_HEIGHT - HANDLE_HEIGHT;
-  return (
-    <BottomSheet
-      accessible={false}
-      accessibilityRole={null}
-      enablePanDownToClose
-      enableContentPanningGesture={false}
-      backgroundStyle={styles.sheet}
-      handleStyle={styles.handle}
-      handleIndicatorStyle={styles.handleIndicator}
-      onClose={closePanel}
-    >
-      <BottomSheetView>
-        <View
-          onLayout={reportInsets}
-          style={{ maxHeight, paddingBottom: margins.bottom - SPACING.sm }}
-        >
-          <PanelContent {...props} />
-        </View>
-      </BottomSheetView>
-    </BottomSheet>
-  );
-}
-
-const surface = { ...FLOATING_SHADOW, borderRadius: RADIUS.lg, backgroundColor: COLORS.surface };
 
 const styles = StyleSheet.create({
-  docked: { ...surface, position: 'absolute', width: DOCKED_WIDTH, paddingTop: SPACING.sm },
-  sheet: { ...surface, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-  handle: { height: HANDLE_HEIGHT, padding: 0, justifyContent: 'center' },
-  handleIndicator: { width: 36, backgroundColor: COLORS.textDisabled },
-  content: { flexShrink: 1 },
+  panel: { ...FLOATING_SHADOW, position: 'absolute', backgroundColor: COLORS.surface },
+  docked: { width: DOCKED_WIDTH, paddingTop: SPACING.sm, borderRadius: RADIUS.lg },
+  sheet: {
+    left: 0,
+    right: 0,
+    bottom: 0,
+    borderTopLeftRadius: RADIUS.lg,
+    borderTopRightRadius: RADIUS.lg,
+  },
+  handle: {
+    width: 36,
+    height: 4,
+    marginVertical: SPACING.sm,
+    alignSelf: 'center',
+    borderRadius: 2,
+    backgroundColor: COLORS.textDisabled,
+  },
   header: {
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.sm,

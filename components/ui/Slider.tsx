@@ -92,15 +92,14 @@ export function Slider(props: SliderProps): ReactElement {
           <View style={[styles.thumb, { left: thumbOffset }]} />
         </View>
       </GestureDetector>
-      {/* The widest text reserves the space, so that the track keeps its length during a drag. */}
-      <View
+      <AppText
         aria-hidden
-        style={{ minWidth: Math.max(...[min, max].map((end) => formatValue(end).length)) * 8.2 }}
+        variant="readout"
+        maxFontSizeMultiplier={1.1}
+        style={[styles.value, caption !== undefined && styles.wideValue]}
       >
-        <AppText variant="readout" maxFontSizeMultiplier={1.15} style={styles.value}>
-          {formatValue(value)}
-        </AppText>
-      </View>
+        {formatValue(value)}
+      </AppText>
     </View>
   );
 }
@@ -128,5 +127,7 @@ const styles = StyleSheet.create({
     borderRadius: THUMB_SIZE / 2,
     backgroundColor: COLORS.onPrimary,
   },
-  value: { textAlign: 'right' },
+  // A fixed width keeps the track's length during a drag. In a tool bar, units wrap below the number.
+  value: { width: 36, lineHeight: 15, textAlign: 'center' },
+  wideValue: { width: 64, textAlign: 'right' },
 });

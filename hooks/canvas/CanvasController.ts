@@ -113,13 +113,20 @@ export class CanvasController implements CanvasSession {
   requireEditableLayer = (): boolean =>
     requireEditableLayer(this.editor, this.activeLayerId, this.app.feedback);
 
-  /** The first layout fits the sheet. Later ones leave the drawing where it is. */
+  /** The first layout fits the sheet. Turning the device keeps the middle of the view in the middle. */
   setLayout = (size: Size, insets: EdgeInsets): void => {
-    const isFirstLayout = this.presenter.size.width === 0;
-    this.presenter.size = size;
-    this.presenter.area = getFreeArea(size, insets);
-    if (isFirstLayout) this.resetView();
-    this.presenter.requestFrame();
+    const { presenter } = this;
+    const { viewport, size: previousSize } = presenter;
+    presenter.size = size;
+    presenter.area = getFreeArea(size, insets);
+    if (previousSize.width === 0) {
+      this.resetView();
+    } else if (previousSize.width !== size.width) {
+      const x = viewport.x + (size.width - previousSize.width) / 2;
+      const y = viewport.y + (size.height - previousSize.height) / 2;
+      presenter.setViewport({ ...viewport, x, y });
+    }
+    presenter.requestFrame();
   };
 
   trackViewport = (viewport: Viewport): void => this.presenter.trackViewport(viewport);

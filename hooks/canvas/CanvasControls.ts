@@ -10,8 +10,8 @@ interface ControlsState {
   readonly toolIdsByGroup: Readonly<Record<string, string>>;
   readonly areOptionsVisible: boolean;
   readonly panel: ReactElement | null;
-  /** The area that the open panel covers, once it has been measured. */
-  readonly panelInsets: EdgeInsets | null;
+  /** The one edge that the open panel covers, once it has been measured. */
+  readonly panelInsets: Partial<EdgeInsets> | null;
 }
 
 /** The state of the bars and panels around one open sheet. */

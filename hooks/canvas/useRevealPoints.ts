@@ -3,32 +3,45 @@ import { useWindowDimensions } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { expandBounds, getPointBounds, transformBounds } from '@/core/geometry/bounds';
-import { getPlacementMatrix } from '@/core/geometry/matrix';
-import type { SheetPoint } from '@/types/geometry';
+import { getPlacementMatrix, transformPoint } from '@/core/geometry/matrix';
+import type { Point, SheetPoint, Size } from '@/types/geometry';
 import { clamp } from '@/utils/clamp';
 
 import { useControlsState } from './CanvasControls';
-import { useCanvasSession } from './CanvasSession';
+import { useCanvasSession, type EdgeInsets } from './CanvasSession';
+import { useCanvasLayout } from './useCanvasLayout';
+
+function isWithin({ x, y }: Point, size: Size, insets: Partial<EdgeInsets>): boolean {
+  const { top = 0, right = 0, bottom = 0, left = 0 } = insets;
+  return x >= left && x <= size.width - right && y >= top && y <= size.height - bottom;
+}
 
 /**
- * Pans just far enough to keep `points` clear of the open panel, and zooms out only when they would
- * not fit. `points` must keep its identity between renders.
+ * When the open panel covers one of `points`, pans just far enough to uncover it, and zooms out only
+ * if that is not enough. Points off the screen are ignored, so the user can zoom in on one of them.
+ * `points` must keep its identity between renders.
  */
 export function useRevealPoints(points: readonly SheetPoint[] | null): void {
   const session = useCanvasSession();
-  const insets = useControlsState((state) => state.panelInsets);
-  const { width, height } = useWindowDimensions();
+  const panelInsets = useControlsState((state) => state.panelInsets);
+  const { barInsets } = useCanvasLayout();
+  const size = useWindowDimensions();
 
   useEffect(() => {
-    if (!points || !insets) return;
+    if (!points || !panelInsets) return;
     const viewport = session.viewport.get();
-    const bounds = getPointBounds(points);
-    const onScreen = transformBounds(bounds, getPlacementMatrix(viewport));
+    const matrix = getPlacementMatrix(viewport);
+    const shown = points.filter((point) => isWithin(transformPoint(point, matrix), size, {}));
+    if (shown.every((point) => isWithin(transformPoint(point, matrix), size, panelInsets))) return;
+
+    const insets = { ...barInsets, ...panelInsets };
+    const bounds = getPointBounds(shown);
+    const onScreen = transformBounds(bounds, matrix);
     const range = {
       minX: insets.left - onScreen.minX,
-      maxX: width - insets.right - onScreen.maxX,
+      maxX: size.width - insets.right - onScreen.maxX,
       minY: insets.top - onScreen.minY,
-      maxY: height - insets.bottom - SPACING.xl - onScreen.maxY,
+      maxY: size.height - insets.bottom - SPACING.xxl - onScreen.maxY,
     };
     if (range.minX > range.maxX || range.minY > range.maxY) {
       session.showBounds(expandBounds(bounds, SPACING.xl / viewport.scale), insets);
@@ -39,5 +52,5 @@ export function useRevealPoints(points: readonly SheetPoint[] | null): void {
       x: viewport.x + clamp(0, range.minX, range.maxX),
       y: viewport.y + clamp(0, range.minY, range.maxY),
     });
-  }, [session, points, insets, width, height]);
+  }, [session, points, panelInsets, barInsets, size]);
 }

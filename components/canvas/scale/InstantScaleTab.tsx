@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { UnitsControl } from '@/components/sheets/UnitsControl';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { getRatioEffect } from '@/core/document/scaleChanges';
-import { isImperial } from '@/core/units/scale';
-import { findScalePreset, getScalePresets } from '@/core/units/scalePresets';
+import { findScalePreset, getScalePresets, type ScalePreset } from '@/core/units/scalePresets';
 import { useCanvasState } from '@/hooks/canvas/CanvasSession';
 import { useScaleSetup } from '@/hooks/canvas/useScaleSetup';
 
-const UNITS = (['mm', 'cm', 'm', 'in', 'ft'] as const).map((value) => ({ value, label: value }));
+const CUSTOM_CHOICE = { value: 'custom', label: 'Custom' } as const;
 
 const EXPLANATIONS = {
   resize: 'Real lengths stay the same. The drawing is resized on the paper.',
@@ -25,42 +23,28 @@ export function InstantScaleTab({ onCalibrate }: { onCalibrate: () => void }): R
   const { setUnits, chooseRatio, requestCustomRatio } = useScaleSetup();
   const { scaleRatio, units } = sheet;
   const effect = getRatioEffect(sheet);
-  const currentPreset = scaleRatio === null ? null : findScalePreset(scaleRatio, units);
-  const chipStyle = isImperial(units) ? styles.wideChip : styles.chip;
 
   return (
     <>
-      <SegmentedControl label="Units" segments={UNITS} value={units} onChange={setUnits} />
+      <UnitsControl label="Units" value={units} onChange={setUnits} />
       <AppText variant="caption" color="textMuted">
         {EXPLANATIONS[effect]}
       </AppText>
       {effect === 'calibrate' ? (
         <Button label="Calibrate" onPress={onCalibrate} />
       ) : (
-        <View role="radiogroup" aria-label="Ratio" style={styles.chips}>
-          {getScalePresets(units).map((preset) => (
-            <Chip
-              key={preset.label}
-              label={preset.label}
-              isSelected={preset === currentPreset}
-              onPress={() => chooseRatio(preset.ratio)}
-              style={chipStyle}
-            />
-          ))}
-          <Chip
-            label="Custom"
-            isSelected={currentPreset === undefined}
-            onPress={requestCustomRatio}
-            style={chipStyle}
-          />
-        </View>
+        <ChoiceChips<ScalePreset | 'custom' | null>
+          label="Ratio"
+          choices={[
+            ...getScalePresets(units).map((value) => ({ value, label: value.label })),
+            CUSTOM_CHOICE,
+          ]}
+          value={scaleRatio === null ? null : (findScalePreset(scaleRatio, units) ?? 'custom')}
+          onChange={(value) =>
+            value === 'custom' ? requestCustomRatio() : value && chooseRatio(value.ratio)
+          }
+        />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  chip: { flexGrow: 1, minWidth: '18%' },
-  wideChip: { flexGrow: 1, minWidth: '30%' },
-});

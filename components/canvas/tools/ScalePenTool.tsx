@@ -24,7 +24,7 @@ function ScalePenOptions(): ReactElement {
 export const scalePenTool: CanvasTool = {
   id: 'scalePen',
   label: 'Scale pen',
-  icon: 'pencil-ruler',
+  icon: 'tape-measure',
   group: 'measure',
   needsScale: true,
   Component: ScalePenOptions,

@@ -15,7 +15,7 @@ function ScaleRulerOptions(): ReactElement {
 export const scaleRulerTool: CanvasTool = {
   id: 'scaleRuler',
   label: 'Scale ruler',
-  icon: 'tape-measure',
+  icon: 'ruler',
   group: 'measure',
   needsScale: true,
   Component: ScaleRulerOptions,
