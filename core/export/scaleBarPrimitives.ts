@@ -1,5 +1,5 @@
-import { formatLength } from '@/core/units/formatLength';
-import { getPxPerUnit, isImperial } from '@/core/units/scale';
+import { formatRoundLength, getGraduation } from '@/core/units/graduation';
+import { isImperial } from '@/core/units/scale';
 import type { Bounds } from '@/types/geometry';
 import type { Primitive } from '@/types/primitives';
 import type { Units } from '@/types/units';
@@ -8,16 +8,13 @@ import { createFills, createLabel, createOutlines } from './framePrimitives';
 
 const SEGMENT_COUNT = 4;
 
-/** The largest of 1, 2 and 5 times a power of ten that is at most `limit`. */
-function getRoundLength(limit: number): number {
-  const power = 10 ** Math.floor(Math.log10(limit));
-  return power * ([5, 2].find((factor) => factor * power <= limit) ?? 1);
-}
+/** One round length is at most this many times the one before it. */
+const MAX_STEP_GROWTH = 3;
 
-/** Meters or feet, unless a segment would be too short to read well in them. */
-function getBarUnits(units: Units, ratio: number, maxSegmentPx: number): Units {
-  if (isImperial(units)) return maxSegmentPx >= getPxPerUnit(ratio, 'ft') ? 'ft' : 'in';
-  return maxSegmentPx >= getPxPerUnit(ratio, 'm') / 2 ? 'm' : 'mm';
+/** Labels stay short: meters, or millimeters for a detail. */
+function getBarUnits(units: Units, ratio: number): Units {
+  if (isImperial(units)) return units;
+  return ratio < 10 ? 'mm' : 'm';
 }
 
 /** A chequered bar of round length within `cell`, true to `ratio`. */
@@ -29,10 +26,11 @@ export function getScaleBarPrimitives(
 ): Primitive[] {
   const minX = cell.minX + 3 * unitPx;
   const maxSegmentPx = (cell.maxX - 8 * unitPx - minX) / SEGMENT_COUNT;
-  const barUnits = getBarUnits(units, ratio, maxSegmentPx);
-  const pxPerUnit = getPxPerUnit(ratio, barUnits);
-  const segmentLength = getRoundLength(maxSegmentPx / pxPerUnit);
-  const getX = (index: number): number => minX + index * segmentLength * pxPerUnit;
+  const barUnits = getBarUnits(units, ratio);
+  const { step, stepPx } = getGraduation(maxSegmentPx / MAX_STEP_GROWTH, ratio, barUnits);
+  // On a strong enlargement, even the shortest round length exceeds the cell.
+  if (stepPx > maxSegmentPx) return [];
+  const getX = (index: number): number => minX + index * stepPx;
 
   const minY = cell.minY + 8.5 * unitPx;
   const segments = Array.from({ length: SEGMENT_COUNT }, (_, index) => ({
@@ -43,7 +41,7 @@ export function getScaleBarPrimitives(
   }));
   const labels = [0, SEGMENT_COUNT / 2, SEGMENT_COUNT].map((index) =>
     createLabel({
-      text: index === 0 ? '0' : formatLength(index * segmentLength, barUnits).replace('.00 ', ' '),
+      text: index === 0 ? '0' : formatRoundLength(index * step, barUnits),
       x: getX(index),
       y: minY - 1.3 * unitPx,
       sizePx: 2.4 * unitPx,

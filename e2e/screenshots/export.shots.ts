@@ -1,0 +1,55 @@
+import { calibrate, openBlankCanvas, openImageCanvas, selectTool } from '../support/canvas';
+import { chooseExportOption, getPreviewImage, openExport, selectFormat } from '../support/export';
+import { setPreviewControls, test } from '../support/fixtures';
+import { createPlanImage } from '../support/planImage';
+import { createBlankSheet, tapButton } from '../support/projects';
+import { saveScreenshots } from '../support/screenshots';
+
+test.beforeEach(({ openApp }) => openApp());
+
+test('export of a set', async ({ page, touch }) => {
+  const savePhoneScreenshot = (name: string) => saveScreenshots(page, `export-${name}`, ['phone']);
+  await openImageCanvas(page, createPlanImage());
+  await calibrate(page, touch, { x: 24, y: 265 }, { x: 366, y: 265 }, '9');
+  await selectTool(page, 'Measure', 'Scale pen');
+  await touch.drag({ x: 24, y: 245 }, { x: 366, y: 245 });
+  await openExport(page);
+  await savePhoneScreenshot('odd-scale');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Back');
+  await createBlankSheet(page, { name: 'Section', paper: 'A1' });
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Export set');
+  await chooseExportOption(page, 'Paper', 'A4');
+  await chooseExportOption(page, 'Scale', '1:50');
+  await getPreviewImage(page).waitFor();
+  await saveScreenshots(page, 'export');
+
+  for (const row of ['Sheets', 'Paper', 'Scale']) {
+    await tapButton(page, row);
+    await savePhoneScreenshot(row.toLowerCase());
+    await tapButton(page, 'Done');
+  }
+  await chooseExportOption(page, 'Scale', '1:20');
+  await saveScreenshots(page, 'export-does-not-fit', ['phone', 'small-phone']);
+  await chooseExportOption(page, 'Paper', 'A0');
+  await selectFormat(page, 'JPEG');
+  await getPreviewImage(page).waitFor();
+  await savePhoneScreenshot('resolution-refused');
+
+  await selectFormat(page, 'PNG');
+  await tapButton(page, 'Share PNG');
+  await page.screenshot({ path: 'screenshots/export-progress.phone.png' });
+  await tapButton(page, 'Cancel');
+  await setPreviewControls(page, { isStorageFull: true });
+  await tapButton(page, 'Share PNG');
+  await page.getByText("Couldn't export").waitFor();
+  await savePhoneScreenshot('failed');
+});
+
+test('export of an empty sheet', async ({ page }) => {
+  await openBlankCanvas(page);
+  await tapButton(page, 'Export');
+  await page.getByText('This sheet is empty').waitFor();
+  await saveScreenshots(page, 'export-empty', ['phone']);
+});
