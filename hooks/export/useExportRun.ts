@@ -4,7 +4,7 @@ import type { ExportJob } from '@/formats/export/Exporter';
 import type { ExportFormat } from '@/formats/export/exportFormats';
 import { writeExportFile } from '@/formats/export/writeExportFile';
 import { useApp } from '@/hooks/app/useApp';
-import { getErrorMessage } from '@/utils/UserFacingError';
+import { toSaveError } from '@/storage/records/storageErrors';
 
 type ExportRequest = Omit<ExportJob, 'signal' | 'onProgress'>;
 
@@ -34,7 +34,7 @@ export function useExportRun(): ExportRun {
       await services.sharing.shareFile(path, mimeType);
     } catch (error) {
       if (controller.signal.aborted) return;
-      const message = getErrorMessage(error, `The ${format.label} could not be written.`);
+      const { message } = toSaveError(error);
       void feedback
         .requestConfirmation({ title: "Couldn't export", message, confirmLabel: 'Try again' })
         .then((isConfirmed) => (isConfirmed ? shareExport(format, request) : undefined));
