@@ -13,6 +13,10 @@ import { SPACING } from '@/constants/theme';
 import { useExportLogic } from '@/hooks/export/useExportLogic';
 import type { RootStackParams } from '@/types/navigation';
 
+// The preview's height is fixed, so that the controls stay in position when the format changes.
+const MIN_PREVIEW_HEIGHT = 236;
+const CONTROLS_HEIGHT = 580;
+
 type ExportScreenProps = StackScreenProps<RootStackParams, 'Export'>;
 
 export function ExportScreen({ route, navigation }: ExportScreenProps): ReactElement {
@@ -20,6 +24,7 @@ export function ExportScreen({ route, navigation }: ExportScreenProps): ReactEle
   const { format, notice, progress } = logic;
   const { width, height } = useWindowDimensions();
   const isSideBySide = width > height;
+  const previewHeight = Math.max(MIN_PREVIEW_HEIGHT, height - CONTROLS_HEIGHT);
 
   if (logic.sheets.length === 0) {
     return (
@@ -43,10 +48,10 @@ export function ExportScreen({ route, navigation }: ExportScreenProps): ReactEle
         {isSideBySide && <ExportPreview logic={logic} style={styles.sidePreview} />}
         <View style={[styles.controls, isSideBySide && styles.sideControls]}>
           <ScrollView contentContainerStyle={styles.options}>
-            {!isSideBySide && <ExportPreview logic={logic} style={styles.topPreview} />}
-            {notice && <ExportNoticeCard {...notice} />}
+            {!isSideBySide && <ExportPreview logic={logic} style={{ height: previewHeight }} />}
             <ExportOptions logic={logic} />
           </ScrollView>
+          {notice && <ExportNoticeCard {...notice} />}
           <Button
             icon="export-variant"
             label={`Share ${format.label}`}
@@ -69,8 +74,7 @@ export function ExportScreen({ route, navigation }: ExportScreenProps): ReactEle
 const styles = StyleSheet.create({
   body: { flex: 1, padding: SPACING.lg, paddingTop: 0, flexDirection: 'row', gap: SPACING.xl },
   sidePreview: { flex: 1 },
-  topPreview: { flexGrow: 1, minHeight: 236 },
   controls: { flex: 1, gap: SPACING.md },
   sideControls: { maxWidth: 380 },
-  options: { flexGrow: 1, gap: SPACING.md },
+  options: { gap: SPACING.md },
 });

@@ -48,7 +48,7 @@ export function ChoiceRow(props: ChoiceRowProps): ReactElement {
 const styles = StyleSheet.create({
   row: {
     minHeight: TOUCH_TARGET_SIZE,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

@@ -40,7 +40,7 @@ function PreviewContent({ logic }: { logic: ExportLogic }): ReactElement {
           message={
             selectedIds.length > 1
               ? 'It has no paper and nothing visible, so it is left out.'
-              : 'Draw something or show a layer, then export it.'
+              : 'Draw something, or show a hidden layer.'
           }
         />
       );

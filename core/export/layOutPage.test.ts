@@ -106,11 +106,11 @@ describe('a drawing that is too large for the chosen paper', () => {
 });
 
 it.each([
-  ['m', 'Print at 1:50'],
-  ['ft', `Print at 1/4" = 1'-0"`],
-])('offers a standard ratio for 1:40.6 in %s', (units, expected) => {
+  ['m', ['Print at 1:25', 'Print at 1:50']],
+  ['ft', [`Print at 3/8" = 1'-0"`, `Print at 1/4" = 1'-0"`]],
+])('offers the standard ratios on both sides of 1:40.6 in %s', (units, expected) => {
   const source = createSource([0, 0, 5100, 3300], { scaleRatio: 40.6, units });
-  expect(getOfferLabels(source, FRAMED)).toEqual([expected]);
+  expect(getOfferLabels(source, FRAMED)).toEqual(expected);
 });
 
 it('draws the scale bar at the printed ratio', () => {

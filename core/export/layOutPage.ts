@@ -40,7 +40,7 @@ export function createPageSource(sheet: Sheet, sheetNumber: number): PageSource 
 }
 
 /** The standard ratios that print smaller than `ratio` does, nearest first. */
-export function getReducedRatios(ratio: number, units: Units): number[] {
+function getReducedRatios(ratio: number, units: Units): number[] {
   return getScalePresets(units)
     .map((preset) => preset.ratio)
     .filter((candidate) => candidate > ratio);

@@ -7,10 +7,10 @@ import {
 } from '@/core/document/papers';
 import { formatRatio } from '@/core/units/formatScale';
 import { isImperial } from '@/core/units/scale';
-import { findScalePreset } from '@/core/units/scalePresets';
+import { findScalePreset, getScalePresets } from '@/core/units/scalePresets';
 import type { Paper } from '@/types/document';
 
-import { fitDrawing, getReducedRatios, isEmptyPage } from './layOutPage';
+import { fitDrawing, isEmptyPage } from './layOutPage';
 import type { LayoutResult, PageLayout, PageOptions, PageSource } from './PageLayout';
 
 interface Offer {
@@ -75,12 +75,16 @@ function getOddRatioNotice(
   sheetCount: number,
 ): PageNotice | null {
   if (printedRatio === null || findScalePreset(printedRatio, source.units)) return null;
-  const [scaleRatio] = getReducedRatios(printedRatio, source.units);
+  const presets = getScalePresets(source.units);
+  const neighbors = [
+    ...presets.filter(({ ratio }) => ratio < printedRatio).slice(-1),
+    ...presets.filter(({ ratio }) => ratio > printedRatio).slice(0, 1),
+  ];
   // A chosen ratio applies to every sheet, so it is offered for a single one only.
-  const offers =
-    scaleRatio && sheetCount === 1
-      ? [{ label: `Print at ${formatRatio(scaleRatio, source.units)}`, changes: { scaleRatio } }]
-      : [];
+  const offers = (sheetCount === 1 ? neighbors : []).map(({ label, ratio }) => ({
+    label: `Print at ${label}`,
+    changes: { scaleRatio: ratio },
+  }));
   const ratioText = formatRatio(printedRatio, source.units);
   return { message: `${ratioText} prints true to size, but is not a standard scale.`, offers };
 }
