@@ -3,6 +3,7 @@ import { extname, join } from 'node:path';
 
 import { test } from '../support/fixtures';
 import { checkImage } from './checkImage';
+import { checkPrintedDimension } from './checkPrintedDimension';
 import type { SampleCheck } from './SampleCheck';
 
 const CHECKS_BY_EXTENSION: Record<string, SampleCheck | undefined> = {
@@ -29,5 +30,11 @@ for (const { file, expected } of entries) {
       ? 'only a phone decodes HEIC'
       : `no importer for ${extension}`;
     test.skip(`${file} (${reason})`, () => {});
+  }
+  if (checkSample === checkImage && expected.printed_dimension) {
+    test(`${file} prints true to scale`, async ({ page, touch, openApp }) => {
+      await openApp();
+      await checkPrintedDimension({ path: join(directory, file), expected }, { page, touch });
+    });
   }
 }
