@@ -1,4 +1,4 @@
-import { formatRoundLength, getGraduation } from '@/core/units/graduation';
+import { formatRoundLength, getGraduation, type Graduation } from '@/core/units/graduation';
 import { isImperial } from '@/core/units/scale';
 import type { Bounds } from '@/types/geometry';
 import type { Primitive } from '@/types/primitives';
@@ -10,6 +10,12 @@ const SEGMENT_COUNT = 4;
 
 /** One round length is at most this many times the one before it. */
 const MAX_STEP_GROWTH = 3;
+
+function getLargestGraduation(maxStepPx: number, ratio: number, units: Units): Graduation {
+  const shorter = getGraduation(maxStepPx / MAX_STEP_GROWTH, ratio, units);
+  const longer = getGraduation(shorter.stepPx + 1, ratio, units);
+  return longer.stepPx <= maxStepPx ? longer : shorter;
+}
 
 /** Labels stay short: meters, or millimeters for a detail. */
 function getBarUnits(units: Units, ratio: number): Units {
@@ -27,7 +33,7 @@ export function getScaleBarPrimitives(
   const minX = cell.minX + 3 * unitPx;
   const maxSegmentPx = (cell.maxX - 8 * unitPx - minX) / SEGMENT_COUNT;
   const barUnits = getBarUnits(units, ratio);
-  const { step, stepPx } = getGraduation(maxSegmentPx / MAX_STEP_GROWTH, ratio, barUnits);
+  const { step, stepPx } = getLargestGraduation(maxSegmentPx, ratio, barUnits);
   // On a strong enlargement, even the shortest round length exceeds the cell.
   if (stepPx > maxSegmentPx) return [];
   const getX = (index: number): number => minX + index * stepPx;
