@@ -1,56 +1,35 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
-import { expandBounds, getPointBounds, transformBounds } from '@/core/geometry/bounds';
-import { getPlacementMatrix, transformPoint } from '@/core/geometry/matrix';
-import type { Point, SheetPoint, Size } from '@/types/geometry';
-import { clamp } from '@/utils/clamp';
+import { revealPoints } from '@/core/viewport/revealPoints';
+import type { Bounds, SheetPoint, Size } from '@/types/geometry';
 
 import { useControlsState } from './CanvasControls';
 import { useCanvasSession, type EdgeInsets } from './CanvasSession';
 import { useCanvasLayout } from './useCanvasLayout';
 
-function isWithin({ x, y }: Point, size: Size, insets: Partial<EdgeInsets>): boolean {
+function getArea({ width, height }: Size, insets: Partial<EdgeInsets>, margin = 0): Bounds {
   const { top = 0, right = 0, bottom = 0, left = 0 } = insets;
-  return x >= left && x <= size.width - right && y >= top && y <= size.height - bottom;
+  return { minX: left, minY: top + margin, maxX: width - right, maxY: height - bottom - margin };
 }
 
-/**
- * When the open panel covers one of `points`, pans just far enough to uncover it, and zooms out only
- * if that is not enough. Points off the screen are ignored, so the user can zoom in on one of them.
- * `points` must keep its identity between renders.
- */
+/** Moves the view when the open panel covers one of `points`, which must keep its identity. */
 export function useRevealPoints(points: readonly SheetPoint[] | null): void {
-  const session = useCanvasSession();
+  const { viewport } = useCanvasSession();
   const panelInsets = useControlsState((state) => state.panelInsets);
   const { barInsets } = useCanvasLayout();
   const size = useWindowDimensions();
 
-  useEffect(() => {
+  // Not run for a new `size`: until the panel is measured again, its insets belong to the old one.
+  const updateViewport = useEffectEvent(() => {
     if (!points || !panelInsets) return;
-    const viewport = session.viewport.get();
-    const matrix = getPlacementMatrix(viewport);
-    const shown = points.filter((point) => isWithin(transformPoint(point, matrix), size, {}));
-    if (shown.every((point) => isWithin(transformPoint(point, matrix), size, panelInsets))) return;
-
-    const insets = { ...barInsets, ...panelInsets };
-    const bounds = getPointBounds(shown);
-    const onScreen = transformBounds(bounds, matrix);
-    const range = {
-      minX: insets.left - onScreen.minX,
-      maxX: size.width - insets.right - onScreen.maxX,
-      minY: insets.top - onScreen.minY,
-      maxY: size.height - insets.bottom - SPACING.xxl - onScreen.maxY,
-    };
-    if (range.minX > range.maxX || range.minY > range.maxY) {
-      session.showBounds(expandBounds(bounds, SPACING.xl / viewport.scale), insets);
-      return;
-    }
-    session.viewport.set({
-      ...viewport,
-      x: viewport.x + clamp(0, range.minX, range.maxX),
-      y: viewport.y + clamp(0, range.minY, range.maxY),
+    const revealed = revealPoints(viewport.get(), points, {
+      screen: getArea(size, {}),
+      uncovered: getArea(size, panelInsets),
+      target: getArea(size, { ...barInsets, ...panelInsets }, SPACING.xl),
     });
-  }, [session, points, panelInsets, barInsets, size]);
+    if (revealed) viewport.set(revealed);
+  });
+  useEffect(() => updateViewport(), [points, panelInsets]);
 }
