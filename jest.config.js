@@ -5,7 +5,6 @@ const ES_MODULE_PACKAGES = [
   '@expo',
   '@react-navigation',
   '@shopify/react-native-skia',
-  '@gorhom',
   '@noble',
   '@exodus',
   'reanimated-color-picker',
@@ -17,7 +16,6 @@ const ES_MODULE_PACKAGES = [
 const common = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
-    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/lib/module/index',
     // The build that Metro selects through joi's `browser` field. The Node build needs Buffer.
     '^joi$': 'joi/dist/joi-browser.min.js',
   },

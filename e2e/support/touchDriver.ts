@@ -19,6 +19,7 @@ interface Pinch {
 
 const DEFAULT_STEP_COUNT = 8;
 const FINGER_SPACING = 50;
+const LIFT_DELAY_MS = 100;
 
 function interpolate(start: ScreenPoint, end: ScreenPoint, fraction: number) {
   return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
@@ -55,7 +56,9 @@ export async function createTouchDriver(page: Page) {
     type: 'touchStart' | 'touchMove' | 'touchEnd',
     touchPoints: (ScreenPoint & { id: number })[],
   ) {
-    await session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    // Chromium treats a finger that lifts while moving as a fling, and drops the next tap's click.
+    const timestamp = type === 'touchEnd' ? (Date.now() + LIFT_DELAY_MS) / 1000 : undefined;
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
   }
 
   async function dispatchPen(
