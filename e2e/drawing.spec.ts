@@ -7,8 +7,8 @@ import {
   createProject,
   getButton,
   openSheet,
-  tapButton,
 } from './support/projects';
+import { leaveCanvasAndRestart } from './support/restart';
 import { getLinePoints } from './support/touchDriver';
 
 /** Clear of every tool bar. */
@@ -41,11 +41,11 @@ test('acceptance check 7: ten strokes drawn offline survive a restart', async ({
   await openBlankCanvas(page, openApp);
   await context.setOffline(true);
   for (let y = 200; y < 400; y += 20) await touch.drag({ x: 60, y }, { x: 300, y }, 2);
-  await tapButton(page, 'Back');
-  await expect(getButton(page, 'Open Sheet 1')).toBeVisible();
+  await expect.poll(() => countLines(page)).toBe(10);
+  // The browser needs the network to load the app itself.
   await context.setOffline(false);
 
-  await page.reload();
+  await leaveCanvasAndRestart(page);
   await openSheet(page, 'Barn', 'Sheet 1');
   await expect.poll(() => countLines(page)).toBe(10);
 });
@@ -83,7 +83,9 @@ test('a 200-point stroke causes no React render before its commit', async ({
   await openBlankCanvas(page, openApp);
   const [start, ...points] = getLinePoints({ x: 20, y: 160 }, { x: 300, y: 520 }, 199);
   await touch.pointerDown(start);
-  await expect.poll(async () => (await readScreenPixels(page)).getPixel(start)[0]).toBeLessThan(245);
+  await expect
+    .poll(async () => (await readScreenPixels(page)).getPixel(start)[0])
+    .toBeLessThan(245);
 
   const expected = await getCommitCount();
   for (const point of points) await touch.pointerMove(point);
