@@ -28,16 +28,16 @@ const ARCHITECTURAL_INCHES = [
 /** Real feet per paper inch. */
 const ENGINEERING_FEET = [10, 20, 30, 40, 50, 60, 80, 100];
 
-export const METRIC_PRESETS: readonly ScalePreset[] = METRIC_RATIOS.map((ratio) => ({
+const METRIC_PRESETS: readonly ScalePreset[] = METRIC_RATIOS.map((ratio) => ({
   ratio,
   label: `1:${ratio}`,
 }));
 
-export const ARCHITECTURAL_PRESETS: readonly ScalePreset[] = ARCHITECTURAL_INCHES.map(
+const ARCHITECTURAL_PRESETS: readonly ScalePreset[] = ARCHITECTURAL_INCHES.map(
   ([text, inches]) => ({ ratio: 12 / inches, label: `${text}" = 1'-0"` }),
 );
 
-export const ENGINEERING_PRESETS: readonly ScalePreset[] = ENGINEERING_FEET.map((feet) => ({
+const ENGINEERING_PRESETS: readonly ScalePreset[] = ENGINEERING_FEET.map((feet) => ({
   ratio: 12 * feet,
   label: `1" = ${feet}'`,
 }));
