@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Menu } from 'react-native-paper';
 
-import { COLORS, RADIUS, SPACING } from '@/constants/theme';
+import { COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -33,40 +33,54 @@ export function ActionMenu({
   actions,
 }: ActionMenuProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  // Paper's Menu animates closed when it mounts hidden, and that closes a menu opened meanwhile.
   return (
-    <Menu
-      visible={isOpen}
-      onDismiss={() => setIsOpen(false)}
-      anchorPosition="bottom"
-      contentStyle={styles.menu}
-      anchor={<IconButton icon={icon} label={label} onPress={() => setIsOpen(true)} />}
-    >
-      {actions.map((action) => (
-        <Touchable
-          key={action.label}
-          role="menuitem"
-          aria-label={action.label}
-          aria-checked={action.isChecked}
-          disabled={action.isDisabled}
-          style={styles.item}
-          onPress={() => {
-            setIsOpen(false);
-            action.onPress();
-          }}
-        >
-          <Icon name={action.icon} size={22} color={action.isDestructive ? 'error' : 'textMuted'} />
-          <AppText color={action.isDestructive ? 'error' : 'text'} style={styles.label}>
-            {action.label}
-          </AppText>
-          {action.isChecked && <Icon name="check" size={20} color="link" />}
-          {action.isLocked && <LockBadge />}
-        </Touchable>
-      ))}
-    </Menu>
+    <View>
+      <IconButton icon={icon} label={label} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <View style={styles.anchorArea}>
+          <Menu
+            visible
+            onDismiss={() => setIsOpen(false)}
+            anchorPosition="bottom"
+            contentStyle={styles.menu}
+            anchor={<View style={styles.anchor} />}
+          >
+            {actions.map((action) => (
+              <Touchable
+                key={action.label}
+                role="menuitem"
+                aria-label={action.label}
+                aria-checked={action.isChecked}
+                disabled={action.isDisabled}
+                style={styles.item}
+                onPress={() => {
+                  setIsOpen(false);
+                  action.onPress();
+                }}
+              >
+                <Icon
+                  name={action.icon}
+                  size={22}
+                  color={action.isDestructive ? 'error' : 'textMuted'}
+                />
+                <AppText color={action.isDestructive ? 'error' : 'text'} style={styles.label}>
+                  {action.label}
+                </AppText>
+                {action.isChecked && <Icon name="check" size={20} color="link" />}
+                {action.isLocked && <LockBadge />}
+              </Touchable>
+            ))}
+          </Menu>
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  anchorArea: { position: 'absolute' },
+  anchor: { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE },
   menu: { backgroundColor: COLORS.control, borderRadius: RADIUS.md },
   item: {
     minWidth: 210,
