@@ -1,8 +1,9 @@
 import { ImageFormat, Skia } from '@shopify/react-native-skia';
 
+import { PX_PER_MM } from '@/constants/sheet';
 import { COLORS } from '@/constants/theme';
 import { getContentBounds } from '@/core/document/sheetBounds';
-import type { Sheet } from '@/types/document';
+import type { Layer, Sheet } from '@/types/document';
 import type { Bounds } from '@/types/geometry';
 
 import { drawSheet, type DrawSheetOptions } from './drawSheet';
@@ -12,6 +13,19 @@ const THUMBNAIL_SIDE_PX = 512;
 const MARGIN_FRACTION = 0.05;
 /** Keeps a single dot from filling the thumbnail. */
 const MIN_SPAN_PX = 200;
+/** In thumbnail pixels. At true width, the pen lines of a large drawing would be invisible. */
+const MIN_STROKE_WIDTH_PX = 2;
+
+function widenStrokes(layer: Layer, minWidthMm: number): Layer {
+  const elements = layer.elements.map((chunk) =>
+    chunk.map((element) =>
+      element.kind === 'stroke' && element.widthMm < minWidthMm
+        ? { ...element, widthMm: minWidthMm }
+        : element,
+    ),
+  );
+  return { ...layer, elements };
+}
 
 function getSquareBounds({ minX, minY, maxX, maxY }: Bounds): Bounds {
   const radius = Math.max(maxX - minX, maxY - minY, MIN_SPAN_PX) * (0.5 + MARGIN_FRACTION);
@@ -29,11 +43,16 @@ export async function renderThumbnail(
   const bounds = getSquareBounds(contentBounds);
   const pixelScale = THUMBNAIL_SIDE_PX / (bounds.maxX - bounds.minX);
   const size = { width: THUMBNAIL_SIDE_PX, height: THUMBNAIL_SIDE_PX };
-  const image = await renderImage(size, (canvas) => {
+  const minWidthMm = MIN_STROKE_WIDTH_PX / pixelScale / PX_PER_MM;
+  const layers = sheet.layers.map((layer) => widenStrokes(layer, minWidthMm));
+  const image = await renderImage(size, async (canvas) => {
     canvas.clear(Skia.Color(COLORS.paper));
     canvas.scale(pixelScale, pixelScale);
     canvas.translate(-bounds.minX, -bounds.minY);
-    return drawSheet(canvas, sheet, { ...options, bounds, pixelScale });
+    await drawSheet(canvas, { ...sheet, layers: [] }, { ...options, bounds, pixelScale });
+    // At this lower level of detail, the widened strokes are drawn as center lines, which is fast.
+    const inkOptions = { ...options, bounds, pixelScale: pixelScale / (MIN_STROKE_WIDTH_PX + 1) };
+    await drawSheet(canvas, { ...sheet, underlay: null, layers }, inkOptions);
   });
   const bytes = image.encodeToBytes(ImageFormat.JPEG, 90);
   image.dispose();

@@ -19,16 +19,19 @@ export async function loadThumbnailUri(
   { projectId, sheetId, contentVersion }: ThumbnailKey,
   signal: AbortSignal,
 ): Promise<string | null> {
-  const directory: FilePath = `${library.cacheDirectory}/thumbnails/${projectId}/${sheetId}`;
-  const path: FilePath = `${directory}/${contentVersion}.jpg`;
+  // Garbage collection removes the file once no sheet has this `contentVersion`.
+  const path: FilePath = `${library.cacheDirectory}/thumbnails/${contentVersion}.jpg`;
   if (await files.exists(path)) return files.getUri(path);
 
   return enqueueRender(async () => {
     throwIfAborted(signal);
+    // A duplicate of the sheet may have rendered the same file.
+    if (await files.exists(path)) return files.getUri(path);
+    // `loadSheet` includes unsaved edits. Saving them changes the version, which aborts `signal`.
+    await library.flushPendingSaves();
     const sheet = await library.loadSheet(projectId, sheetId);
     const underlaySource = sheet.underlay && getUnderlaySource(sheet.underlay);
     const bytes = await renderThumbnail(sheet, { resources: inkResources, underlaySource, signal });
-    await files.remove(directory);
     if (!bytes) return null;
     await files.write(path, bytes);
     return files.getUri(path);
