@@ -52,7 +52,7 @@ test('a deleted project is restored from Recently deleted after a restart', asyn
 });
 
 test('sheets keep their dragged order and thumbnails after a restart', async ({ page, touch }) => {
-  await createImageSheet(page, createPlanImage('Survey.jpg'));
+  await createImageSheet(page, { ...createPlanImage(), name: 'Survey.jpg' });
   await page.reload();
   await tapButton(page, 'Open Barn');
   await chooseMenuItem(page, 'Actions for Survey', 'Duplicate');

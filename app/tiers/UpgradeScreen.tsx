@@ -1,6 +1,6 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { OfferPicker } from '@/components/tiers/OfferPicker';
 import { PurchaseFooter } from '@/components/tiers/PurchaseFooter';
@@ -13,10 +13,15 @@ import { SPACING } from '@/constants/theme';
 import { useUpgradeLogic } from '@/hooks/tiers/useUpgradeLogic';
 import type { RootStackParams } from '@/types/navigation';
 
+/** Below this height, a pinned button would be in view without the plans that it buys. */
+const PINNED_FOOTER_MIN_HEIGHT = 800;
+
 export function UpgradeScreen({
   route,
 }: StackScreenProps<RootStackParams, 'Upgrade'>): ReactElement {
   const logic = useUpgradeLogic(route.params.reason);
+  const isFooterPinned = useWindowDimensions().height >= PINNED_FOOTER_MIN_HEIGHT;
+  const footer = <PurchaseFooter logic={logic} />;
   return (
     <Screen>
       <ScreenHeader isModal>
@@ -28,8 +33,8 @@ export function UpgradeScreen({
           onPress={logic.restorePurchase}
         />
       </ScreenHeader>
-      <FormScrollView footer={<PurchaseFooter logic={logic} />}>
-        <View style={styles.comparison}>
+      <FormScrollView footer={isFooterPinned ? footer : undefined}>
+        <View style={styles.group}>
           <AppText role="heading" variant="title" style={styles.title}>
             {logic.title}
           </AppText>
@@ -37,9 +42,10 @@ export function UpgradeScreen({
           <TierTable selectedTier={logic.selectedTier} />
         </View>
         <OfferPicker logic={logic} />
+        {!isFooterPinned && <View style={styles.group}>{footer}</View>}
       </FormScrollView>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ comparison: { gap: SPACING.sm }, title: { fontSize: 26 } });
+const styles = StyleSheet.create({ group: { gap: SPACING.sm }, title: { fontSize: 26 } });

@@ -18,27 +18,30 @@ interface SheetListProps {
 }
 
 /**
- * The sortable grid is not virtualized, so a row stays an empty card until the list has scrolled
- * to within a screen of it.
+ * The sortable grid is not virtualized, so rows that are far from the screen are empty cards. The
+ * dragged row keeps its content, because its handle owns the gesture.
  */
 export function SheetList({ projectId, sheets }: SheetListProps): ReactElement {
   const { moveSheet } = useSheetActions(projectId);
   const { width, height } = useWindowDimensions();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const [reachedPageIndex, setReachedPageIndex] = useState(0);
+  const [pageIndex, setPageIndex] = useState(0);
+  const [draggedId, setDraggedId] = useState<string | null>(null);
   const columnCount = width >= TABLET_MIN_WIDTH ? 2 : 1;
-  const filledCount = Math.ceil(((reachedPageIndex + 2) * height) / ROW_HEIGHT) * columnCount;
+  const pageSheetCount = (height / (ROW_HEIGHT + SPACING.sm)) * columnCount;
+  const startIndex = (pageIndex - 1) * pageSheetCount;
+  const endIndex = (pageIndex + 2) * pageSheetCount;
   const lastIndex = sheets.length - 1;
 
   const renderItem = useCallback<SortableGridRenderItem<SheetSummary>>(
     ({ item, index }) => (
       <View style={styles.card}>
-        {index < filledCount && (
+        {((index >= startIndex && index < endIndex) || item.id === draggedId) && (
           <SheetRow projectId={projectId} sheet={item} index={index} isLast={index === lastIndex} />
         )}
       </View>
     ),
-    [projectId, filledCount, lastIndex],
+    [projectId, startIndex, endIndex, draggedId, lastIndex],
   );
 
   return (
@@ -46,10 +49,7 @@ export function SheetList({ projectId, sheets }: SheetListProps): ReactElement {
       ref={scrollViewRef}
       scrollEventThrottle={16}
       contentContainerStyle={styles.content}
-      onScroll={({ nativeEvent }) => {
-        const pageIndex = Math.floor(nativeEvent.contentOffset.y / height);
-        if (pageIndex > reachedPageIndex) setReachedPageIndex(pageIndex);
-      }}
+      onScroll={({ nativeEvent }) => setPageIndex(Math.round(nativeEvent.contentOffset.y / height))}
     >
       <Sortable.Grid
         customHandle
@@ -65,6 +65,7 @@ export function SheetList({ projectId, sheets }: SheetListProps): ReactElement {
         enableActiveItemSnap={false}
         itemEntering={null}
         itemExiting={null}
+        onDragStart={({ key }) => setDraggedId(key)}
         onDragEnd={({ fromIndex, toIndex }) => moveSheet(fromIndex, toIndex)}
       />
     </Animated.ScrollView>

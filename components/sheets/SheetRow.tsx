@@ -7,22 +7,14 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { UNDERLAY_LABELS } from '@/constants/underlayLabels';
 import { getPaperName } from '@/core/document/papers';
 import { formatScale } from '@/core/units/formatScale';
 import { useSheetActions } from '@/hooks/sheets/useSheetActions';
-import type { SheetSummary, UnderlayType } from '@/types/document';
+import type { SheetSummary } from '@/types/document';
 import { formatCount } from '@/utils/formatCount';
 
 import { SheetThumbnail } from './SheetThumbnail';
-
-const UNDERLAY_LABELS: Readonly<Record<UnderlayType, string>> = {
-  image: 'Image',
-  photo: 'Photo',
-  pdfPage: 'PDF page',
-  map: 'Map',
-  model3d: '3D model',
-  template: 'Template',
-};
 
 function getSourceLabel({ underlay, paper }: SheetSummary): string {
   if (underlay) return UNDERLAY_LABELS[underlay.type];

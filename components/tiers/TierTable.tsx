@@ -50,7 +50,7 @@ export function TierTable({ selectedTier }: { selectedTier: Tier }): ReactElemen
     </View>
   );
   return (
-    <View>
+    <View style={styles.table}>
       {renderRow('', (tier) => (
         <AppText variant="compactLabel">{TIER_LABELS[tier]}</AppText>
       ))}
@@ -65,6 +65,7 @@ export function TierTable({ selectedTier }: { selectedTier: Tier }): ReactElemen
 }
 
 const styles = StyleSheet.create({
+  table: { marginTop: SPACING.sm },
   row: {
     minHeight: 40,
     flexDirection: 'row',

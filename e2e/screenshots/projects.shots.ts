@@ -38,7 +38,10 @@ test('projects and sheets', async ({ page, openApp }) => {
   await openApp();
   await continueOffline(page);
   await createProject(page, 'Mill Lane park and the old waterworks, phase two');
-  await createImageSheet(page, createPlanImage('Survey of the ground floor and the yard.png'));
+  await createImageSheet(page, {
+    ...createPlanImage(),
+    name: 'Survey of the ground floor and the yard.png',
+  });
   await tapButton(page, 'Back');
   await createBlankSheet(page, { name: 'Site plan', paper: 'A3', scale: '1:200' });
   await tapButton(page, 'Back');

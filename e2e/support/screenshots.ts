@@ -35,4 +35,6 @@ export async function saveScreenshots(
     await captureStableFrame(page, resolve(OUTPUT_DIRECTORY, `${name}.${size}.png`));
   }
   await page.setViewportSize(originalViewport);
+  // The resize event arrives with the next frame, and would close a menu that opens before it.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
 }

@@ -6,7 +6,7 @@ const REFUSAL_TEXTS: Readonly<Record<Permission, { title: string; message: strin
   camera: {
     title: 'Camera access is off',
     message:
-      'Plumbleaf needs the camera to photograph a site or a plan. Allow it in Settings. Everything else works without it.',
+      'Plumbleaf needs the camera to photograph a site or a plan. Allow it in Settings. The rest of the app works as usual.',
   },
   photos: {
     title: 'Photo access is off',

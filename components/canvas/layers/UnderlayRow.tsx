@@ -4,25 +4,17 @@ import { underlayTool } from '@/components/canvas/tools/UnderlayTool';
 import { useSelectTool } from '@/components/canvas/tools/useSelectTool';
 import { ScalePanel } from '@/components/canvas/scale/ScalePanel';
 import type { MenuAction } from '@/components/ui/ActionMenu';
+import { UNDERLAY_LABELS } from '@/constants/underlayLabels';
 import { createSheetUpdate } from '@/core/document/operations';
 import { useApp } from '@/hooks/app/useApp';
 import { useCanvasControls } from '@/hooks/canvas/CanvasControls';
 import { useCanvasSession } from '@/hooks/canvas/CanvasSession';
 import { useUpdateUnderlay } from '@/hooks/canvas/useUpdateUnderlay';
 import { renderUnderlayPreview, type PreviewOptions } from '@/rendering/previewImages';
-import type { Underlay, UnderlayType } from '@/types/document';
+import type { Underlay } from '@/types/document';
 
 import { LayerCard } from './LayerCard';
 import { OpacitySlider } from './OpacitySlider';
-
-const SOURCE_LABELS: Readonly<Record<UnderlayType, string>> = {
-  image: 'Image',
-  photo: 'Photo',
-  pdfPage: 'PDF page',
-  map: 'Map',
-  model3d: '3D model',
-  template: 'Template',
-};
 
 export function UnderlayRow({ underlay }: { underlay: Underlay }): ReactElement {
   const app = useApp();
@@ -56,7 +48,7 @@ export function UnderlayRow({ underlay }: { underlay: Underlay }): ReactElement 
   return (
     <LayerCard
       layer={underlay}
-      description={SOURCE_LABELS[underlay.type] + (underlay.visible ? '' : ' · Hidden')}
+      description={UNDERLAY_LABELS[underlay.type] + (underlay.visible ? '' : ' · Hidden')}
       renderThumbnail={renderThumbnail}
       actions={actions}
       onChange={updateUnderlay}
