@@ -21,7 +21,7 @@ import { createElementSchema } from './schemas';
 const MIN_PIECE_SIZE_PX = 0.25;
 
 /** Rounds to the stored precision, so that a saved stroke equals the one in memory. */
-export function quantizePoints(values: ArrayLike<number>): Float32Array {
+function quantizePoints(values: ArrayLike<number>): Float32Array {
   const points = new Float32Array(values.length);
   // Adding 0 turns -0 into 0.
   for (let index = 0; index < values.length; index += POINT_STRIDE) {

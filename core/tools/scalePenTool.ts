@@ -19,7 +19,7 @@ const LEGIBLE_TEXT_SIZE = 10;
 const TAP_RADIUS = 12;
 
 /** The smallest standard size that is legible at the zoom at which the user is working. */
-export function getLegibleTextSizeMm(zoom: number): number {
+function getLegibleTextSizeMm(zoom: number): number {
   const isLegible = (sizeMm: number): boolean => sizeMm * PX_PER_MM * zoom >= LEGIBLE_TEXT_SIZE;
   return TEXT_SIZES_MM.find(isLegible) ?? Math.max(...TEXT_SIZES_MM);
 }

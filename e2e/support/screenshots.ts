@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { resolve } from 'node:path';
 
-export const SCREEN_SIZES = {
+const SCREEN_SIZES = {
   'small-phone': { width: 360, height: 640 },
   phone: { width: 390, height: 844 },
   'phone-landscape': { width: 844, height: 390 },
