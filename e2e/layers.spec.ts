@@ -53,3 +53,10 @@ test('merges into the layer that a drag has put below', async ({ page, touch }) 
   await runLayerAction(page, 'Layer 1', 'Merge down');
   await expect(getRows(page)).toHaveText([/Layer 2/]);
 });
+
+test('closes the panel when its header is dragged down', async ({ page, touch }) => {
+  await openLayers(page);
+  const start = await getCenter(page.getByRole('heading', { name: 'Layers' }));
+  await touch.drag(start, { x: start.x, y: start.y + 140 });
+  await expect(getPanel(page, 'Layers')).toBeHidden();
+});
