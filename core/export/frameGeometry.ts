@@ -15,7 +15,7 @@ export interface Frame {
 }
 
 // Lengths in frame units.
-export const BORDER_MARGIN = 8;
+const BORDER_MARGIN = 8;
 export const CELL_HEIGHT = 15;
 export const COLUMN_WIDTH = 72;
 const DRAWING_GAP = 2;
