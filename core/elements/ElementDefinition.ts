@@ -12,6 +12,11 @@ export interface Capsule {
   readonly radius: number;
 }
 
+/** An element's line in the area schedule: an area in square sheet pixels, or a counted item. */
+export type ScheduleEntry =
+  | { readonly name: string; readonly areaPx: number }
+  | { readonly name: string; readonly count: number };
+
 /** Everything that the app knows about one kind of element. */
 export interface ElementDefinition<T extends SheetElement> {
   readonly schema: ObjectSchema;
@@ -25,4 +30,6 @@ export interface ElementDefinition<T extends SheetElement> {
    * method, the eraser removes the whole element when it touches one of its primitives.
    */
   erase?(element: T, capsule: Capsule): SheetElement[] | null;
+  /** Returns null while the element has nothing to report, such as a room that is still open. */
+  getScheduleEntry?(element: T): ScheduleEntry | null;
 }
