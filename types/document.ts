@@ -1,5 +1,5 @@
 import type { BlendMode, ElementList } from './elements';
-import type { Placement } from './geometry';
+import type { Placement, SheetPoint } from './geometry';
 import type { SheetScale } from './units';
 
 export interface Project {
@@ -51,12 +51,25 @@ export interface Layer extends LayerProperties {
   readonly elements: ElementList;
 }
 
+/** A drawing aid, absent from exports. Create one with `createPerspectiveGuide`. */
+export interface PerspectiveGuide {
+  /**
+   * One, two or three finite points, at any distance, or none for an isometric guide. The first two
+   * lie on the horizon, and vertical lines converge on the third.
+   */
+  readonly vanishingPoints: readonly SheetPoint[];
+  readonly isVisible: boolean;
+  /** Whether strokes follow the nearest axis. */
+  readonly isAssistOn: boolean;
+}
+
 export interface SheetProperties extends SheetScale {
   readonly name: string;
   /** Null for unbounded paper. */
   readonly paper: Paper | null;
   readonly underlay: Underlay | null;
   readonly isTemplate: boolean;
+  readonly perspective?: PerspectiveGuide;
 }
 
 export interface Sheet extends SheetProperties {

@@ -1,5 +1,6 @@
 import { getElementPrimitives, transformElement } from '@/core/elements/elements';
 import { transformPoint } from '@/core/geometry/matrix';
+import { transformPerspectiveGuide } from '@/core/guides/perspectiveGuide';
 import { getPxPerUnit } from '@/core/units/scale';
 import type { Sheet } from '@/types/document';
 import type { Matrix } from '@/types/geometry';
@@ -49,7 +50,7 @@ function getResizeMatrix({ paper }: Sheet, factor: number): Matrix {
   return [factor, 0, 0, factor, (maxX / 2) * (1 - factor), (maxY / 2) * (1 - factor)];
 }
 
-/** Resizes the underlay and all ink, hidden and locked layers included, to keep real lengths. */
+/** Resizes the underlay, the guide and all ink, hidden and locked layers included, to keep real lengths. */
 export function resizeToRatio(sheet: Sheet, scaleRatio: number): Operation[] {
   if (sheet.scaleRatio === null) throw new RangeError(`Sheet ${sheet.id} has a null scaleRatio`);
   if (scaleRatio === sheet.scaleRatio) return [];
@@ -63,10 +64,11 @@ export function resizeToRatio(sheet: Sheet, scaleRatio: number): Operation[] {
       scale: sheet.underlay.placement.scale * factor,
     },
   };
+  const perspective = sheet.perspective && transformPerspectiveGuide(sheet.perspective, matrix);
   const edits = sheet.layers.map((layer) => {
     const elements = layer.elements.flat();
     const resized = elements.map((element) => transformElement(element, matrix));
     return createElementEdit(layer.id, elements, resized);
   });
-  return [createSheetUpdate(sheet, { scaleRatio, underlay }), ...edits];
+  return [createSheetUpdate(sheet, { scaleRatio, underlay, perspective }), ...edits];
 }

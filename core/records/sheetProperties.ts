@@ -1,7 +1,7 @@
 import Joi from 'joi';
 
 import { MAX_NAME_LENGTHS } from '@/core/document/names';
-import { coordinateSchema } from '@/core/elements/schemas';
+import { coordinateSchema, pointSchema } from '@/core/elements/schemas';
 import type { SheetProperties, Underlay } from '@/types/document';
 
 import { hashSchema } from './hashes';
@@ -41,6 +41,11 @@ export const SHEET_PROPERTY_KEYS: Record<keyof SheetProperties, Joi.Schema> = {
   paper: Joi.object({ widthMm: positiveSchema, heightMm: positiveSchema }).allow(null),
   underlay: Joi.object(UNDERLAY_KEYS).allow(null),
   isTemplate: Joi.boolean(),
+  perspective: Joi.object({
+    vanishingPoints: Joi.array().items(pointSchema.optional()).max(3),
+    isVisible: Joi.boolean(),
+    isAssistOn: Joi.boolean(),
+  }).optional(),
 };
 
 /** Garbage collection keeps exactly these assets, so a new property that names one belongs here. */
