@@ -19,7 +19,7 @@ export interface ProjectSnapshot extends Omit<Project, 'sheetIds'> {
   readonly sheets: readonly SheetEntry[];
 }
 
-const timeSchema = Joi.number().integer().min(0);
+export const timeSchema = Joi.number().integer().min(0);
 
 const SHEET_ENTRY_KEYS: Record<keyof SheetEntry, Joi.Schema> = {
   ...SHEET_PROPERTY_KEYS,
@@ -46,14 +46,18 @@ const projectSchema = Joi.object<ProjectSnapshot>(PROJECT_KEYS);
 /** Entries are immutable, so an autosave validates one of them and not the whole project. */
 const validEntries = new WeakSet<SheetEntry>();
 
-export function validateProjectSnapshot(value: unknown): ProjectSnapshot {
-  const snapshot = validateRecord(projectSchema, value);
-  for (const entry of snapshot.sheets) {
+export function validateSheetEntries({ id, sheets }: Pick<ProjectSnapshot, 'id' | 'sheets'>): void {
+  for (const entry of sheets) {
     if (!validEntries.has(entry)) validEntries.add(validateRecord(sheetEntrySchema, entry));
   }
-  if (new Set(snapshot.sheets.map((entry) => entry.id)).size !== snapshot.sheets.length) {
-    throw new RangeError(`The sheet ids of project ${snapshot.id} must be unique`);
+  if (new Set(sheets.map((entry) => entry.id)).size !== sheets.length) {
+    throw new RangeError(`The sheet ids of record ${id} must be unique`);
   }
+}
+
+export function validateProjectSnapshot(value: unknown): ProjectSnapshot {
+  const snapshot = validateRecord(projectSchema, value);
+  validateSheetEntries(snapshot);
   return snapshot;
 }
 

@@ -43,10 +43,10 @@ export class GarbageCollector {
 
   /** Returns every entry that can still be loaded. Rejects when what one of them names is unknown. */
   private async markEntries(): Promise<SheetEntry[]> {
-    const { projects, retainedEntries } = this.context;
+    const { projects, accountRecords, retainedEntries } = this.context;
     const entries = [...retainedEntries].flat();
     for (const entry of entries) await this.readManifest(entry);
-    for (const record of projects.getRecords()) {
+    for (const record of [...projects.getRecords(), ...accountRecords.getRecords()]) {
       if (record.readError) throw record.readError;
       for (const entry of record.value?.sheets ?? []) {
         await this.readManifest(entry);

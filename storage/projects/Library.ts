@@ -1,5 +1,10 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type {
+  AccountRecord,
+  AccountRecordKind,
+  RecordProperties,
+} from '@/core/records/accountRecord';
 import type { FilePath } from '@/services/files/FileStore';
 import type { Project, Sheet, SheetSummary } from '@/types/document';
 
@@ -13,6 +18,11 @@ export interface LibraryState {
   /** The cause of the last failed autosave, in the user's words, until a retry succeeds. */
   readonly saveError: string | null;
 }
+
+/** The account-wide records of each kind, oldest first. */
+export type AccountRecordsState = {
+  readonly [Kind in AccountRecordKind]: readonly AccountRecord<Kind>[];
+};
 
 /** Creating, duplicating or restoring a project would exceed the tier's limit. */
 export class ProjectLimitError extends Error {
@@ -49,6 +59,19 @@ export interface Library {
   scheduleSave(projectId: string, sheet: Sheet): void;
   /** Saves everything that is scheduled. Resolves to whether all of it is stored. */
   flushPendingSaves(): Promise<boolean>;
+
+  readonly recordStore: StoreApi<AccountRecordsState>;
+  /**
+   * Creates a record, or replaces the one with `input.id`. `content` is for what is too large for
+   * the record itself, and is stored as blobs. Without it, the record keeps its content.
+   */
+  putRecord<Kind extends AccountRecordKind>(
+    kind: Kind,
+    input: RecordProperties<Kind> & { readonly id?: string; readonly name: string },
+    content?: Sheet,
+  ): Promise<AccountRecord<Kind>>;
+  removeRecord(kind: AccountRecordKind, id: string): Promise<void>;
+  loadRecordContent(kind: AccountRecordKind, id: string): Promise<Sheet>;
 
   /** Stores the bytes as a file and returns their asset id. */
   addAsset(bytes: Uint8Array): Promise<string>;

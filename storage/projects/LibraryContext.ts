@@ -6,10 +6,11 @@ import type { FilePath, FileStore } from '@/services/files/FileStore';
 import type { Hashing } from '@/services/hashing/Hashing';
 import type { KeyValueStore } from '@/services/keyValue/KeyValueStore';
 import { BlobStore } from '@/storage/records/BlobStore';
-import { toSaveError } from '@/storage/records/storageErrors';
+import { toLoadError, toSaveError } from '@/storage/records/storageErrors';
 import type { Sheet } from '@/types/document';
 import { createTaskQueue } from '@/utils/createTaskQueue';
 
+import type { AccountRecordStore } from './AccountRecordStore';
 import { AssetStore } from './AssetStore';
 import { Autosaver, getSheetKey } from './Autosaver';
 import { GarbageCollector } from './GarbageCollector';
@@ -52,6 +53,7 @@ export class LibraryContext {
   constructor(
     readonly options: LibraryOptions,
     readonly projects: ProjectStore,
+    readonly accountRecords: AccountRecordStore,
   ) {
     const {
       keyValue,
@@ -99,6 +101,19 @@ export class LibraryContext {
   async writeLatestEntry(projectId: string, entry: SheetEntry): Promise<SheetEntry> {
     const sheet = this.autosaver.getPendingSheet(projectId, entry.id);
     return sheet ? this.sheets.write({ ...sheet, name: entry.name }) : entry;
+  }
+
+  async readEntry(entry: SheetEntry): Promise<Sheet> {
+    const retainedEntries = [entry];
+    this.retainedEntries.add(retainedEntries);
+    this.assets.retain(getAssetIds(entry));
+    try {
+      return await this.sheets.read(entry);
+    } catch (error) {
+      throw toLoadError(error, entry.name);
+    } finally {
+      this.retainedEntries.delete(retainedEntries);
+    }
   }
 
   scheduleSave(projectId: string, sheet: Sheet): void {

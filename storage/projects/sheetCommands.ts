@@ -1,24 +1,13 @@
 import { getCopyName, parseName, truncateName } from '@/core/document/names';
 import type { SheetEntry } from '@/core/records/projectSnapshot';
-import { NewerVersionError } from '@/core/records/recordText';
-import { getAssetIds } from '@/core/records/sheetProperties';
 import type { Sheet } from '@/types/document';
 import { createId } from '@/utils/createId';
-import { UserFacingError } from '@/utils/UserFacingError';
 
 import { getSheetKey } from './Autosaver';
 import type { Library } from './Library';
 import type { LibraryContext } from './LibraryContext';
 
 type SheetCommands = Pick<Library, Extract<keyof Library, `${string}Sheet${'' | 's'}`>>;
-
-function toLoadError(error: unknown, sheetName: string): UserFacingError {
-  const message =
-    error instanceof NewerVersionError
-      ? `"${sheetName}" was saved by a newer version of Plumbleaf. Update the app to open it.`
-      : `Couldn't open "${sheetName}": its saved data is damaged or can't be read. It has been left as it is.`;
-  return new UserFacingError(message, { cause: error });
-}
 
 export function createSheetCommands(context: LibraryContext): SheetCommands {
   const { projects } = context;
@@ -57,16 +46,7 @@ export function createSheetCommands(context: LibraryContext): SheetCommands {
         ? pendingSheet
         : { ...pendingSheet, name: entry.name };
     }
-    const retainedEntries = [entry];
-    context.retainedEntries.add(retainedEntries);
-    context.assets.retain(getAssetIds(entry));
-    try {
-      return await context.sheets.read(entry);
-    } catch (error) {
-      throw toLoadError(error, entry.name);
-    } finally {
-      context.retainedEntries.delete(retainedEntries);
-    }
+    return context.readEntry(entry);
   }
 
   return {

@@ -1,3 +1,4 @@
+import { NewerVersionError } from '@/core/records/recordText';
 import type { KeyValueStore } from '@/services/keyValue/KeyValueStore';
 import { getErrorMessage, UserFacingError } from '@/utils/UserFacingError';
 
@@ -13,6 +14,14 @@ export function toSaveError(error: unknown): UserFacingError {
   const message = FULL_STORAGE_PATTERN.test(String(error))
     ? "Couldn't save: this device's storage is full. Free up some space."
     : getErrorMessage(error, "Couldn't save.");
+  return new UserFacingError(message, { cause: error });
+}
+
+export function toLoadError(error: unknown, sheetName: string): UserFacingError {
+  const message =
+    error instanceof NewerVersionError
+      ? `"${sheetName}" was saved by a newer version of Plumbleaf. Update the app to open it.`
+      : `Couldn't open "${sheetName}": its saved data is damaged or can't be read. It has been left as it is.`;
   return new UserFacingError(message, { cause: error });
 }
 
