@@ -20,14 +20,12 @@ jest.mock(
 async function renderApp() {
   const fixture = await createLibraryFixture();
   const services = { billing: createFakeBilling() };
-  jest
-    .mocked(loadApp)
-    .mockResolvedValue({
-      services,
-      library: fixture.library,
-      feedback: createFeedback(),
-      entitlementStore: createEntitlementStore(),
-    });
+  jest.mocked(loadApp).mockResolvedValue({
+    services,
+    library: fixture.library,
+    feedback: createFeedback(),
+    entitlementStore: createEntitlementStore(),
+  });
   const Root = createApp(services);
   render(<Root />);
   await act(async () => {});
