@@ -11,6 +11,9 @@ const ES_MODULE_PACKAGES = [
   'nanoid',
   'rbush',
   'quickselect',
+  'clipper2-ts',
+  'polylabel',
+  'tinyqueue',
 ];
 
 const common = {
