@@ -49,7 +49,7 @@ function createGrainShader(grain: Grain): SkShader {
       colorType: ColorType.Alpha_8,
       alphaType: AlphaType.Premul,
     },
-    Skia.Data.fromBytes(createGrainAlpha()),
+    Skia.Data.fromBytes(createGrainAlpha(grain)),
     GRAIN_CELL_COUNT,
   );
   if (!image) throw new Error(`Skia could not create the texture of grain ${grain}`);
@@ -78,6 +78,11 @@ export function createInkResources(fontFiles: FontFiles): InkResources {
     fonts: { regular: createFont('regular'), bold: createFont('bold'), mono: createFont('mono') },
     fontProvider,
     fallbackFamilies,
-    grainShaders: { fine: createGrainShader('fine'), coarse: createGrainShader('coarse') },
+    grainShaders: {
+      fine: createGrainShader('fine'),
+      coarse: createGrainShader('coarse'),
+      dust: createGrainShader('dust'),
+      wash: createGrainShader('wash'),
+    },
   };
 }

@@ -33,7 +33,7 @@ function applyLineStyle(paint: SkPaint, line: LinePrimitive): void {
   paint.setStrokeJoin(StrokeJoin.Round);
   paint.setStrokeCap(line.cap === 'butt' ? StrokeCap.Butt : StrokeCap.Round);
   if (line.dashPx) {
-    const effect = Skia.PathEffect.MakeDash([...line.dashPx], 0);
+    const effect = Skia.PathEffect.MakeDash([...line.dashPx], line.dashOffsetPx ?? 0);
     paint.setPathEffect(effect);
     effect.dispose();
   }

@@ -16,11 +16,23 @@ export interface ElementBase extends InkStyle {
   readonly order: number;
 }
 
-export type PenKind = 'technical' | 'pencil' | 'marker' | 'brush';
+export type PenKind =
+  | 'technical'
+  | 'pencil'
+  | 'marker'
+  | 'brush'
+  | 'fountain'
+  | 'charcoal'
+  | 'watercolor'
+  | 'highlighter'
+  | 'dashed'
+  | 'centerLine';
 
 export interface PenStyle extends InkStyle {
   readonly pen: PenKind;
   readonly widthMm: number;
+  /** How far into the pen's dash pattern the first point lies. Set on the pieces of an erased stroke. */
+  readonly dashOffsetPx?: number;
 }
 
 export interface Stroke extends ElementBase, PenStyle {

@@ -4,7 +4,7 @@ import type { InkStyle } from './elements';
 export type Coordinates = readonly number[];
 
 /** Paper tooth that masks the ink. See core/pens/grain.ts. */
-export type Grain = 'fine' | 'coarse';
+export type Grain = 'fine' | 'coarse' | 'dust' | 'wash';
 
 export interface FillPrimitive extends InkStyle {
   readonly type: 'fill';
@@ -23,6 +23,8 @@ export interface LinePrimitive extends InkStyle {
   readonly cap?: 'round' | 'butt';
   /** Alternating dash and gap lengths. */
   readonly dashPx?: readonly number[];
+  /** How far into `dashPx` each polyline starts. */
+  readonly dashOffsetPx?: number;
 }
 
 export type FontName = 'regular' | 'bold' | 'mono';

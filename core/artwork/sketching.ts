@@ -1,6 +1,6 @@
 import { COLORS } from '@/constants/theme';
 import { getDimensionPrimitives } from '@/core/elements/scaleLine';
-import { createInkFill, getStrokeContours } from '@/core/pens/outline';
+import { getStrokePrimitives } from '@/core/pens/passes';
 import type { PenStyle } from '@/types/elements';
 import type { Coordinates, Primitive } from '@/types/primitives';
 import { createRandom } from '@/utils/createRandom';
@@ -44,7 +44,7 @@ export function createSketchLine(path: Coordinates, style: Partial<PenStyle> = {
       points.push(x, y, 0.25 + getRandom() / 2, 0);
     }
   }
-  return createInkFill(pen, getStrokeContours(pen, points));
+  return getStrokePrimitives(pen, points)[0];
 }
 
 export function createFill(color: string, contours: Coordinates[], opacity = 1): Primitive {

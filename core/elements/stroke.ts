@@ -9,12 +9,13 @@ import {
 } from '@/constants/sheet';
 import { expandBounds, getCoordinateBounds } from '@/core/geometry/bounds';
 import { cutPolyline } from '@/core/geometry/cutPolyline';
-import { createInkFill, getMaxRadius, getStrokeContours } from '@/core/pens/outline';
+import { getMaxRadius } from '@/core/pens/outline';
+import { getDashPx, getStrokePrimitives } from '@/core/pens/passes';
 import { PENS } from '@/core/pens/pens';
 import type { PenStyle, Stroke } from '@/types/elements';
 import { createId } from '@/utils/createId';
 
-import type { ElementDefinition } from './ElementDefinition';
+import type { Capsule, ElementDefinition } from './ElementDefinition';
 import { createElementSchema } from './schemas';
 
 /** An erased stroke leaves no piece that is smaller than this in both directions. */
@@ -34,9 +35,10 @@ function quantizePoints(values: ArrayLike<number>): Float32Array {
 }
 
 export function createStroke(style: PenStyle, values: ArrayLike<number>, order: number): Stroke {
-  const { pen, widthMm, color, opacity, blend } = style;
+  const { pen, widthMm, color, opacity, blend, dashOffsetPx } = style;
+  const ink = { pen, widthMm, color, opacity, blend, ...(dashOffsetPx ? { dashOffsetPx } : {}) };
   const points = quantizePoints(values);
-  return { kind: 'stroke', id: createId(), order, pen, widthMm, color, opacity, blend, points };
+  return { kind: 'stroke', id: createId(), order, ...ink, points };
 }
 
 function validatePoints(points: Float32Array): Float32Array {
@@ -52,14 +54,47 @@ function isVisiblePiece(values: number[]): boolean {
   return Math.max(maxX - minX, maxY - minY) >= MIN_PIECE_SIZE_PX;
 }
 
+/** Appends to each point its distance into the dash pattern. */
+function appendDashOffsets({ points, dashOffsetPx = 0 }: Stroke): number[] {
+  const values: number[] = [];
+  let offsetPx = dashOffsetPx;
+  for (let index = 0; index < points.length; index += POINT_STRIDE) {
+    const previous = Math.max(0, index - POINT_STRIDE);
+    offsetPx += Math.hypot(
+      points[index] - points[previous],
+      points[index + 1] - points[previous + 1],
+    );
+    values.push(...points.subarray(index, index + POINT_STRIDE), offsetPx);
+  }
+  return values;
+}
+
+/** Each piece continues the pattern of `stroke`, so the dashes that remain do not move. */
+function cutDashedStroke(stroke: Stroke, dashPx: number[], capsule: Capsule): Stroke[] | null {
+  const { start, end, radius } = capsule;
+  const stride = POINT_STRIDE + 1;
+  const periodPx = dashPx.reduce((sum, length) => sum + length);
+  const pieces = cutPolyline(appendDashOffsets(stroke), stride, start, end, radius);
+  if (!pieces) return null;
+  return pieces.flatMap((piece) => {
+    const values = piece.filter((_, index) => index % stride < POINT_STRIDE);
+    const dashOffsetPx =
+      Math.round((piece[POINT_STRIDE] % periodPx) * POINT_STEPS_PER_PX) / POINT_STEPS_PER_PX;
+    return isVisiblePiece(values)
+      ? [createStroke({ ...stroke, dashOffsetPx }, values, stroke.order)]
+      : [];
+  });
+}
+
 export const strokeDefinition: ElementDefinition<Stroke> = {
   schema: createElementSchema('stroke', {
     pen: Joi.valid(...Object.keys(PENS)),
     widthMm: Joi.number().positive(),
+    dashOffsetPx: Joi.number().min(0).optional(),
     points: Joi.any().custom(validatePoints),
   }),
 
-  getPrimitives: (stroke) => [createInkFill(stroke, getStrokeContours(stroke, stroke.points))],
+  getPrimitives: (stroke) => getStrokePrimitives(stroke, stroke.points),
 
   getBounds: (stroke) =>
     expandBounds(getCoordinateBounds(stroke.points, POINT_STRIDE), getMaxRadius(stroke)),
@@ -78,6 +113,8 @@ export const strokeDefinition: ElementDefinition<Stroke> = {
   erase(stroke, { start, end, radius }) {
     // The pieces get round ends, which must not reach back into the erased area.
     const reach = radius + (stroke.widthMm * PX_PER_MM) / 2;
+    const dashPx = getDashPx(stroke);
+    if (dashPx) return cutDashedStroke(stroke, dashPx, { start, end, radius: reach });
     const pieces = cutPolyline(stroke.points, POINT_STRIDE, start, end, reach);
     return (
       pieces?.filter(isVisiblePiece).map((piece) => createStroke(stroke, piece, stroke.order)) ??

@@ -1,4 +1,5 @@
 import { POINT_STRIDE, PX_PER_MM } from '@/constants/sheet';
+import { getDashPx } from '@/core/pens/passes';
 import { PENS } from '@/core/pens/pens';
 import type { SheetElement, Stroke } from '@/types/elements';
 import type { LinePrimitive, Primitive } from '@/types/primitives';
@@ -11,7 +12,7 @@ const GRAIN_COVERAGE = 0.62;
 
 /** Keeps only the points that are at least `spacingPx` from the last one kept, and both ends. */
 function getCenterLine(stroke: Stroke, spacingPx: number): LinePrimitive {
-  const { points, color, blend } = stroke;
+  const { points, color, blend, dashOffsetPx } = stroke;
   const lastOffset = points.length - POINT_STRIDE;
   let [keptX, keptY] = points;
   const values = [keptX, keptY];
@@ -23,9 +24,14 @@ function getCenterLine(stroke: Stroke, spacingPx: number): LinePrimitive {
     values.push(keptX, keptY);
   }
   values.push(points[lastOffset], points[lastOffset + 1]);
-  const opacity = stroke.opacity * (PENS[stroke.pen].grain ? GRAIN_COVERAGE : 1);
+  const opacity = stroke.opacity * (PENS[stroke.pen].passes[0].grain ? GRAIN_COVERAGE : 1);
   const widthPx = stroke.widthMm * PX_PER_MM;
-  return { type: 'line', polylines: [values], widthPx, color, opacity, blend };
+  const line: LinePrimitive = { type: 'line', polylines: [values], widthPx, color, opacity, blend };
+  const dashPx = getDashPx(stroke);
+  if (!dashPx || lastOffset === 0) return line;
+  // A gap below `spacingPx` would close up, so the whole pattern is stretched.
+  const stretch = Math.max(1, spacingPx / dashPx[1]);
+  return { ...line, dashPx: dashPx.map((length) => length * stretch), dashOffsetPx };
 }
 
 /**

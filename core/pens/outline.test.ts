@@ -2,7 +2,9 @@ import { getWindingNumber } from '@/core/geometry/polygon';
 import { TEST_PEN_STYLE } from '@/testing/createToolDriver';
 import { createRandom } from '@/utils/createRandom';
 
-import { getStrokeContours } from './outline';
+import { getStrokePrimitives } from './passes';
+
+const getStrokeContours = (style, points) => getStrokePrimitives(style, points)[0].contours;
 
 const brush = { ...TEST_PEN_STYLE, pen: 'brush', widthMm: 4 };
 

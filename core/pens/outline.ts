@@ -2,7 +2,6 @@
 
 import { POINT_STRIDE, PX_PER_MM } from '@/constants/sheet';
 import type { PenStyle } from '@/types/elements';
-import type { FillPrimitive } from '@/types/primitives';
 
 import { PENS } from './pens';
 
@@ -11,6 +10,9 @@ import { PENS } from './pens';
  * only its last run again and still equals the committed stroke.
  */
 export const RUN_SEGMENT_COUNT = 32;
+
+/** A rib is x, y, dx, dy, where (dx, dy) leads from the center to the left edge. */
+export const RIB_STRIDE = 4;
 
 const CAP_SEGMENT_COUNT = 8;
 const CAP_COSINE = Math.cos(Math.PI / CAP_SEGMENT_COUNT);
@@ -35,26 +37,33 @@ function appendCap(contour: number[], x: number, y: number, dx: number, dy: numb
   }
 }
 
-/** `ribs` holds x, y, dx, dy per point, where (dx, dy) leads from the center to the left edge. */
-function getStripContour(ribs: readonly number[]): number[] {
+/** Outlines a strip of ribs at `factor` times its width, with round caps. */
+export function getStripContour(ribs: readonly number[], factor: number): number[] {
   const contour: number[] = [];
-  const last = ribs.length - 4;
-  for (let index = 0; index <= last; index += 4) {
-    contour.push(ribs[index] + ribs[index + 2], ribs[index + 1] + ribs[index + 3]);
+  const last = ribs.length - RIB_STRIDE;
+  for (let index = 0; index <= last; index += RIB_STRIDE) {
+    contour.push(
+      ribs[index] + factor * ribs[index + 2],
+      ribs[index + 1] + factor * ribs[index + 3],
+    );
   }
-  appendCap(contour, ribs[last], ribs[last + 1], ribs[last + 2], ribs[last + 3]);
-  for (let index = last; index >= 0; index -= 4) {
-    contour.push(ribs[index] - ribs[index + 2], ribs[index + 1] - ribs[index + 3]);
+  appendCap(contour, ribs[last], ribs[last + 1], factor * ribs[last + 2], factor * ribs[last + 3]);
+  for (let index = last; index >= 0; index -= RIB_STRIDE) {
+    contour.push(
+      ribs[index] - factor * ribs[index + 2],
+      ribs[index + 1] - factor * ribs[index + 3],
+    );
   }
-  appendCap(contour, ribs[0], ribs[1], -ribs[2], -ribs[3]);
+  appendCap(contour, ribs[0], ribs[1], -factor * ribs[2], -factor * ribs[3]);
   return contour;
 }
 
 /**
- * Outlines the run that starts at point `firstIndex`. A new contour starts wherever the inner edge
- * would fold over, so all contours wind the same way and their nonzero fill has no holes.
+ * Returns the strips of ribs of the run that starts at point `firstIndex`. A new strip starts
+ * wherever the inner edge would fold over, so all contours wind the same way and their nonzero fill
+ * has no holes. One point gives a dot.
  */
-export function getRunContours(
+export function getRunStrips(
   style: PenStyle,
   points: ArrayLike<number>,
   firstIndex: number,
@@ -62,7 +71,7 @@ export function getRunContours(
   const { thinning, nibContrast } = PENS[style.pen];
   const nominalRadius = (style.widthMm * PX_PER_MM) / 2;
   const lastIndex = Math.min(firstIndex + RUN_SEGMENT_COUNT, points.length / POINT_STRIDE - 1);
-  const contours: number[][] = [];
+  const strips: number[][] = [];
   let ribs: number[] = [];
 
   const appendRib = (offset: number, directionX: number, directionY: number): void => {
@@ -92,7 +101,7 @@ export function getRunContours(
       appendRib(offset, directionX, directionY);
     } else if (cosine < CORNER_COSINE || isFold) {
       appendRib(offset, previousX, previousY);
-      contours.push(getStripContour(ribs));
+      strips.push(ribs);
       ribs = [];
       appendRib(offset, directionX, directionY);
     } else {
@@ -104,26 +113,6 @@ export function getRunContours(
     previousLength = length;
   }
   appendRib(lastIndex * POINT_STRIDE, previousX, previousY);
-  contours.push(getStripContour(ribs));
-  return contours;
-}
-
-/** Outlines every run from the one that starts at point `firstIndex`. One point gives a dot. */
-export function getStrokeContours(
-  style: PenStyle,
-  points: ArrayLike<number>,
-  firstIndex = 0,
-): number[][] {
-  const lastIndex = points.length / POINT_STRIDE - 1;
-  const contours = getRunContours(style, points, firstIndex);
-  for (let index = firstIndex + RUN_SEGMENT_COUNT; index < lastIndex; index += RUN_SEGMENT_COUNT) {
-    contours.push(...getRunContours(style, points, index));
-  }
-  return contours;
-}
-
-export function createInkFill(style: PenStyle, contours: number[][]): FillPrimitive {
-  const { color, opacity, blend } = style;
-  const { grain } = PENS[style.pen];
-  return { type: 'fill', contours, fillRule: 'nonzero', color, opacity, blend, grain };
+  strips.push(ribs);
+  return strips;
 }

@@ -74,7 +74,7 @@ export class PdfResources {
   private createGrainPattern(grain: Grain, color: string): PDFRef {
     const { r, g, b } = colord(color).toRgb();
     const pixels = new Uint8Array(GRAIN_CELL_COUNT ** 2 * RGBA_BYTE_COUNT);
-    createGrainAlpha().forEach((alpha, index) =>
+    createGrainAlpha(grain).forEach((alpha, index) =>
       pixels.set([r, g, b, alpha], index * RGBA_BYTE_COUNT),
     );
     const imageSize = { width: GRAIN_CELL_COUNT, height: GRAIN_CELL_COUNT };

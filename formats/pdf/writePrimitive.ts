@@ -49,7 +49,9 @@ function writeFill(form: FormWriter, fill: FillPrimitive, resources: PdfResource
 function writeLine(form: FormWriter, line: LinePrimitive): void {
   form.write(`${formatColor(line.color)} RG ${formatLengths([line.widthPx])} w`);
   form.write(`${LINE_CAPS[line.cap ?? 'round']} J ${ROUND_JOIN} j`);
-  if (line.dashPx) form.write(`[${formatLengths(line.dashPx)}] 0 d`);
+  if (line.dashPx) {
+    form.write(`[${formatLengths(line.dashPx)}] ${formatLengths([line.dashOffsetPx ?? 0])} d`);
+  }
   form.write(formatPath(line.polylines, line.isClosed ?? false));
   form.write('S');
 }

@@ -8,6 +8,7 @@ import { getContentBounds, getPaperBounds } from '@/core/document/sheetBounds';
 import { SheetEditor } from '@/core/document/SheetEditor';
 import { createStroke } from '@/core/elements/stroke';
 import { expandBounds, uniteBounds } from '@/core/geometry/bounds';
+import { getUsablePen } from '@/core/pens/getUsablePen';
 import { createPenStyle, PENS } from '@/core/pens/pens';
 import type { Tool } from '@/core/tools/Tool';
 import { ToolHost } from '@/core/tools/ToolHost';
@@ -42,6 +43,7 @@ export class CanvasController implements CanvasSession {
   private readonly presenter: CanvasPresenter;
   private readonly toolHost: ToolHost;
   private readonly unsubscribeFromSettings: () => void;
+  private readonly unsubscribeFromTier: () => void;
 
   constructor(
     private readonly app: App,
@@ -74,6 +76,7 @@ export class CanvasController implements CanvasSession {
       this.publishInputSettings();
     });
     this.unsubscribeFromSettings = app.settingsStore.subscribe(() => this.publishInputSettings());
+    this.unsubscribeFromTier = app.entitlementStore.subscribe(() => this.publishInputSettings());
   }
 
   resetView = (): void => {
@@ -163,6 +166,7 @@ export class CanvasController implements CanvasSession {
   dispose(): void {
     this.toolHost.cancel();
     this.unsubscribeFromSettings();
+    this.unsubscribeFromTier();
     this.presenter.dispose();
   }
 
@@ -178,7 +182,8 @@ export class CanvasController implements CanvasSession {
   }
 
   private getPenStyle(): PenStyle {
-    const { pen, penSettings, color } = this.app.settingsStore.getState();
+    const { pen: selectedPen, penSettings, color } = this.app.settingsStore.getState();
+    const pen = getUsablePen(selectedPen, this.app.entitlementStore.getState().tier);
     return createPenStyle(pen, penSettings[pen] ?? PENS[pen].defaults, color);
   }
 

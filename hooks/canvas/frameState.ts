@@ -2,7 +2,7 @@ import { makeMutable, type SharedValue } from 'react-native-reanimated';
 
 import { createTouchRouter, type TouchRouter } from '@/core/input/touchRouter';
 import { DEFAULT_VIEWPORT } from '@/core/viewport/viewport';
-import type { LiveStroke } from '@/rendering/frame/liveStroke';
+import { disposeLiveStroke, type LiveStroke } from '@/rendering/frame/liveStroke';
 import type { PreviewPictures } from '@/rendering/frame/recordPreview';
 import type { Scene } from '@/rendering/frame/SceneBuilder';
 import type { PenStyle } from '@/types/elements';
@@ -56,7 +56,7 @@ export function removeLiveStrokes(
   const strokes = liveStrokes.get();
   if (!strokes.some(isRemoved)) return;
   liveStrokes.set(strokes.filter((stroke) => !isRemoved(stroke)));
-  strokes.filter(isRemoved).forEach((stroke) => stroke.finishedRuns.dispose());
+  strokes.filter(isRemoved).forEach((stroke) => disposeLiveStroke(stroke));
 }
 
 /**

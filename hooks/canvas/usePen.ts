@@ -1,5 +1,7 @@
+import { getUsablePen } from '@/core/pens/getUsablePen';
 import { PENS, type PenSettings } from '@/core/pens/pens';
 import { useApp, useSettings } from '@/hooks/app/useApp';
+import { useTier } from '@/hooks/tiers/useFeatureGate';
 import type { PenKind } from '@/types/elements';
 
 interface PenControls {
@@ -16,7 +18,8 @@ export function usePenSettings(pen: PenKind): PenSettings {
 
 export function usePen(): PenControls {
   const { settingsStore } = useApp();
-  const pen = useSettings((state) => state.pen);
+  const selectedPen = useSettings((state) => state.pen);
+  const pen = getUsablePen(selectedPen, useTier());
   const settings = usePenSettings(pen);
   return {
     pen,

@@ -3,12 +3,9 @@
 import { Skia, type SkCanvas, type SkPathBuilder } from '@shopify/react-native-skia';
 
 import { POINT_STRIDE } from '@/constants/sheet';
-import {
-  createInkFill,
-  getRunContours,
-  getStrokeContours,
-  RUN_SEGMENT_COUNT,
-} from '@/core/pens/outline';
+import { RUN_SEGMENT_COUNT } from '@/core/pens/outline';
+import { createPassPrimitive, getPassPolylines, getRunPolylines } from '@/core/pens/passes';
+import { PENS, type PenPass } from '@/core/pens/pens';
 import {
   appendSample,
   getStrokeValues,
@@ -24,24 +21,46 @@ export interface LiveStroke {
   /** Increases with each stroke. */
   readonly serial: number;
   readonly input: StrokeInput;
-  /** The outline of the runs that can no longer change. */
-  readonly finishedRuns: SkPathBuilder;
+  /** For each pass of the pen, the path of the runs that can no longer change. */
+  readonly finishedRuns: readonly SkPathBuilder[];
   /** The first point that is not in `finishedRuns`. */
   tailIndex: number;
+  /** The points of a constrained or straightened stroke, which replace those of `input`. */
+  exactValues: number[] | null;
 }
 
 export function createLiveStroke(serial: number, input: StrokeInput): LiveStroke {
-  return { serial, input, finishedRuns: Skia.PathBuilder.Make(), tailIndex: 0 };
+  const finishedRuns = PENS[input.style.pen].passes.map(() => Skia.PathBuilder.Make());
+  return { serial, input, finishedRuns, tailIndex: 0, exactValues: null };
+}
+
+export function disposeLiveStroke(stroke: LiveStroke): void {
+  stroke.finishedRuns.forEach((builder) => builder.dispose());
+}
+
+/** A center line continues the builder's polyline, so that its dashes and joins are unbroken. */
+function addRun(
+  builder: SkPathBuilder,
+  pass: PenPass,
+  polylines: number[][],
+  isFirst: boolean,
+): void {
+  if (pass.shape !== 'center' || isFirst)
+    return addPolylines(builder, polylines, pass.shape === 'body');
+  const [values] = polylines;
+  for (let index = 2; index < values.length; index += 2) {
+    builder.lineTo(values[index], values[index + 1]);
+  }
 }
 
 export function extendLiveStroke(stroke: LiveStroke, sample: PointerSample): void {
-  const { input } = stroke;
+  const { input, finishedRuns } = stroke;
+  const { passes } = PENS[input.style.pen];
   appendSample(input, sample);
   while (input.values.length / POINT_STRIDE > stroke.tailIndex + RUN_SEGMENT_COUNT + 1) {
-    addPolylines(
-      stroke.finishedRuns,
-      getRunContours(input.style, input.values, stroke.tailIndex),
-      true,
+    const ends = { hasStart: stroke.tailIndex === 0, hasEnd: false };
+    getRunPolylines(input.style, input.values, stroke.tailIndex, ends).forEach((polylines, index) =>
+      addRun(finishedRuns[index], passes[index], polylines, ends.hasStart),
     );
     stroke.tailIndex += RUN_SEGMENT_COUNT;
   }
@@ -49,13 +68,21 @@ export function extendLiveStroke(stroke: LiveStroke, sample: PointerSample): voi
 
 export function drawLiveStroke(
   canvas: SkCanvas,
-  { input, finishedRuns, tailIndex }: LiveStroke,
+  { input, finishedRuns, tailIndex, exactValues }: LiveStroke,
   grainShaders: GrainShaders,
 ): void {
-  const tail = getStrokeContours(input.style, getStrokeValues(input, tailIndex));
-  const finishedPath = finishedRuns.build();
-  const builder = Skia.PathBuilder.MakeFromPath(finishedPath);
-  drawPathPrimitive(canvas, createInkFill(input.style, tail), builder, grainShaders);
-  builder.dispose();
-  finishedPath.dispose();
+  const { style } = input;
+  const isWhole = exactValues !== null || tailIndex === 0;
+  const tail = getPassPolylines(style, exactValues ?? getStrokeValues(input, tailIndex), isWhole);
+  PENS[style.pen].passes.forEach((pass, index) => {
+    const finishedPath = isWhole ? null : finishedRuns[index].build();
+    const builder = finishedPath
+      ? Skia.PathBuilder.MakeFromPath(finishedPath)
+      : Skia.PathBuilder.Make();
+    if (finishedPath) addRun(builder, pass, tail[index], false);
+    const primitive = createPassPrimitive(style, pass, finishedPath ? [] : tail[index]);
+    drawPathPrimitive(canvas, primitive, builder, grainShaders);
+    builder.dispose();
+    finishedPath?.dispose();
+  });
 }

@@ -14,15 +14,13 @@ import { usePen, usePenSettings } from '@/hooks/canvas/usePen';
 import { useFeatureGate } from '@/hooks/tiers/useFeatureGate';
 import type { PenKind } from '@/types/elements';
 
-import { PEN_CHOICES } from './penChoices';
-
-const SAMPLE_BOUNDS = { minX: -20, minY: -40, maxX: 320, maxY: 40 };
+const SAMPLE_BOUNDS = { minX: -20, minY: -26, maxX: 320, maxY: 26 };
 /** A broader sample would fill the card and show nothing of the pen's character. */
-const MAX_SAMPLE_WIDTH_MM = 5;
+const MAX_SAMPLE_WIDTH_MM = 2.6;
 /** A wave whose pressure rises and falls. */
 const SAMPLE_POINTS = Array.from({ length: 61 }, (_, index) => {
   const angle = (index / 60) * Math.PI;
-  return [index * 5, -22 * Math.sin(2 * angle), 0.1 + 0.8 * Math.sin(angle), index * 8];
+  return [index * 5, -11 * Math.sin(2 * angle), 0.1 + 0.8 * Math.sin(angle), index * 8];
 }).flat();
 
 export function PenCard({ kind }: { kind: PenKind }): ReactElement {
@@ -30,7 +28,7 @@ export function PenCard({ kind }: { kind: PenKind }): ReactElement {
   const { widthMm, opacity } = usePenSettings(kind);
   const color = useSettings((settings) => settings.color);
   const { isLocked, requireFeature } = useFeatureGate();
-  const { feature } = PEN_CHOICES[kind];
+  const { label, feature } = PENS[kind];
   const primitives = useMemo(() => {
     const settings = { widthMm: Math.min(widthMm, MAX_SAMPLE_WIDTH_MM), opacity };
     const stroke = createStroke(createPenStyle(kind, settings, color), SAMPLE_POINTS, 0);
@@ -40,34 +38,38 @@ export function PenCard({ kind }: { kind: PenKind }): ReactElement {
   return (
     <Touchable
       role="radio"
-      aria-label={PENS[kind].label}
+      aria-label={label}
       aria-checked={kind === pen}
       onPress={() => requireFeature(feature) && selectPen(kind)}
       style={[styles.card, kind === pen && styles.selected]}
     >
-      <View style={styles.paper}>
-        <PrimitivesPreview primitives={primitives} bounds={SAMPLE_BOUNDS} width={140} height={44} />
+      <View style={styles.sample}>
+        <PrimitivesPreview primitives={primitives} bounds={SAMPLE_BOUNDS} width={148} height={26} />
       </View>
-      <View style={styles.caption}>
-        <AppText variant="caption" numberOfLines={1}>
-          {PENS[kind].label}
-        </AppText>
-        {isLocked(feature) && <LockBadge />}
-      </View>
+      <AppText
+        variant="caption"
+        color={kind === pen ? 'primary' : 'ink'}
+        numberOfLines={1}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+      {isLocked(feature) && <LockBadge style={styles.badge} />}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
-    width: '48.8%',
-    padding: SPACING.xs,
+    width: '49.5%',
+    overflow: 'hidden',
     borderRadius: RADIUS.md,
-    borderWidth: 1,
-    borderColor: COLORS.control,
-    backgroundColor: COLORS.control,
+    borderWidth: 3,
+    borderColor: COLORS.surface,
+    backgroundColor: COLORS.paper,
   },
-  selected: { borderColor: COLORS.link, backgroundColor: COLORS.primary },
-  paper: { alignItems: 'center', borderRadius: RADIUS.sm, backgroundColor: COLORS.paper },
-  caption: { padding: SPACING.xs, flexDirection: 'row', justifyContent: 'space-between' },
+  selected: { borderColor: COLORS.link },
+  sample: { alignItems: 'center' },
+  label: { paddingHorizontal: SPACING.sm, paddingBottom: 2 },
+  badge: { position: 'absolute', right: SPACING.xs, bottom: SPACING.xs },
 });

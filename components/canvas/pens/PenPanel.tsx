@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Panel } from '@/components/canvas/Panel';
 import { Slider } from '@/components/ui/Slider';
-import { SPACING } from '@/constants/theme';
 import { usePen } from '@/hooks/canvas/usePen';
 
+import { LineWeightPresets } from './LineWeightPresets';
 import { PenCard } from './PenCard';
 import { PEN_KINDS } from './penChoices';
 import { PenWidthSlider } from './PenWidthSlider';
@@ -14,6 +14,12 @@ export function PenPanel(): ReactElement {
   const { settings, adjustPen } = usePen();
   return (
     <Panel title="Pens">
+      <View role="radiogroup" aria-label="Pen" style={styles.cards}>
+        {PEN_KINDS.map((kind) => (
+          <PenCard key={kind} kind={kind} />
+        ))}
+      </View>
+      <LineWeightPresets />
       <View>
         <PenWidthSlider caption="Width" />
         <Slider
@@ -26,11 +32,6 @@ export function PenPanel(): ReactElement {
           onCommit={(percent) => adjustPen({ opacity: percent / 100 })}
         />
       </View>
-      <View role="radiogroup" aria-label="Pen" style={styles.cards}>
-        {PEN_KINDS.map((kind) => (
-          <PenCard key={kind} kind={kind} />
-        ))}
-      </View>
     </Panel>
   );
 }
@@ -40,6 +41,5 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    rowGap: SPACING.sm,
   },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { PenPanel } from '@/components/canvas/pens/PenPanel';
-import { PEN_CHOICES, PEN_KINDS } from '@/components/canvas/pens/penChoices';
+import { PEN_ICONS, PEN_KINDS } from '@/components/canvas/pens/penChoices';
 import { PenWidthSlider } from '@/components/canvas/pens/PenWidthSlider';
 import { IconButton } from '@/components/ui/IconButton';
 import { PENS } from '@/core/pens/pens';
@@ -24,7 +24,7 @@ function PenOptions(): ReactElement {
       {shownPens.map((kind) => (
         <IconButton
           key={kind}
-          icon={PEN_CHOICES[kind].icon}
+          icon={PEN_ICONS[kind]}
           label={PENS[kind].label}
           isSelected={kind === pen}
           onPress={() => selectPen(kind)}
