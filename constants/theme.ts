@@ -22,6 +22,7 @@ export const COLORS = {
   pasteboard: '#d9d7d0',
   instrument: '#dbe4f7',
   grid: '#7f8ea3',
+  snapMarker: '#d6249f',
   ink: '#1d1d1f',
 } as const;
 

@@ -1,3 +1,4 @@
+import type { Note, Shape, Stamp } from './drafting';
 import type { SheetPoint } from './geometry';
 
 export type BlendMode = 'normal' | 'multiply';
@@ -50,7 +51,7 @@ export interface ScaleLine extends ElementBase {
 }
 
 /** Every kind except Stroke is plain JSON. */
-export type SheetElement = Stroke | ScaleLine;
+export type SheetElement = Stroke | ScaleLine | Shape | Note | Stamp;
 
 /**
  * Elements sorted by paint order, in non-empty immutable chunks. An edit replaces only the chunks

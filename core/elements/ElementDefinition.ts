@@ -2,7 +2,7 @@ import type { ObjectSchema } from 'joi';
 
 import type { SheetElement } from '@/types/elements';
 import type { Bounds, Matrix, SheetPoint } from '@/types/geometry';
-import type { Primitive } from '@/types/primitives';
+import type { Coordinates, Primitive } from '@/types/primitives';
 import type { SheetScale } from '@/types/units';
 
 /** The area within `radius` of a segment: what an eraser sweeps between two samples. */
@@ -30,6 +30,10 @@ export interface ElementDefinition<T extends SheetElement> {
    * method, the eraser removes the whole element when it touches one of its primitives.
    */
   erase?(element: T, capsule: Capsule): SheetElement[] | null;
+  /** The end points and corners that other points snap to. */
+  getSnapPoints?(element: T, scale: SheetScale): readonly SheetPoint[];
+  /** The polylines whose crossings with other elements are snapped to. */
+  getSnapPaths?(element: T): readonly Coordinates[];
   /** Returns null while the element has nothing to report, such as a room that is still open. */
   getScheduleEntry?(element: T): ScheduleEntry | null;
 }

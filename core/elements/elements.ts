@@ -4,8 +4,11 @@ import type { Primitive } from '@/types/primitives';
 import type { SheetScale } from '@/types/units';
 
 import type { ElementDefinition } from './ElementDefinition';
+import { noteDefinition } from './note';
 import { getPrimitivesBounds } from './primitiveBounds';
 import { scaleLineDefinition } from './scaleLine';
+import { shapeDefinition } from './shape';
+import { stampDefinition } from './stamp';
 import { strokeDefinition } from './stroke';
 
 export const ELEMENT_DEFINITIONS: {
@@ -13,6 +16,9 @@ export const ELEMENT_DEFINITIONS: {
 } = {
   stroke: strokeDefinition,
   scaleLine: scaleLineDefinition,
+  shape: shapeDefinition,
+  note: noteDefinition,
+  stamp: stampDefinition,
 };
 
 export function getElementDefinition(element: SheetElement): ElementDefinition<SheetElement> {

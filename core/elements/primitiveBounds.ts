@@ -19,7 +19,11 @@ function getMaxAdvanceEm(character: string): number {
 }
 
 /** An upper estimate that needs no font, for culling and hit tests. */
-function estimateTextWidth({ text, sizePx, font }: TextPrimitive): number {
+export function estimateTextWidth({
+  text,
+  sizePx,
+  font,
+}: Pick<TextPrimitive, 'text' | 'sizePx' | 'font'>): number {
   const minAdvanceEm = font === 'mono' ? 0.62 : 0;
   const advances = Array.from(text, (character) =>
     Math.max(minAdvanceEm, getMaxAdvanceEm(character)),

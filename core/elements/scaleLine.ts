@@ -72,6 +72,7 @@ export const scaleLineDefinition: ElementDefinition<ScaleLine> = {
     textSizeMm: Joi.number().positive(),
   }),
   getPrimitives: getDimensionPrimitives,
+  getSnapPoints: ({ start, end }) => [start, end],
   transform: (line, matrix) => ({
     ...line,
     start: transformPoint(line.start, matrix),

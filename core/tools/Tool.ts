@@ -1,4 +1,5 @@
 import type { SheetEditor } from '@/core/document/SheetEditor';
+import type { SnapSettings } from '@/core/snapping/Snap';
 import type { PenStyle } from '@/types/elements';
 import type { SheetPoint } from '@/types/geometry';
 import type { Primitive } from '@/types/primitives';
@@ -10,6 +11,8 @@ export interface ToolContext {
   readonly zoom: number;
   /** The selected pen, with the selected color. */
   readonly penStyle: PenStyle;
+  /** Absent while snapping is off. A tool snaps through a Snapper. */
+  readonly snapping?: SnapSettings;
 }
 
 export interface ToolPreview {
