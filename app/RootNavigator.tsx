@@ -14,6 +14,7 @@ import { RecentlyDeletedScreen } from './projects/RecentlyDeletedScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
 import { BlankSheetScreen } from './sheets/BlankSheetScreen';
 import { NewSheetScreen } from './sheets/NewSheetScreen';
+import { TemplatesScreen } from './templates/TemplatesScreen';
 import { UpgradeScreen } from './tiers/UpgradeScreen';
 import { WelcomeScreen } from './welcome/WelcomeScreen';
 
@@ -32,6 +33,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
         <Stack.Screen name="Project" component={ProjectScreen} />
         <Stack.Screen name="BlankSheet" component={BlankSheetScreen} />
+        <Stack.Screen name="Templates" component={TemplatesScreen} />
         {/* A stroke that starts at the edge of the screen must not leave the canvas. */}
         <Stack.Screen name="Canvas" component={CanvasScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

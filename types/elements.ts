@@ -1,5 +1,6 @@
 import type { Note, Shape, Stamp } from './drafting';
 import type { SheetPoint } from './geometry';
+import type { TemplateBackground } from './templates';
 
 export type BlendMode = 'normal' | 'multiply';
 
@@ -51,7 +52,7 @@ export interface ScaleLine extends ElementBase {
 }
 
 /** Every kind except Stroke is plain JSON. */
-export type SheetElement = Stroke | ScaleLine | Shape | Note | Stamp;
+export type SheetElement = Stroke | ScaleLine | Shape | Note | Stamp | TemplateBackground;
 
 /**
  * Elements sorted by paint order, in non-empty immutable chunks. An edit replaces only the chunks

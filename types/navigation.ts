@@ -1,10 +1,14 @@
+import type { TemplateKind } from './templates';
+
 export type RootStackParams = {
   Welcome: undefined;
   Projects: undefined;
   RecentlyDeleted: undefined;
   Project: { projectId: string };
   NewSheet: { projectId: string };
-  BlankSheet: { projectId: string };
+  /** With `template`, the sheet gets that background. */
+  BlankSheet: { projectId: string; template?: TemplateKind };
+  Templates: { projectId: string };
   Canvas: { projectId: string; sheetId: string };
   /** `sheetId` preselects one sheet; without it the whole set is selected. */
   Export: { projectId: string; sheetId?: string };

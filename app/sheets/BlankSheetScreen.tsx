@@ -10,15 +10,15 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
 import { PX_PER_MM } from '@/constants/sheet';
 import { PAPER_SIZES } from '@/core/document/papers';
+import { TEMPLATES } from '@/core/templates/templates';
 import { formatSheetLength } from '@/core/units/formatLength';
 import { getScalePresets } from '@/core/units/scalePresets';
 import { useBlankSheetLogic } from '@/hooks/sheets/useBlankSheetLogic';
 import type { RootStackParams } from '@/types/navigation';
 
-const SIZE_CHOICES = [
-  { value: null, label: 'Unbounded' },
-  ...PAPER_SIZES.map((size) => ({ value: size, label: size.name })),
-];
+const PAPER_CHOICES = PAPER_SIZES.map((size) => ({ value: size, label: size.name }));
+
+const SIZE_CHOICES = [{ value: null, label: 'Unbounded' }, ...PAPER_CHOICES];
 
 const ORIENTATION_SEGMENTS = [
   { value: 'landscape', label: 'Landscape' },
@@ -28,8 +28,9 @@ const ORIENTATION_SEGMENTS = [
 export function BlankSheetScreen({
   route,
 }: StackScreenProps<RootStackParams, 'BlankSheet'>): ReactElement {
+  const { projectId, template } = route.params;
   const { form, paper, nameError, isBusy, updateForm, changeUnits, submitForm } =
-    useBlankSheetLogic(route.params.projectId);
+    useBlankSheetLogic(projectId, template);
   const formatSide = (lengthMm: number): string =>
     formatSheetLength(lengthMm * PX_PER_MM, form.scaleRatio, form.units);
   const coverage = paper && `fits ${formatSide(paper.widthMm)} × ${formatSide(paper.heightMm)}`;
@@ -37,7 +38,7 @@ export function BlankSheetScreen({
 
   return (
     <Screen>
-      <ScreenHeader title="Blank paper" />
+      <ScreenHeader title={template ? TEMPLATES[template].label : 'Blank paper'} />
       <FormScrollView footer={footer}>
         <TextField
           selectTextOnFocus
@@ -50,7 +51,7 @@ export function BlankSheetScreen({
         <FormSection title="Paper">
           <ChoiceChips
             label="Paper"
-            choices={SIZE_CHOICES}
+            choices={template ? PAPER_CHOICES : SIZE_CHOICES}
             value={form.size}
             onChange={(size) => updateForm({ size })}
           />

@@ -36,6 +36,11 @@ export const SheetRow = memo(function SheetRow(props: SheetRowProps): ReactEleme
     { label: 'Duplicate', icon: 'content-copy', onPress: () => actions.duplicateSheet(sheet) },
     { label: 'Export', icon: 'export-variant', onPress: () => actions.exportSheet(sheet) },
     {
+      label: 'Save as template',
+      icon: 'view-grid-plus-outline',
+      onPress: () => actions.saveTemplate(sheet),
+    },
+    {
       label: 'Move up',
       icon: 'arrow-up',
       isDisabled: index === 0,

@@ -1,7 +1,15 @@
 import { UserFacingError } from '@/utils/UserFacingError';
 
 /** In UTF-16 code units, as joi and a text field's `maxLength` count. */
-export const MAX_NAME_LENGTHS = { project: 80, sheet: 80, layer: 80, folder: 60 } as const;
+export const MAX_NAME_LENGTHS = {
+  project: 80,
+  sheet: 80,
+  layer: 80,
+  folder: 60,
+  palette: 60,
+  template: 80,
+  fill: 60,
+} as const;
 
 type NameKind = keyof typeof MAX_NAME_LENGTHS;
 

@@ -10,12 +10,14 @@ import { scaleLineDefinition } from './scaleLine';
 import { shapeDefinition } from './shape';
 import { stampDefinition } from './stamp';
 import { strokeDefinition } from './stroke';
+import { templateBackgroundDefinition } from './templateBackground';
 
 export const ELEMENT_DEFINITIONS: {
   readonly [Kind in SheetElement['kind']]: ElementDefinition<Extract<SheetElement, { kind: Kind }>>;
 } = {
   stroke: strokeDefinition,
   scaleLine: scaleLineDefinition,
+  templateBackground: templateBackgroundDefinition,
   shape: shapeDefinition,
   note: noteDefinition,
   stamp: stampDefinition,

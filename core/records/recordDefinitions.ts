@@ -1,6 +1,10 @@
 import { folderRecord } from './folderRecord';
+import { paletteRecord } from './paletteRecord';
+import { templateRecord } from './templateRecord';
 
 /** Every kind of account-wide record. The app and the server both validate with these. */
 export const RECORD_DEFINITIONS = {
   folder: folderRecord,
+  palette: paletteRecord,
+  template: templateRecord,
 };

@@ -58,3 +58,8 @@ export function findScalePreset(
 ): ScalePreset | undefined {
   return getScalePresets(units).find((preset) => Math.abs(ratio / preset.ratio - 1) <= tolerance);
 }
+
+/** 1/4" = 1'-0" or 1:50, the usual scales of a floor plan. */
+export function getDefaultRatio(units: Units): number {
+  return isImperial(units) ? 48 : 50;
+}

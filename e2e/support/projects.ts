@@ -40,9 +40,14 @@ export async function createProject(page: Page, name: string) {
 }
 
 /** From Project to the new sheet's canvas. By default it is "Sheet 1", unbounded, at 1:50 m. */
-export async function createBlankSheet(page: Page, { name, paper, units, scale }: BlankSheet = {}) {
+export async function createBlankSheet(page: Page, sheet?: BlankSheet) {
   await tapButton(page, 'New sheet');
   await tapButton(page, 'Blank paper');
+  await submitSheetForm(page, sheet);
+}
+
+/** Completes the form of blank paper or of a built-in template. */
+export async function submitSheetForm(page: Page, { name, paper, units, scale }: BlankSheet = {}) {
   if (name) await page.getByRole('textbox', { name: 'Sheet name' }).fill(name);
   for (const choice of [paper, units, scale]) {
     if (choice) await page.getByRole('radio', { name: choice, exact: true }).tap();

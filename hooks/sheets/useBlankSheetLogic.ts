@@ -4,10 +4,14 @@ import { createSheet } from '@/core/document/createSheet';
 import { getNumberedName } from '@/core/document/defaultNames';
 import { getNameError, parseName } from '@/core/document/names';
 import { createPaper, type Orientation, type PaperSize } from '@/core/document/papers';
+import { applyTemplate, getTemplatePaperSize } from '@/core/templates/applyTemplate';
+import { TEMPLATES } from '@/core/templates/templates';
 import { isImperial } from '@/core/units/scale';
+import { getDefaultRatio } from '@/core/units/scalePresets';
 import { useApp } from '@/hooks/app/useApp';
 import { useLibraryAction } from '@/hooks/projects/useLibraryAction';
 import type { Paper } from '@/types/document';
+import type { TemplateKind } from '@/types/templates';
 import type { Units } from '@/types/units';
 
 import { useAddSheets } from './useAddSheets';
@@ -31,12 +35,7 @@ interface BlankSheetLogic {
   submitForm(): Promise<void>;
 }
 
-/** 1/4" = 1'-0" or 1:50, the usual scales of a floor plan. */
-function getDefaultRatio(units: Units): number {
-  return isImperial(units) ? 48 : 50;
-}
-
-export function useBlankSheetLogic(projectId: string): BlankSheetLogic {
+export function useBlankSheetLogic(projectId: string, template?: TemplateKind): BlankSheetLogic {
   const { library, settingsStore } = useApp();
   const addSheets = useAddSheets(projectId);
   const runAction = useLibraryAction();
@@ -46,8 +45,8 @@ export function useBlankSheetLogic(projectId: string): BlankSheetLogic {
     const name = getNumberedName('Sheet', library.store.getState().sheets[projectId]);
     return {
       name,
-      size: null,
-      orientation: 'landscape',
+      size: template ? getTemplatePaperSize(template, units) : null,
+      orientation: template ? TEMPLATES[template].orientation : 'landscape',
       units,
       scaleRatio: getDefaultRatio(units),
     };
@@ -61,7 +60,9 @@ export function useBlankSheetLogic(projectId: string): BlankSheetLogic {
 
   function changeUnits(nextUnits: Units): void {
     const isSameSystem = isImperial(nextUnits) === isImperial(units);
+    const hasTemplatePaper = template && size === getTemplatePaperSize(template, units);
     updateForm({
+      size: hasTemplatePaper ? getTemplatePaperSize(template, nextUnits) : size,
       units: nextUnits,
       scaleRatio: isSameSystem ? scaleRatio : getDefaultRatio(nextUnits),
     });
@@ -69,9 +70,10 @@ export function useBlankSheetLogic(projectId: string): BlankSheetLogic {
 
   async function submitForm(): Promise<void> {
     setIsBusy(true);
-    await runAction("Couldn't add the sheet.", () =>
-      addSheets([createSheet({ name: parseName('sheet', name), paper, units, scaleRatio })]),
-    );
+    await runAction("Couldn't add the sheet.", () => {
+      const sheet = createSheet({ name: parseName('sheet', name), paper, units, scaleRatio });
+      return addSheets([template ? applyTemplate(sheet, template) : sheet]);
+    });
     setIsBusy(false);
   }
 

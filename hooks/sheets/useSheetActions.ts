@@ -1,5 +1,6 @@
 import { useApp, useAppNavigation } from '@/hooks/app/useApp';
 import { useLibraryAction } from '@/hooks/projects/useLibraryAction';
+import { requestTemplateSave } from '@/hooks/templates/requestTemplateSave';
 import type { SheetSummary } from '@/types/document';
 
 interface SheetActions {
@@ -7,12 +8,14 @@ interface SheetActions {
   exportSheet(sheet: SheetSummary): void;
   renameSheet(sheet: SheetSummary): void;
   duplicateSheet(sheet: SheetSummary): void;
+  saveTemplate(sheet: SheetSummary): void;
   deleteSheet(sheet: SheetSummary): void;
   moveSheet(fromIndex: number, toIndex: number): void;
 }
 
 export function useSheetActions(projectId: string): SheetActions {
-  const { library, feedback, services } = useApp();
+  const app = useApp();
+  const { library, feedback, services } = app;
   const navigation = useAppNavigation();
   const runAction = useLibraryAction();
   return {
@@ -28,6 +31,7 @@ export function useSheetActions(projectId: string): SheetActions {
       }),
     duplicateSheet: ({ id }) =>
       runAction("Couldn't duplicate the sheet.", () => library.duplicateSheet(projectId, id)),
+    saveTemplate: (sheet) => requestTemplateSave(app, projectId, sheet),
     deleteSheet: ({ id, name }) =>
       runAction("Couldn't delete the sheet.", async () => {
         const undoDeletion = await library.deleteSheet(projectId, id);

@@ -3,10 +3,12 @@ import { cameraSource } from './cameraSource';
 import { imageFileSource } from './imageFileSource';
 import { photoLibrarySource } from './photoLibrarySource';
 import type { SheetSource } from './SheetSource';
+import { templateSource } from './templateSource';
 
 /** In the order that New sheet lists them. */
 export const SHEET_SOURCES: readonly SheetSource[] = [
   blankPaperSource,
+  templateSource,
   photoLibrarySource,
   imageFileSource,
   cameraSource,
