@@ -43,10 +43,13 @@ export function parseName(kind: NameKind, text: string): string {
 
 /** Shortens a derived name, such as a file's, so that it fits together with `suffix`. */
 export function truncateName(kind: NameKind, text: string, suffix = ''): string {
-  const maxLength = MAX_NAME_LENGTHS[kind] - suffix.length;
+  return truncateToLength(text, MAX_NAME_LENGTHS[kind], suffix);
+}
+
+export function truncateToLength(text: string, maxLength: number, suffix: string): string {
   let name = '';
   for (const grapheme of normalizeName(text).match(GRAPHEME_PATTERN) ?? []) {
-    if (name.length + grapheme.length > maxLength) break;
+    if (name.length + grapheme.length + suffix.length > maxLength) break;
     name += grapheme;
   }
   return (name.trimEnd() || 'Untitled') + suffix;

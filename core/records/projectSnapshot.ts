@@ -7,8 +7,6 @@ import { hashSchema } from './hashes';
 import { validateRecord } from './recordText';
 import { idSchema, SHEET_PROPERTY_KEYS } from './sheetProperties';
 
-export const PROJECT_SNAPSHOT_VERSION = 1;
-
 export interface SheetEntry extends SheetSummary {
   /** Names the blob of the sheet's SheetManifest. */
   readonly manifestHash: string;

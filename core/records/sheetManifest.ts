@@ -41,7 +41,3 @@ export function encodeManifest(manifest: SheetManifest): string {
 export function decodeManifest(blob: string): SheetManifest {
   return validateRecord(manifestSchema, parseRecord(blob, MANIFEST_VERSION));
 }
-
-export function getChunkHashes(manifest: SheetManifest): string[] {
-  return manifest.layers.flatMap((layer) => layer.chunks.flat());
-}

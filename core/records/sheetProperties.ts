@@ -7,7 +7,8 @@ import type { SheetProperties, Underlay } from '@/types/document';
 import { hashSchema } from './hashes';
 
 // To add a property, declare it in types/document.ts and here, optional in both so that stored
-// sheets stay valid. The compiler reports a key that is missing here.
+// sheets stay valid. The compiler reports a key that is missing here. A key that names an
+// asset must end in `assetId` or `AssetId`, so that `listReferences` finds it.
 
 const positiveSchema = Joi.number().positive().unsafe();
 
@@ -47,8 +48,3 @@ export const SHEET_PROPERTY_KEYS: Record<keyof SheetProperties, Joi.Schema> = {
     isAssistOn: Joi.boolean(),
   }).optional(),
 };
-
-/** Garbage collection keeps exactly these assets, so a new property that names one belongs here. */
-export function getAssetIds(sheet: SheetProperties): string[] {
-  return sheet.underlay ? [sheet.underlay.assetId] : [];
-}

@@ -35,6 +35,10 @@ export class Autosaver {
     return this.pendingSaves.get(getSheetKey(projectId, sheetId))?.sheet;
   }
 
+  hasPendingSaves(projectId: string): boolean {
+    return [...this.pendingSaves.values()].some((save) => save.projectId === projectId);
+  }
+
   schedule(projectId: string, sheet: Sheet): void {
     this.pendingSaves.set(getSheetKey(projectId, sheet.id), { projectId, sheet });
     clearTimeout(this.debounceTimer);

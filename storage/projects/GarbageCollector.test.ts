@@ -121,7 +121,7 @@ describe('keeps', () => {
     expect(await reloadSheet()).toEqual(sheet);
   });
 
-  it.each(['/projects/', '/blobs/'])(
+  it.each(['/records/', '/blobs/'])(
     'everything while the values of %s are unreadable',
     async (part) => {
       const { values, openLibrary } = await createLibraryFixture();

@@ -1,7 +1,6 @@
 import { getRemainingDayCount } from '@/core/document/recentlyDeleted';
-import type { SheetEntry } from '@/core/records/projectSnapshot';
-import { getChunkHashes } from '@/core/records/sheetManifest';
-import { getAssetIds } from '@/core/records/sheetProperties';
+import { listReferences, type References } from '@/core/records/references';
+import { hasUnsyncedEdits } from '@/storage/records/LocalRecord';
 import { createTaskQueue } from '@/utils/createTaskQueue';
 
 import type { LibraryContext } from './LibraryContext';
@@ -14,8 +13,6 @@ const ASSET_ID_PATTERN = /[0-9a-f]{64}/;
  * manifests written since then are read while saves wait, just before the sweep.
  */
 export class GarbageCollector {
-  /** Manifests are immutable, so each is read once per launch. */
-  private readonly chunkHashesByManifest = new Map<string, readonly string[]>();
   private readonly enqueue = createTaskQueue();
 
   constructor(private readonly context: LibraryContext) {}
@@ -24,8 +21,8 @@ export class GarbageCollector {
   collect(): Promise<boolean> {
     return this.enqueue(async () => {
       await this.context.runExclusive(() => this.purgeExpiredProjects());
-      await this.markEntries();
-      await this.context.runExclusive(async () => this.sweep(await this.markEntries()));
+      await this.mark();
+      await this.context.runExclusive(async () => this.sweep(await this.mark()));
     }).then(
       () => true,
       () => false,
@@ -33,60 +30,46 @@ export class GarbageCollector {
   }
 
   private async purgeExpiredProjects(): Promise<void> {
-    const { projects, now } = this.context;
-    for (const { id, deletedAt } of projects.getSnapshots()) {
-      if (deletedAt !== null && getRemainingDayCount(deletedAt, now()) === 0) {
-        await projects.remove(id);
-      }
+    const { records, now } = this.context;
+    for (const { id, deletedAt } of records.getSnapshots()) {
+      if (deletedAt === null || getRemainingDayCount(deletedAt, now()) > 0) continue;
+      const record = records.find({ kind: 'project', id })!;
+      // The server purges its copy by its own clock, so a wrong clock here affects no other device.
+      await (hasUnsyncedEdits(record) ? this.context.deleteRecord(record) : records.remove(record));
     }
   }
 
-  /** Returns every entry that can still be loaded. Rejects when what one of them names is unknown. */
-  private async markEntries(): Promise<SheetEntry[]> {
-    const { projects, accountRecords, retainedEntries } = this.context;
-    const entries = [...retainedEntries].flat();
-    for (const entry of entries) await this.readManifest(entry);
-    for (const record of [...projects.getRecords(), ...accountRecords.getRecords()]) {
-      if (record.readError) throw record.readError;
-      for (const entry of record.value?.sheets ?? []) {
-        await this.readManifest(entry);
-        entries.push(entry);
-      }
-      for (const entry of record.getFallbackValues().flatMap((value) => value.sheets)) {
-        // A fallback entry whose manifest is gone cannot be loaded, so it needs no chunks.
-        await this.readManifest(entry).catch(() => undefined);
-        entries.push(entry);
-      }
-    }
-    return entries;
+  /** Rejects when what a loadable record references is unknown. */
+  private async mark(): Promise<References> {
+    const { records, syncQueue, sheets, retainedEntries } = this.context;
+    const [unreadableKey] = records.table.getUnreadableKeys();
+    if (unreadableKey) throw new Error(`Record ${unreadableKey} is unreadable`);
+
+    const loadable = [records.table.getValues(), [...retainedEntries]];
+    // Any of these may lack its manifest, and then it needs no chunks.
+    const optional = [
+      records.table.getFallbackValues(),
+      syncQueue.outbox.getValues(),
+      syncQueue.inbox.getValues(),
+      { assetIds: syncQueue.uploads.getValues() },
+    ];
+    const required = await listReferences(loadable, (hash) => sheets.readCachedManifest(hash));
+    const { blobHashes, assetIds } = await this.context.listAvailableReferences(optional);
+    blobHashes.forEach((hash) => required.blobHashes.add(hash));
+    assetIds.forEach((assetId) => required.assetIds.add(assetId));
+    return required;
   }
 
-  private async readManifest({ manifestHash }: SheetEntry): Promise<void> {
-    if (this.chunkHashesByManifest.has(manifestHash)) return;
-    const manifest = await this.context.sheets.readManifest(manifestHash);
-    this.chunkHashesByManifest.set(manifestHash, getChunkHashes(manifest));
-  }
-
-  private async sweep(entries: readonly SheetEntry[]): Promise<void> {
-    const { blobs, assets } = this.context;
-    const liveHashes = new Set(
-      entries.flatMap(({ manifestHash }) => [
-        manifestHash,
-        ...(this.chunkHashesByManifest.get(manifestHash) ?? []),
-      ]),
-    );
-    const deadHashes = (await blobs.listHashes()).filter((hash) => !liveHashes.has(hash));
-    deadHashes.forEach((hash) => this.chunkHashesByManifest.delete(hash));
-    await blobs.remove(deadHashes);
-
-    const assetIds = new Set(entries.flatMap(getAssetIds));
+  private async sweep({ blobHashes, assetIds }: References): Promise<void> {
+    const { blobs, sheets, assets } = this.context;
+    await sheets.removeBlobs((await blobs.listHashes()).filter((hash) => !blobHashes.has(hash)));
     await assets.removeUnreferenced(assetIds);
     await this.sweepCache(assetIds);
   }
 
   private async sweepCache(assetIds: ReadonlySet<string>): Promise<void> {
-    const { assets, projects, cacheDirectory, options } = this.context;
-    const projectIds = new Set(projects.getSnapshots().map((snapshot) => snapshot.id));
+    const { assets, records, cacheDirectory, options } = this.context;
+    const projectIds = new Set(records.getSnapshots().map((snapshot) => snapshot.id));
 
     function isStale(kind: string, name: string): boolean {
       if (kind === 'thumbnails') return !projectIds.has(name);

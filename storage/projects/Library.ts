@@ -8,6 +8,8 @@ import type {
 import type { FilePath } from '@/services/files/FileStore';
 import type { Project, Sheet, SheetSummary } from '@/types/document';
 
+import type { OpenEditor } from './OpenEditors';
+
 export interface LibraryState {
   /** Includes the projects in "Recently deleted". */
   readonly projects: Readonly<Record<string, Project>>;
@@ -36,8 +38,10 @@ export class ProjectLimitError extends Error {
 export interface Library {
   readonly store: StoreApi<LibraryState>;
 
-  createProject(name: string): Promise<Project>;
+  createProject(name: string, folderId?: string | null): Promise<Project>;
   renameProject(projectId: string, name: string): Promise<void>;
+  /** Null is the top level. A project whose folder no longer exists is at the top level too. */
+  moveProject(projectId: string, folderId: string | null): Promise<void>;
   duplicateProject(projectId: string): Promise<Project>;
   /** Moves the project to "Recently deleted". */
   deleteProject(projectId: string): Promise<void>;
@@ -55,6 +59,8 @@ export interface Library {
 
   /** Returns the latest state, unsaved edits included. */
   loadSheet(projectId: string, sheetId: string): Promise<Sheet>;
+  /** Call before loading a sheet to edit it. Returns the function that unregisters. */
+  registerEditor(editor: OpenEditor): () => void;
   /** Autosaves all of `sheet` but its name. A failure sets `saveError` and is retried. */
   scheduleSave(projectId: string, sheet: Sheet): void;
   /** Saves everything that is scheduled. Resolves to whether all of it is stored. */

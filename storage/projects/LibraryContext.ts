@@ -1,27 +1,33 @@
 import { hashBytes } from '@/core/records/hashes';
 import type { ProjectSnapshot, SheetEntry } from '@/core/records/projectSnapshot';
-import { getAssetIds } from '@/core/records/sheetProperties';
+import type { RecordAddress } from '@/core/records/recordKinds';
+import { getAssetIds, listReferences, type References } from '@/core/records/references';
 import type { Tier } from '@/core/tiers/tiers';
 import type { FilePath, FileStore } from '@/services/files/FileStore';
 import type { Hashing } from '@/services/hashing/Hashing';
 import type { KeyValueStore } from '@/services/keyValue/KeyValueStore';
 import { BlobStore } from '@/storage/records/BlobStore';
+import type { LocalRecord } from '@/storage/records/LocalRecord';
+import type { RecordTable } from '@/storage/records/RecordTable';
 import { toLoadError, toSaveError } from '@/storage/records/storageErrors';
+import type { SyncQueue } from '@/storage/sync/SyncQueue';
 import type { Sheet } from '@/types/document';
 import { createTaskQueue } from '@/utils/createTaskQueue';
 
-import type { AccountRecordStore } from './AccountRecordStore';
 import { AssetStore } from './AssetStore';
 import { Autosaver, getSheetKey } from './Autosaver';
 import { GarbageCollector } from './GarbageCollector';
 import { ProjectLimitError } from './Library';
-import type { ProjectStore } from './ProjectStore';
+import { OpenEditors } from './OpenEditors';
+import { RecordStore } from './RecordStore';
 import { SheetStore } from './SheetStore';
+
+export const SIGNED_OUT_NAMESPACE = 'local';
 
 export interface LibraryOptions {
   readonly keyValue: KeyValueStore;
   readonly files: FileStore;
-  /** A user id, or "local" for signed-out work. */
+  /** A user id, or SIGNED_OUT_NAMESPACE. */
   readonly namespace: string;
   readonly getTier: () => Tier;
   readonly now?: () => number;
@@ -36,10 +42,13 @@ const AUTOSAVES_PER_COLLECTION = 200;
 
 /** The stores of one namespace, and the steps that the library's commands share. */
 export class LibraryContext {
+  readonly records: RecordStore;
   readonly blobs: BlobStore;
   readonly sheets: SheetStore;
   readonly assets: AssetStore;
+  readonly hashing: Hashing;
   readonly autosaver: Autosaver;
+  readonly openEditors = new OpenEditors();
   readonly garbageCollector = new GarbageCollector(this);
   readonly cacheDirectory: FilePath;
   readonly now: () => number;
@@ -52,8 +61,8 @@ export class LibraryContext {
 
   constructor(
     readonly options: LibraryOptions,
-    readonly projects: ProjectStore,
-    readonly accountRecords: AccountRecordStore,
+    recordTable: RecordTable<LocalRecord>,
+    readonly syncQueue: SyncQueue,
   ) {
     const {
       keyValue,
@@ -62,6 +71,8 @@ export class LibraryContext {
       hashing = JAVASCRIPT_HASHING,
       now = () => Date.now(),
     } = options;
+    this.records = new RecordStore(recordTable, now);
+    this.hashing = hashing;
     this.blobs = new BlobStore(keyValue, `${namespace}/blobs/`);
     this.sheets = new SheetStore(this.blobs);
     this.assets = new AssetStore(files, hashing, `documents/${namespace}/assets`);
@@ -84,14 +95,28 @@ export class LibraryContext {
 
   /** Call within `runExclusive`. `updatedAt` increases even when the clock has been set back. */
   updateProject(projectId: string, changes: Partial<ProjectSnapshot>): Promise<void> {
-    const snapshot = this.projects.getSnapshot(projectId);
+    const snapshot = this.records.getSnapshot(projectId);
     const updatedAt = Math.max(this.now(), snapshot.updatedAt + 1);
-    return this.projects.write({ ...snapshot, ...changes, updatedAt });
+    const value = { ...snapshot, ...changes, updatedAt };
+    return this.records.writeEdit({ kind: 'project', id: projectId, value });
+  }
+
+  /** Call within `runExclusive`. An account keeps a tombstone until its other devices can learn of it. */
+  async deleteRecord({ kind, id }: RecordAddress): Promise<void> {
+    if (this.options.namespace === SIGNED_OUT_NAMESPACE) return this.records.remove({ kind, id });
+    await this.records.writeEdit({ kind, id, value: null });
+    // The record's other slot would otherwise keep its blobs from being collected while offline.
+    await this.records.writeEdit({ kind, id, value: null }).catch(() => undefined);
+  }
+
+  /** Omits the chunks of a manifest that is missing or unreadable. */
+  listAvailableReferences(value: unknown): Promise<References> {
+    return listReferences(value, (hash) => this.sheets.readCachedManifest(hash).catch(() => null));
   }
 
   /** Call within `runExclusive`. */
   replaceEntry(projectId: string, replacement: SheetEntry): Promise<void> {
-    const { sheets } = this.projects.getSnapshot(projectId);
+    const { sheets } = this.records.getSnapshot(projectId);
     return this.updateProject(projectId, {
       sheets: sheets.map((entry) => (entry.id === replacement.id ? replacement : entry)),
     });
@@ -117,13 +142,14 @@ export class LibraryContext {
   }
 
   scheduleSave(projectId: string, sheet: Sheet): void {
-    this.assets.retain(getAssetIds(sheet));
+    this.assets.retain(getAssetIds({ ...sheet, layers: [] }));
     this.autosaver.schedule(projectId, sheet);
   }
 
   private reportAutosave(saveError: string | null): void {
-    const isFirstFailure = saveError !== null && this.projects.state.getState().saveError === null;
-    this.projects.state.setState({ saveError });
+    const isFirstFailure =
+      saveError !== null && this.records.projectState.getState().saveError === null;
+    this.records.projectState.setState({ saveError });
     // After a failure, a collection may free the space that the retry needs.
     if (isFirstFailure || ++this.autosaveCount % AUTOSAVES_PER_COLLECTION === 0) {
       void this.garbageCollector.collect();
@@ -131,7 +157,7 @@ export class LibraryContext {
   }
 
   private async saveSheet(projectId: string, sheet: Sheet): Promise<void> {
-    const storedEntry = this.projects.findEntry(projectId, sheet.id);
+    const storedEntry = this.records.findEntry(projectId, sheet.id);
     if (!storedEntry) {
       this.detachedSheets.set(getSheetKey(projectId, sheet.id), sheet);
       return;

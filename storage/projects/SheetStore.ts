@@ -35,10 +35,24 @@ export class SheetStore {
   /** An in-memory chunk is limited by element count, so it may need several stored chunks. */
   private readonly chunksByElements = new WeakMap<Elements, readonly StoredChunk[]>();
   private readonly chunksByFirstElement = new WeakMap<SheetElement, StoredChunk>();
+  private readonly manifestsByHash = new Map<string, SheetManifest>();
 
   constructor(private readonly blobs: BlobStore) {}
 
-  readManifest(manifestHash: string): Promise<SheetManifest> {
+  /** For listing references. Manifests are immutable, so each is read once per launch. */
+  async readCachedManifest(manifestHash: string): Promise<SheetManifest> {
+    const manifest =
+      this.manifestsByHash.get(manifestHash) ?? (await this.readManifest(manifestHash));
+    this.manifestsByHash.set(manifestHash, manifest);
+    return manifest;
+  }
+
+  removeBlobs(hashes: readonly string[]): Promise<void> {
+    hashes.forEach((hash) => this.manifestsByHash.delete(hash));
+    return this.blobs.remove(hashes);
+  }
+
+  private readManifest(manifestHash: string): Promise<SheetManifest> {
     return this.blobs.read([manifestHash], ([blob]) => decodeManifest(blob));
   }
 

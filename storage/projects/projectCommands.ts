@@ -1,6 +1,6 @@
 import { getCopyName, parseName } from '@/core/document/names';
 import { getProject, type ProjectSnapshot, type SheetEntry } from '@/core/records/projectSnapshot';
-import { PROJECT_LIMITS } from '@/core/tiers/tiers';
+import { hasFeature, PROJECT_LIMITS } from '@/core/tiers/tiers';
 import type { Project } from '@/types/document';
 import { createId } from '@/utils/createId';
 import { UserFacingError } from '@/utils/UserFacingError';
@@ -11,10 +11,10 @@ import type { LibraryContext } from './LibraryContext';
 type ProjectCommands = Pick<Library, Extract<keyof Library, `${string}Project`>>;
 
 export function createProjectCommands(context: LibraryContext): ProjectCommands {
-  const { projects } = context;
+  const { records } = context;
 
   function getActiveSnapshots(): ProjectSnapshot[] {
-    return projects.getSnapshots().filter((snapshot) => snapshot.deletedAt === null);
+    return records.getSnapshots().filter((snapshot) => snapshot.deletedAt === null);
   }
 
   function checkProjectLimit(): void {
@@ -35,15 +35,15 @@ export function createProjectCommands(context: LibraryContext): ProjectCommands 
       updatedAt: createdAt,
       deletedAt: null,
     };
-    await projects.write(snapshot);
+    await records.writeEdit({ kind: 'project', id: snapshot.id, value: snapshot });
     return getProject(snapshot);
   }
 
   return {
-    createProject: (name) =>
+    createProject: (name, folderId = null) =>
       context.runExclusive(() => {
         checkProjectLimit();
-        return insertProject({ name: parseName('project', name), folderId: null, sheets: [] });
+        return insertProject({ name: parseName('project', name), folderId, sheets: [] });
       }),
 
     renameProject: (projectId, name) =>
@@ -51,38 +51,42 @@ export function createProjectCommands(context: LibraryContext): ProjectCommands 
         context.updateProject(projectId, { name: parseName('project', name) }),
       ),
 
+    moveProject: (projectId, folderId) =>
+      context.runExclusive(() => context.updateProject(projectId, { folderId })),
+
     duplicateProject: (projectId) =>
       context.runExclusive(async () => {
         checkProjectLimit();
-        const source = projects.getSnapshot(projectId);
+        const source = records.getSnapshot(projectId);
         const sheets: SheetEntry[] = [];
         for (const entry of source.sheets) {
           sheets.push({ ...(await context.writeLatestEntry(projectId, entry)), id: createId() });
         }
         const existingNames = getActiveSnapshots().map((snapshot) => snapshot.name);
         const name = getCopyName('project', source.name, existingNames);
-        return insertProject({ ...source, name, sheets });
+        const folderId = hasFeature(context.options.getTier(), 'folders') ? source.folderId : null;
+        return insertProject({ ...source, name, folderId, sheets });
       }),
 
     deleteProject: (projectId) =>
       context.runExclusive(async () => {
-        if (projects.getSnapshot(projectId).deletedAt !== null) return;
+        if (records.getSnapshot(projectId).deletedAt !== null) return;
         await context.updateProject(projectId, { deletedAt: context.now() });
       }),
 
     restoreProject: (projectId) =>
       context.runExclusive(async () => {
-        if (projects.getSnapshot(projectId).deletedAt === null) return;
+        if (records.getSnapshot(projectId).deletedAt === null) return;
         checkProjectLimit();
         await context.updateProject(projectId, { deletedAt: null });
       }),
 
     purgeProject: (projectId) =>
       context.runExclusive(async () => {
-        if (projects.getSnapshot(projectId).deletedAt === null) {
+        if (records.getSnapshot(projectId).deletedAt === null) {
           throw new UserFacingError('Only a project in Recently deleted can be deleted for good.');
         }
-        await projects.remove(projectId);
+        await context.deleteRecord({ kind: 'project', id: projectId });
         void context.garbageCollector.collect();
       }),
   };

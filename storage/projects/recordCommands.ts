@@ -9,13 +9,13 @@ import type { LibraryContext } from './LibraryContext';
 type RecordCommands = Pick<Library, 'putRecord' | 'removeRecord' | 'loadRecordContent'>;
 
 export function createRecordCommands(context: LibraryContext): RecordCommands {
-  const { accountRecords } = context;
+  const { records } = context;
 
   return {
     putRecord: (kind, input, content) =>
       context.runExclusive(async () => {
         const id = input.id ?? createId();
-        const previous = accountRecords.find(kind, id);
+        const previous = records.find({ kind, id })?.value;
         const sheet = content && { ...content, name: truncateName('sheet', content.name) };
         const record = {
           ...input,
@@ -24,14 +24,14 @@ export function createRecordCommands(context: LibraryContext): RecordCommands {
           updatedAt: Math.max(context.now(), (previous?.updatedAt ?? 0) + 1),
           sheets: sheet ? [await context.sheets.write(sheet)] : (previous?.sheets ?? []),
         };
-        await accountRecords.write(kind, record);
+        await records.writeEdit({ kind, id, value: record });
         return record as AccountRecord<typeof kind>;
       }),
 
-    removeRecord: (kind, id) => context.runExclusive(() => accountRecords.remove(kind, id)),
+    removeRecord: (kind, id) => context.runExclusive(() => context.deleteRecord({ kind, id })),
 
     async loadRecordContent(kind: AccountRecordKind, id: string) {
-      const entry = accountRecords.find(kind, id)?.sheets[0];
+      const entry = records.find({ kind, id })?.value?.sheets[0];
       if (!entry) throw new UserFacingError('This item no longer exists.');
       return context.readEntry(entry);
     },

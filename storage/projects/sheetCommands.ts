@@ -10,10 +10,10 @@ import type { LibraryContext } from './LibraryContext';
 type SheetCommands = Pick<Library, Extract<keyof Library, `${string}Sheet${'' | 's'}`>>;
 
 export function createSheetCommands(context: LibraryContext): SheetCommands {
-  const { projects } = context;
+  const { records } = context;
 
   function getSheetIndex(projectId: string, entry: SheetEntry): number {
-    return projects.getSnapshot(projectId).sheets.indexOf(entry);
+    return records.getSnapshot(projectId).sheets.indexOf(entry);
   }
 
   function insertEntries(
@@ -21,14 +21,14 @@ export function createSheetCommands(context: LibraryContext): SheetCommands {
     entries: readonly SheetEntry[],
     index = Infinity,
   ): Promise<void> {
-    const { sheets } = projects.getSnapshot(projectId);
+    const { sheets } = records.getSnapshot(projectId);
     return context.updateProject(projectId, {
       sheets: [...sheets.slice(0, index), ...entries, ...sheets.slice(index)],
     });
   }
 
   async function restoreEntry(projectId: string, entry: SheetEntry, index: number): Promise<void> {
-    if (projects.findEntry(projectId, entry.id)) return;
+    if (records.findEntry(projectId, entry.id)) return;
     await insertEntries(projectId, [entry], index);
     const sheetKey = getSheetKey(projectId, entry.id);
     const unsavedSheet =
@@ -39,7 +39,8 @@ export function createSheetCommands(context: LibraryContext): SheetCommands {
   }
 
   async function loadSheet(projectId: string, sheetId: string): Promise<Sheet> {
-    const entry = projects.getEntry(projectId, sheetId);
+    await context.openEditors.waitForReplacement();
+    const entry = records.getEntry(projectId, sheetId);
     const pendingSheet = context.autosaver.getPendingSheet(projectId, sheetId);
     if (pendingSheet) {
       return pendingSheet.name === entry.name
@@ -64,14 +65,14 @@ export function createSheetCommands(context: LibraryContext): SheetCommands {
 
     renameSheet: (projectId, sheetId, name) =>
       context.runExclusive(() => {
-        const entry = projects.getEntry(projectId, sheetId);
+        const entry = records.getEntry(projectId, sheetId);
         return context.replaceEntry(projectId, { ...entry, name: parseName('sheet', name) });
       }),
 
     duplicateSheet: (projectId, sheetId) =>
       context.runExclusive(async () => {
-        const source = projects.getEntry(projectId, sheetId);
-        const existingNames = projects.getSnapshot(projectId).sheets.map((entry) => entry.name);
+        const source = records.getEntry(projectId, sheetId);
+        const existingNames = records.getSnapshot(projectId).sheets.map((entry) => entry.name);
         const copy = {
           ...(await context.writeLatestEntry(projectId, source)),
           id: createId(),
@@ -82,9 +83,9 @@ export function createSheetCommands(context: LibraryContext): SheetCommands {
 
     deleteSheet: (projectId, sheetId) =>
       context.runExclusive(async () => {
-        const entry = projects.getEntry(projectId, sheetId);
+        const entry = records.getEntry(projectId, sheetId);
         const index = getSheetIndex(projectId, entry);
-        const sheets = projects.getSnapshot(projectId).sheets.filter((other) => other !== entry);
+        const sheets = records.getSnapshot(projectId).sheets.filter((other) => other !== entry);
         await context.updateProject(projectId, { sheets });
         context.retainedEntries.add([entry]);
         return () => context.runExclusive(() => restoreEntry(projectId, entry, index));
@@ -95,7 +96,7 @@ export function createSheetCommands(context: LibraryContext): SheetCommands {
         // A sheet that was added during the drag is not in `sheetIds`, and goes last.
         const indices = new Map(sheetIds.map((sheetId, index) => [sheetId, index]));
         const getIndex = (entry: SheetEntry): number => indices.get(entry.id) ?? sheetIds.length;
-        const sheets = [...projects.getSnapshot(projectId).sheets];
+        const sheets = [...records.getSnapshot(projectId).sheets];
         sheets.sort((first, second) => getIndex(first) - getIndex(second));
         return context.updateProject(projectId, { sheets });
       }),
