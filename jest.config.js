@@ -18,6 +18,7 @@ const ES_MODULE_PACKAGES = [
 
 const common = {
   moduleNameMapper: {
+    '\\.html$': '<rootDir>/testing/htmlAsset.js',
     '^@/(.*)$': '<rootDir>/$1',
     // The build that Metro selects through joi's `browser` field. The Node build needs Buffer.
     '^joi$': 'joi/dist/joi-browser.min.js',

@@ -27,6 +27,7 @@ function LoadedApp({ app }: { app: App }): ReactElement {
   return (
     <AppContext value={app}>
       <PaperProvider theme={PAPER_THEME}>
+        <app.services.mediaWorker.HostView />
         <RootNavigator />
         <SaveErrorBanner />
         <FeedbackHost />

@@ -5,6 +5,7 @@ import type { Haptics } from './haptics/Haptics';
 import type { Hashing } from './hashing/Hashing';
 import type { ImageDecoder } from './images/ImageDecoder';
 import type { KeyValueStore } from './keyValue/KeyValueStore';
+import type { MediaWorker } from './mediaWorker/MediaWorker';
 import type { Permissions } from './permissions/Permissions';
 import type { Pickers } from './pickers/Pickers';
 import type { Sharing } from './sharing/Sharing';
@@ -18,6 +19,7 @@ export interface Services {
   readonly hashing: Hashing;
   readonly imageDecoder: ImageDecoder;
   readonly keyValue: KeyValueStore;
+  readonly mediaWorker: MediaWorker;
   readonly permissions: Permissions;
   readonly pickers: Pickers;
   readonly sharing: Sharing;

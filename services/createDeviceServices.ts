@@ -5,6 +5,8 @@ import { createDeviceHaptics } from './haptics/createDeviceHaptics';
 import { createDeviceHashing } from './hashing/createDeviceHashing';
 import { createDeviceImageDecoder } from './images/createDeviceImageDecoder';
 import { createDeviceKeyValueStore } from './keyValue/createDeviceKeyValueStore';
+import { createMediaWorker } from './mediaWorker/createMediaWorker';
+import { createWebViewHost } from './mediaWorker/createWebViewHost';
 import { createDevicePermissions } from './permissions/createDevicePermissions';
 import { createDevicePickers } from './pickers/createDevicePickers';
 import type { Services } from './Services';
@@ -20,6 +22,7 @@ export function createDeviceServices(): Services {
     hashing: createDeviceHashing(),
     imageDecoder: createDeviceImageDecoder(),
     keyValue: createDeviceKeyValueStore(),
+    mediaWorker: createMediaWorker(createWebViewHost()),
     permissions: createDevicePermissions(),
     pickers: createDevicePickers(),
     sharing: createDeviceSharing(files),

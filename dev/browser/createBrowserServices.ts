@@ -1,6 +1,7 @@
 import { hashBytes } from '@/core/records/hashes';
 import { createFakeBilling } from '@/dev/fakes/createFakeBilling';
 import { createBundledFonts } from '@/services/fonts/createBundledFonts';
+import { createMediaWorker } from '@/services/mediaWorker/createMediaWorker';
 import type { Services } from '@/services/Services';
 
 import { createBrowserFileStore } from './createBrowserFileStore';
@@ -8,6 +9,7 @@ import { createBrowserImageDecoder } from './createBrowserImageDecoder';
 import { createBrowserKeyValueStore } from './createBrowserKeyValueStore';
 import { createBrowserPickers } from './createBrowserPickers';
 import { createBrowserSharing } from './createBrowserSharing';
+import { createIframeHost } from './createIframeHost';
 import { installPreviewControls } from './previewControls';
 
 export function createBrowserServices(): Services {
@@ -22,6 +24,7 @@ export function createBrowserServices(): Services {
     hashing: { computeSha256: async (bytes) => hashBytes(bytes) },
     imageDecoder: createBrowserImageDecoder(),
     keyValue: createBrowserKeyValueStore(controls),
+    mediaWorker: createMediaWorker(createIframeHost()),
     permissions: {
       request: async (permission) => !controls.refusedPermissions.includes(permission),
       openSystemSettings: async () => void controls.events.push('permissions:openSystemSettings'),

@@ -1,0 +1,2 @@
+// Metro turns an asset into its numeric id.
+module.exports = 1;
