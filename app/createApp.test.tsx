@@ -19,7 +19,7 @@ jest.mock(
 
 async function renderApp() {
   const fixture = await createLibraryFixture();
-  const services = { billing: createFakeBilling() };
+  const services = { billing: createFakeBilling(), mediaWorker: { HostView: () => null } };
   jest.mocked(loadApp).mockResolvedValue({
     services,
     library: fixture.library,
