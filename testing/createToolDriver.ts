@@ -12,7 +12,13 @@ export function createTestSheet(properties = {}) {
 /** Drives `tool` in sheet coordinates, on the top layer of `sheet`. */
 export function createToolDriver(tool: Tool, sheet = createTestSheet(), zoom = 1) {
   const editor = new SheetEditor(sheet);
-  const context = { editor, activeLayerId: sheet.layers.at(-1).id, zoom, penStyle: TEST_PEN_STYLE };
+  const context = {
+    editor,
+    activeLayerId: sheet.layers.at(-1).id,
+    zoom,
+    penStyle: TEST_PEN_STYLE,
+    snapping: { isGridVisible: false, onSnap: jest.fn() },
+  };
   const driver = {
     editor,
     context,

@@ -16,6 +16,8 @@ export interface Shape extends ElementBase {
   readonly form: ShapeForm;
   readonly points: readonly SheetPoint[];
   readonly widthMm: number;
+  /** Alternating dash and gap lengths. */
+  readonly dashPx?: readonly number[];
 }
 
 export interface Note extends ElementBase {

@@ -49,12 +49,15 @@ export const shapeDefinition: ElementDefinition<Shape> = {
       .items(pointSchema)
       .min(Joi.ref('form', { adjust: (form: ShapeForm) => MIN_POINT_COUNTS[form] })),
     widthMm: Joi.number().positive(),
+    dashPx: Joi.array().items(Joi.number().min(0)).min(2).optional(),
   }),
 
   getPrimitives(shape) {
-    const { color, opacity, blend } = shape;
+    const { dashPx, color, opacity, blend } = shape;
     const widthPx = shape.widthMm * PX_PER_MM;
-    return [{ type: 'line', polylines: getPolylines(shape), widthPx, color, opacity, blend }];
+    return [
+      { type: 'line', polylines: getPolylines(shape), widthPx, dashPx, color, opacity, blend },
+    ];
   },
 
   transform: (shape, matrix) => ({

@@ -99,6 +99,12 @@ export const strokeDefinition: ElementDefinition<Stroke> = {
   getBounds: (stroke) =>
     expandBounds(getCoordinateBounds(stroke.points, POINT_STRIDE), getMaxRadius(stroke)),
 
+  getSnapPoints: ({ points }) =>
+    [0, points.length - POINT_STRIDE].map((offset) => ({
+      x: points[offset],
+      y: points[offset + 1],
+    })),
+
   transform(stroke, [a, b, c, d, e, f]) {
     const values = Float64Array.from(stroke.points);
     for (let index = 0; index < values.length; index += POINT_STRIDE) {

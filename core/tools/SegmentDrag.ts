@@ -1,4 +1,5 @@
 import { getDistance } from '@/core/geometry/points';
+import type { Snapper } from '@/core/snapping/Snapper';
 import type { SheetPoint } from '@/types/geometry';
 import type { Primitive } from '@/types/primitives';
 
@@ -8,9 +9,6 @@ export interface Segment {
   readonly start: SheetPoint;
   readonly end: SheetPoint;
 }
-
-/** In screen points: an end this close to level or plumb with the other end is aligned with it. */
-const AXIS_SNAP_DISTANCE = 2;
 
 export function getSegmentLength({ start, end }: Segment): number {
   return getDistance(start, end);
@@ -38,12 +36,18 @@ export class SegmentDrag {
     existing: Segment | null,
     private readonly downPoint: SheetPoint,
     private readonly zoom: number,
+    private readonly snapper?: Snapper,
   ) {
     const touchedKey = existing && findTouchedEnd(existing, downPoint, zoom);
     this.isNewSegment = !touchedKey;
-    this.segment = existing && touchedKey ? existing : { start: downPoint, end: downPoint };
+    if (existing && touchedKey) {
+      this.segment = existing;
+    } else {
+      const start = snapper?.snapPoint(downPoint) ?? downPoint;
+      this.segment = { start, end: start };
+    }
     this.movingKey = touchedKey ?? 'end';
-    this.origin = this.segment[this.movingKey];
+    this.origin = this.isNewSegment ? downPoint : this.segment[this.movingKey];
   }
 
   get movingPoint(): SheetPoint {
@@ -55,6 +59,10 @@ export class SegmentDrag {
     return this.hasMoved && getSegmentLength(this.segment) * this.zoom >= 1;
   }
 
+  getSnapMarker(): Primitive[] {
+    return this.snapper?.getMarker() ?? [];
+  }
+
   moveTo(point: SheetPoint): void {
     const minDistance = this.isNewSegment ? TAP_DISTANCE : 0;
     if (getDistance(point, this.downPoint) * this.zoom > minDistance) this.hasMoved = true;
@@ -63,10 +71,7 @@ export class SegmentDrag {
     // The end keeps its offset from the finger, so that grabbing it does not move it.
     const x = this.origin.x + point.x - this.downPoint.x;
     const y = this.origin.y + point.y - this.downPoint.y;
-    const [dx, dy] = [Math.abs(x - fixed.x), Math.abs(y - fixed.y)];
-    // Limited to about 1°, at which aligning changes the length by 0.02%.
-    const tolerance = Math.min(AXIS_SNAP_DISTANCE / this.zoom, Math.max(dx, dy) * 0.02);
-    const moved = { x: dx < tolerance ? fixed.x : x, y: dy < tolerance ? fixed.y : y };
+    const moved = this.snapper?.snapPoint({ x, y }, fixed) ?? { x, y };
     this.segment = { start: this.segment.start, end: this.segment.end, [this.movingKey]: moved };
   }
 }

@@ -1,3 +1,5 @@
+import { Snapper } from '@/core/snapping/Snapper';
+
 import { getSegmentHandles, SegmentDrag, type Segment } from './SegmentDrag';
 import type { Tool, ToolContext, ToolPreview } from './Tool';
 
@@ -13,8 +15,9 @@ export function createSegmentTool(options: SegmentToolOptions): Tool {
   let drag: SegmentDrag | null = null;
   return {
     editsActiveLayer: false,
-    pointerDown(point, { zoom }) {
-      drag = new SegmentDrag(segment, point, zoom);
+    pointerDown(point, context) {
+      const snapper = new Snapper(context, { isMeasuring: true });
+      drag = new SegmentDrag(segment, point, context.zoom, snapper);
     },
     pointerMove(point) {
       drag?.moveTo(point);
@@ -33,10 +36,11 @@ export function createSegmentTool(options: SegmentToolOptions): Tool {
     getPreview(context) {
       const shown = drag?.hasMoved ? drag.segment : segment;
       const magnifierPoint = drag?.movingPoint;
-      if (!shown) return { magnifierPoint };
+      const marker = drag?.getSnapMarker() ?? [];
+      if (!shown) return { overlay: marker, magnifierPoint };
       const preview = options.getPreview(shown, context);
       const overlay = [...(preview.overlay ?? []), ...getSegmentHandles(shown, context.zoom)];
-      return { ...preview, overlay, magnifierPoint };
+      return { ...preview, overlay: [...overlay, ...marker], magnifierPoint };
     },
   };
 }

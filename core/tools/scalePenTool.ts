@@ -1,28 +1,15 @@
-import { PX_PER_MM } from '@/constants/sheet';
-import { getNextOrder } from '@/core/document/elementList';
-import { createElementEdit, getLayer } from '@/core/document/operations';
-import { isElementTouched, isPrimitiveTouched } from '@/core/elements/hitTest';
+import { createElementEdit } from '@/core/document/operations';
+import { isPrimitiveTouched } from '@/core/elements/hitTest';
 import { getDimensionLabel, getDimensionPrimitives } from '@/core/elements/scaleLine';
-import { expandBounds, getPointBounds } from '@/core/geometry/bounds';
 import { interpolatePoint } from '@/core/geometry/points';
+import { Snapper } from '@/core/snapping/Snapper';
 import type { ScaleLine } from '@/types/elements';
 import type { SheetPoint } from '@/types/geometry';
-import { createId } from '@/utils/createId';
 
+import { createElementBase, findElementAt, findTouchedElement, getTouchArea } from './activeLayer';
 import { getSegmentHandles, getSegmentLength, SegmentDrag } from './SegmentDrag';
+import { getLegibleTextSizeMm } from './textSizes';
 import type { Tool, ToolContext } from './Tool';
-
-/** The ISO 3098 lettering sizes that suit a dimension. */
-const TEXT_SIZES_MM = [2.5, 3.5, 5, 7];
-/** In screen points. */
-const LEGIBLE_TEXT_SIZE = 10;
-const TAP_RADIUS = 12;
-
-/** The smallest standard size that is legible at the zoom at which the user is working. */
-function getLegibleTextSizeMm(zoom: number): number {
-  const isLegible = (sizeMm: number): boolean => sizeMm * PX_PER_MM * zoom >= LEGIBLE_TEXT_SIZE;
-  return TEXT_SIZES_MM.find(isLegible) ?? Math.max(...TEXT_SIZES_MM);
-}
 
 /** Moves the line's end along its direction. */
 export function setScaleLineLength(line: ScaleLine, lengthPx: number): ScaleLine {
@@ -30,23 +17,13 @@ export function setScaleLineLength(line: ScaleLine, lengthPx: number): ScaleLine
   return { ...line, end };
 }
 
-function findScaleLines(point: SheetPoint, radius: number, context: ToolContext): ScaleLine[] {
-  const bounds = expandBounds(getPointBounds([point]), radius);
-  const elements = context.editor.findElements(context.activeLayerId, bounds);
-  return elements.filter((element) => element.kind === 'scaleLine').reverse();
-}
-
 function createScaleLine(point: SheetPoint, context: ToolContext): ScaleLine {
   return {
     kind: 'scaleLine',
-    id: createId(),
-    order: getNextOrder(getLayer(context.editor.sheet, context.activeLayerId).elements),
+    ...createElementBase(context),
     start: point,
     end: point,
     textSizeMm: getLegibleTextSizeMm(context.zoom),
-    color: context.penStyle.color,
-    opacity: 1,
-    blend: 'normal',
   };
 }
 
@@ -61,16 +38,14 @@ export function createScalePenTool(options: { onLabelTap: (line: ScaleLine) => v
   /** Read from the sheet, since an undo or a typed length replaces the line. */
   function findSelectedLine(context: ToolContext): ScaleLine | null {
     if (!selection) return null;
-    const { id, start } = selection;
-    return findScaleLines(start, 1, context).find((line) => line.id === id) ?? null;
+    return findElementAt('scaleLine', selection.id, selection.start, context);
   }
 
   function selectAt(point: SheetPoint, context: ToolContext): void {
     const { sheet } = context.editor;
-    const touch = { start: point, end: point, radius: TAP_RADIUS / context.zoom };
-    const candidates = findScaleLines(point, touch.radius, context);
-    const line = candidates.find((candidate) => isElementTouched(candidate, sheet, touch));
-    selection = line ?? null;
+    const touch = getTouchArea(point, context.zoom);
+    const line = findTouchedElement('scaleLine', point, context);
+    selection = line;
     const label = line && getDimensionLabel(line, sheet);
     if (label && isPrimitiveTouched(label, touch)) options.onLabelTap(line);
   }
@@ -79,7 +54,8 @@ export function createScalePenTool(options: { onLabelTap: (line: ScaleLine) => v
     editsActiveLayer: true,
     pointerDown(point, context) {
       const selected = findSelectedLine(context);
-      const drag = new SegmentDrag(selected, point, context.zoom);
+      const snapper = new Snapper(context, { isMeasuring: true });
+      const drag = new SegmentDrag(selected, point, context.zoom, snapper);
       const line = selected && !drag.isNewSegment ? selected : createScaleLine(point, context);
       gesture = { drag, line };
       if (drag.isNewSegment) return;
@@ -111,11 +87,12 @@ export function createScalePenTool(options: { onLabelTap: (line: ScaleLine) => v
       const line = gesture
         ? { ...gesture.line, ...gesture.drag.segment }
         : findSelectedLine(context);
-      if (!line || getSegmentLength(line) === 0) return { magnifierPoint };
+      const marker = gesture?.drag.getSnapMarker() ?? [];
+      if (!line || getSegmentLength(line) === 0) return { overlay: marker, magnifierPoint };
       const label = getDimensionLabel(line, sheet);
       return {
         ink: gesture ? getDimensionPrimitives(line, sheet) : [],
-        overlay: getSegmentHandles(line, context.zoom),
+        overlay: [...getSegmentHandles(line, context.zoom), ...marker],
         readout: label ? { text: label.text, point: label } : undefined,
         magnifierPoint,
       };

@@ -22,6 +22,7 @@ import type { Bounds, Size, Viewport } from '@/types/geometry';
 import { CanvasPresenter } from './CanvasPresenter';
 import type { CanvasSession, EdgeInsets } from './CanvasSession';
 import { createFrameState, type FrameState, type InputSettings } from './frameState';
+import { getSnapSettings } from './getSnapSettings';
 import { requireEditableLayer } from './requireEditableLayer';
 import type { CanvasEvent } from './runTouchCommands';
 
@@ -58,6 +59,7 @@ export class CanvasController implements CanvasSession {
       activeLayerId: this.activeLayerId,
       zoom: this.presenter.viewport.scale,
       penStyle: this.getPenStyle(),
+      snapping: getSnapSettings(app),
     }));
     this.frameState = createFrameState(this.getInputSettings());
     this.viewport = this.frameState.viewport;

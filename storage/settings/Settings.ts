@@ -14,6 +14,9 @@ export interface Settings {
   readonly fingerDrawing: 'auto' | 'always' | 'never';
   readonly hasUsedStylus: boolean;
   readonly isGridVisible: boolean;
+  readonly isSnappingEnabled: boolean;
+  /** The real thickness that a new room's walls start with. Null until the user sets one. */
+  readonly wallThicknessMm: number | null;
   readonly pen: PenKind;
   /** Only the pens that the user has adjusted. */
   readonly penSettings: Readonly<Partial<Record<PenKind, PenSettings>>>;
@@ -33,6 +36,8 @@ export const DEFAULT_SETTINGS: Settings = {
   fingerDrawing: 'auto',
   hasUsedStylus: false,
   isGridVisible: false,
+  isSnappingEnabled: true,
+  wallThicknessMm: null,
   pen: 'technical',
   penSettings: {},
   color: COLORS.ink,

@@ -17,6 +17,8 @@ export const SETTINGS_SCHEMAS: Record<keyof Settings, Joi.Schema> = {
   fingerDrawing: Joi.valid('auto', 'always', 'never'),
   hasUsedStylus: Joi.boolean(),
   isGridVisible: Joi.boolean(),
+  isSnappingEnabled: Joi.boolean(),
+  wallThicknessMm: Joi.number().positive().allow(null),
   pen: penSchema,
   penSettings: Joi.object().pattern(
     penSchema,

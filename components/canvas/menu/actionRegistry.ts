@@ -1,10 +1,16 @@
 import type { CanvasAction } from './CanvasAction';
-import { createGesturesAction, createGridAction, createSettingsAction } from './preferenceActions';
+import {
+  createGesturesAction,
+  createGridAction,
+  createSettingsAction,
+  createSnappingAction,
+} from './preferenceActions';
 import { createSaveTemplateAction } from './templateAction';
 
 /** The More menu's items, in order. */
 export const CANVAS_ACTIONS: readonly CanvasAction[] = [
   createGridAction,
+  createSnappingAction,
   createSaveTemplateAction,
   // Help and settings stay last.
   createGesturesAction,

@@ -7,6 +7,13 @@ export const createGridAction: CanvasAction = ({ app, settings: { isGridVisible 
   onPress: () => app.settingsStore.setState({ isGridVisible: !isGridVisible }),
 });
 
+export const createSnappingAction: CanvasAction = ({ app, settings: { isSnappingEnabled } }) => ({
+  label: 'Snapping',
+  icon: 'magnet',
+  isChecked: isSnappingEnabled,
+  onPress: () => app.settingsStore.setState({ isSnappingEnabled: !isSnappingEnabled }),
+});
+
 export const createGesturesAction: CanvasAction = ({ app }) => ({
   label: 'Gestures',
   icon: 'gesture-spread',
