@@ -1,5 +1,6 @@
 import type { Note, Shape, Stamp } from './drafting';
-import type { SheetPoint } from './geometry';
+import type { Placement, SheetPoint } from './geometry';
+import type { Stencil } from './stencils';
 import type { TemplateBackground } from './templates';
 
 export type BlendMode = 'normal' | 'multiply';
@@ -51,8 +52,23 @@ export interface ScaleLine extends ElementBase {
   readonly textSizeMm: number;
 }
 
+/**
+ * A stencil centered on (x, y). It holds its own copy of the artwork, so it never depends on the
+ * library. A `scale` of 1 is the artwork's real size.
+ */
+export interface StencilPlacement extends ElementBase, Stencil, Placement {
+  readonly kind: 'stencil';
+  /** Left to right, before the rotation. */
+  readonly isMirrored: boolean;
+  /** The ratio that sizes the artwork on a sheet that is not to scale. */
+  readonly fallbackRatio: number;
+  /** False once it is recolored: `color` then replaces the colors of a custom stencil's parts. */
+  readonly keepsPartColors: boolean;
+}
+
 /** Every kind except Stroke is plain JSON. */
-export type SheetElement = Stroke | ScaleLine | Shape | Note | Stamp | TemplateBackground;
+export type SheetElement =
+  Stroke | ScaleLine | Shape | Note | Stamp | TemplateBackground | StencilPlacement;
 
 /**
  * Elements sorted by paint order, in non-empty immutable chunks. An edit replaces only the chunks

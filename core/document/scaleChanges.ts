@@ -1,4 +1,4 @@
-import { getElementPrimitives, transformElement } from '@/core/elements/elements';
+import { getElementPrimitives, rescaleElement } from '@/core/elements/elements';
 import { transformPoint } from '@/core/geometry/matrix';
 import { transformPerspectiveGuide } from '@/core/guides/perspectiveGuide';
 import { getPxPerUnit } from '@/core/units/scale';
@@ -67,7 +67,7 @@ export function resizeToRatio(sheet: Sheet, scaleRatio: number): Operation[] {
   const perspective = sheet.perspective && transformPerspectiveGuide(sheet.perspective, matrix);
   const edits = sheet.layers.map((layer) => {
     const elements = layer.elements.flat();
-    const resized = elements.map((element) => transformElement(element, matrix));
+    const resized = elements.map((element) => rescaleElement(element, matrix));
     return createElementEdit(layer.id, elements, resized);
   });
   return [createSheetUpdate(sheet, { scaleRatio, underlay, perspective }), ...edits];

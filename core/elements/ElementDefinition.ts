@@ -23,6 +23,11 @@ export interface ElementDefinition<T extends SheetElement> {
   getPrimitives(element: T, scale: SheetScale): Primitive[];
   /** Moves the geometry. Pen widths and text sizes are on paper and do not change. */
   transform(element: T, matrix: Matrix): T;
+  /**
+   * Replaces `transform` when `matrix`, a uniform scale and a translation, accompanies a change of
+   * ratio. An element whose size follows the ratio by itself needs it, or is resized twice.
+   */
+  rescale?(element: T, matrix: Matrix): T;
   /** A faster equivalent of the bounds of the primitives. */
   getBounds?(element: T): Bounds;
   /**

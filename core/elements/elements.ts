@@ -9,6 +9,7 @@ import { getPrimitivesBounds } from './primitiveBounds';
 import { scaleLineDefinition } from './scaleLine';
 import { shapeDefinition } from './shape';
 import { stampDefinition } from './stamp';
+import { createStencilDefinition } from './stencil';
 import { strokeDefinition } from './stroke';
 import { templateBackgroundDefinition } from './templateBackground';
 
@@ -17,6 +18,7 @@ export const ELEMENT_DEFINITIONS: {
 } = {
   stroke: strokeDefinition,
   scaleLine: scaleLineDefinition,
+  stencil: createStencilDefinition(getElementDefinition),
   templateBackground: templateBackgroundDefinition,
   shape: shapeDefinition,
   note: noteDefinition,
@@ -40,4 +42,10 @@ export function getElementBounds(element: SheetElement, scale: SheetScale): Boun
 
 export function transformElement(element: SheetElement, matrix: Matrix): SheetElement {
   return getElementDefinition(element).transform(element, matrix);
+}
+
+/** Keeps the element's real size while the sheet's ratio is divided by the factor of `matrix`. */
+export function rescaleElement(element: SheetElement, matrix: Matrix): SheetElement {
+  const { transform, rescale = transform } = getElementDefinition(element);
+  return rescale(element, matrix);
 }

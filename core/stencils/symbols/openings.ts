@@ -1,4 +1,13 @@
-import { drawArrow, drawCircle, drawLine, drawRect, joinDrawings, mirrorDrawing, mirrorPath, repeatPath } from '../shapes';
+import {
+  drawArrow,
+  drawCircle,
+  drawLine,
+  drawRect,
+  joinDrawings,
+  mirrorDrawing,
+  mirrorPath,
+  repeatPath,
+} from '../shapes';
 import type { Drawing, SymbolDefinition } from '../SymbolDefinition';
 
 /** In plan, the wall's inside face is at y = 0, and the mask opens a wall up to this thickness. */
@@ -32,7 +41,10 @@ function drawWindow(width: number, paneCount: number): Drawing {
   const pitch = (width - 50) / paneCount;
   return {
     mask: [drawWallMask(width)],
-    outline: [repeatPath(drawRect(0, 60, 50, 80), paneCount + 1, pitch), mirrorPath('M0 0V200', width / 2)],
+    outline: [
+      repeatPath(drawRect(0, 60, 50, 80), paneCount + 1, pitch),
+      mirrorPath('M0 0V200', width / 2),
+    ],
     detail: [repeatPath(drawRect(50, 88, pitch - 50, 24), paneCount, pitch)],
     fine: [drawLine(0, 0, width, 0), drawLine(0, 200, width, 200)],
   };
@@ -79,7 +91,12 @@ export const OPENINGS: readonly SymbolDefinition[] = [
       }),
   },
   { name: 'Window', size: [1200, 200], keywords: 'fixed glazing', draw: () => drawWindow(1200, 1) },
-  { name: 'Triple window', size: [2400, 200], keywords: 'glazing', draw: () => drawWindow(2400, 3) },
+  {
+    name: 'Triple window',
+    size: [2400, 200],
+    keywords: 'glazing',
+    draw: () => drawWindow(2400, 3),
+  },
   {
     name: 'Casement window',
     size: [1200, 690],
@@ -101,7 +118,12 @@ export const OPENINGS: readonly SymbolDefinition[] = [
         drawCircle(865, 1130, 28),
         drawRect(750, 1120, 115, 20, 10),
       ],
-      fine: [mirrorPath(`M0 0L70 70${drawRect(225, 235, 190, 780)}${drawRect(225, 1285, 190, 560)}`, 500)],
+      fine: [
+        mirrorPath(
+          `M0 0L70 70${drawRect(225, 235, 190, 780)}${drawRect(225, 1285, 190, 560)}`,
+          500,
+        ),
+      ],
     }),
   },
   {
@@ -112,7 +134,10 @@ export const OPENINGS: readonly SymbolDefinition[] = [
     draw: () => ({
       tint: [mirrorPath(drawRect(160, 170, 540, 1700), 800)],
       outline: [drawRect(0, 0, 1600, 2100)],
-      detail: ['M60 2100V60H1540V2100M800 60V2100', mirrorPath(drawRect(160, 170, 540, 1700) + drawRect(740, 980, 22, 180, 11), 800)],
+      detail: [
+        'M60 2100V60H1540V2100M800 60V2100',
+        mirrorPath(drawRect(160, 170, 540, 1700) + drawRect(740, 980, 22, 180, 11), 800),
+      ],
       fine: [mirrorPath(`M430 170V1870${repeatPath('M160 510H700', 4, 0, 340)}`, 800)],
     }),
   },
