@@ -9,6 +9,8 @@ const ES_MODULE_PACKAGES = [
   '@exodus',
   'reanimated-color-picker',
   'nanoid',
+  'firebase/',
+  '@firebase/util',
   'rbush',
   'quickselect',
   'clipper2-ts',
@@ -16,7 +18,11 @@ const ES_MODULE_PACKAGES = [
   'tinyqueue',
 ];
 
+/** These need the emulators. */
+const SERVER_TEST_PATTERN = '\\.server\\.test\\.ts$';
+
 const common = {
+  testPathIgnorePatterns: ['/node_modules/', SERVER_TEST_PATTERN],
   moduleNameMapper: {
     '\\.html$': '<rootDir>/testing/htmlAsset.js',
     '^@/(.*)$': '<rootDir>/$1',
@@ -47,7 +53,16 @@ module.exports = {
       // joi's bundle refers to `self`, which React Native defines.
       globals: { self: {} },
       transform: { '\\.m?[jt]sx?$': 'babel-jest' },
-      testMatch: ['<rootDir>/@(core|utils|storage|dev)/**/*.test.ts'],
+      testMatch: ['<rootDir>/@(core|utils|storage|dev|functions)/**/*.test.ts'],
+    },
+    {
+      ...common,
+      displayName: 'server',
+      testEnvironment: 'node',
+      moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+      testRegex: SERVER_TEST_PATTERN,
+      testPathIgnorePatterns: ['/node_modules/'],
     },
     createPlatformProject('ios', [
       'app',

@@ -2,6 +2,8 @@ import { defineConfig } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
+import { getPreviewPort } from './dev/emulators/emulatorAddresses';
+
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
@@ -14,7 +16,7 @@ function findChromium(): string {
   return path;
 }
 
-const port = Number(process.env.PREVIEW_PORT ?? 8090);
+const port = getPreviewPort();
 
 // WebGL runs in software on a machine without a GPU, hence the long timeouts.
 export default defineConfig({
@@ -39,7 +41,9 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'e2e', testMatch: '**/*.spec.ts' },
+    { name: 'e2e', testMatch: '**/*.spec.ts', testIgnore: '**/*.server.spec.ts' },
+    // These need the emulators.
+    { name: 'e2e-server', testMatch: '**/*.server.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots/*.shots.ts', use: { deviceScaleFactor: 2 } },
     { name: 'samples', testMatch: 'samples/*.samples.ts' },
   ],

@@ -1,9 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { createStore } from 'zustand/vanilla';
 
-import { createFakeBilling } from '@/dev/fakes/createFakeBilling';
 import { createFeedback } from '@/storage/feedback/feedbackStore';
-import { createEntitlementStore } from '@/storage/tiers/entitlementStore';
 import { addStrokes, createLibraryFixture } from '@/testing/createLibraryFixture';
 
 import { createApp } from './createApp';
@@ -19,13 +18,15 @@ jest.mock(
 
 async function renderApp() {
   const fixture = await createLibraryFixture();
-  const services = { billing: createFakeBilling(), mediaWorker: { HostView: () => null } };
-  jest.mocked(loadApp).mockResolvedValue({
-    services,
-    library: fixture.library,
-    feedback: createFeedback(),
-    entitlementStore: createEntitlementStore(),
-  });
+  const services = { auth: { watchUser: () => () => {} }, mediaWorker: { HostView: () => null } };
+  jest.mocked(loadApp).mockResolvedValue(
+    createStore(() => ({
+      services,
+      library: fixture.library,
+      feedback: createFeedback(),
+      refreshEntitlement: async () => true,
+    })),
+  );
   const Root = createApp(services);
   render(<Root />);
   await act(async () => {});

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore, type StoreApi } from 'zustand';
 
 import { PAPER_THEME } from '@/components/app/libraryThemes';
 import { SaveErrorBanner } from '@/components/app/SaveErrorBanner';
@@ -21,7 +22,8 @@ import { getErrorMessage } from '@/utils/UserFacingError';
 import { loadApp } from './loadApp';
 import { RootNavigator } from './RootNavigator';
 
-function LoadedApp({ app }: { app: App }): ReactElement {
+function LoadedApp({ appStore }: { appStore: StoreApi<App> }): ReactElement {
+  const app = useStore(appStore);
   useAppLifecycle(app);
   // Paper renders dialogs and menus in its provider, so AppContext must be above it.
   return (
@@ -53,7 +55,7 @@ function StartupFailure({ error, onRetry }: { error: unknown; onRetry: () => voi
 /** Returns the root component. The splash screen stays until the app has loaded or failed to. */
 export function createApp(services: Services): ComponentType {
   void preventAutoHideAsync();
-  const load = (): Promise<App> => loadApp(services);
+  const load = (): Promise<StoreApi<App>> => loadApp(services);
 
   return function Root(): ReactElement {
     const startup = useAsyncValue(load);
@@ -64,7 +66,7 @@ export function createApp(services: Services): ComponentType {
     return (
       <GestureHandlerRootView style={styles.root}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          {startup.status === 'ready' && <LoadedApp app={startup.value} />}
+          {startup.status === 'ready' && <LoadedApp appStore={startup.value} />}
           {startup.status === 'failed' && (
             <StartupFailure error={startup.error} onRetry={startup.retry} />
           )}

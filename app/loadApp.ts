@@ -5,16 +5,16 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { SpaceMono_400Regular } from '@expo-google-fonts/space-mono/400Regular';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { loadAsync } from 'expo-font';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { FONT_FAMILIES } from '@/constants/theme';
 import { createUnderlaySource } from '@/formats/createUnderlaySource';
 import type { App } from '@/hooks/app/useApp';
 import { createInkResources } from '@/rendering/InkResources';
 import type { Services } from '@/services/Services';
+import { SessionManager, type SessionState } from '@/storage/account/SessionManager';
 import { createFeedback } from '@/storage/feedback/feedbackStore';
-import { createLibrary } from '@/storage/projects/createLibrary';
 import { createSettingsStore } from '@/storage/settings/createSettingsStore';
-import { createEntitlementStore } from '@/storage/tiers/entitlementStore';
 
 const INTERFACE_FONTS = {
   [FONT_FAMILIES.regular]: Inter_400Regular,
@@ -26,28 +26,28 @@ const INTERFACE_FONTS = {
 };
 
 /** Loads what the first screen needs. It reads only the device, so it never waits for a network. */
-export async function loadApp(services: Services): Promise<App> {
-  const { keyValue, files, fonts, hashing } = services;
+export async function loadApp(services: Services): Promise<StoreApi<App>> {
+  const { keyValue, files, fonts } = services;
   const feedback = createFeedback();
-  const entitlementStore = createEntitlementStore();
   const [fontFiles] = await Promise.all([fonts.loadFontFiles(), loadAsync(INTERFACE_FONTS)]);
   const settingsStore = await createSettingsStore(keyValue, (error) =>
     feedback.showError(error, "Couldn't save your settings."),
   );
-  const library = await createLibrary({
-    keyValue,
-    files,
-    hashing,
-    namespace: 'local',
-    getTier: () => entitlementStore.getState().tier,
-  });
-  return {
+  const sessions = await SessionManager.open(services);
+  const inkResources = createInkResources(fontFiles);
+
+  const createAppState = ({ user, session }: SessionState): App => ({
+    ...session,
+    user,
     services,
-    library,
+    sessions,
     settingsStore,
-    entitlementStore,
     feedback,
-    inkResources: createInkResources(fontFiles),
-    getUnderlaySource: (underlay) => createUnderlaySource(underlay, { files, library }),
-  };
+    inkResources,
+    getUnderlaySource: (underlay) =>
+      createUnderlaySource(underlay, { files, library: session.library }),
+  });
+  const appStore = createStore(() => createAppState(sessions.store.getState()));
+  sessions.store.subscribe((state) => appStore.setState(createAppState(state)));
+  return appStore;
 }

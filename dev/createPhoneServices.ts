@@ -1,9 +1,18 @@
+import Constants from 'expo-constants';
+
+import { createDeviceAuth } from '@/services/auth/createDeviceAuth';
 import { createDeviceServices } from '@/services/createDeviceServices';
 import type { Services } from '@/services/Services';
 
+import { createEmulatorServices } from './createEmulatorServices';
 import { createFakeBilling } from './fakes/createFakeBilling';
 
 /** The device's own services, except those that need an account with a vendor. */
 export function createPhoneServices(): Services {
-  return { ...createDeviceServices(), billing: createFakeBilling() };
+  const server = createEmulatorServices({
+    appUrl: `http://${Constants.expoConfig?.hostUri}`,
+    fakeBilling: createFakeBilling(),
+    createAuth: createDeviceAuth,
+  });
+  return { ...createDeviceServices(server) };
 }

@@ -1,6 +1,8 @@
+import type { Authentication } from './auth/Authentication';
 import type { Billing } from './billing/Billing';
 import type { FileStore } from './files/FileStore';
 import type { Fonts } from './fonts/Fonts';
+import type { FunctionsClient } from './functions/FunctionsClient';
 import type { Haptics } from './haptics/Haptics';
 import type { Hashing } from './hashing/Hashing';
 import type { ImageDecoder } from './images/ImageDecoder';
@@ -12,9 +14,11 @@ import type { Sharing } from './sharing/Sharing';
 
 /** Every external dependency of the app. */
 export interface Services {
+  readonly auth: Authentication;
   readonly billing: Billing;
   readonly files: FileStore;
   readonly fonts: Fonts;
+  readonly functions: FunctionsClient;
   readonly haptics: Haptics;
   readonly hashing: Hashing;
   readonly imageDecoder: ImageDecoder;

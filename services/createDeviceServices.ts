@@ -1,4 +1,3 @@
-import { createUnavailableBilling } from './billing/createUnavailableBilling';
 import { createDeviceFileStore } from './files/createDeviceFileStore';
 import { createBundledFonts } from './fonts/createBundledFonts';
 import { createDeviceHaptics } from './haptics/createDeviceHaptics';
@@ -9,13 +8,14 @@ import { createMediaWorker } from './mediaWorker/createMediaWorker';
 import { createWebViewHost } from './mediaWorker/createWebViewHost';
 import { createDevicePermissions } from './permissions/createDevicePermissions';
 import { createDevicePickers } from './pickers/createDevicePickers';
+import { createServerServices, type ServerServices } from './server/createServerServices';
 import type { Services } from './Services';
 import { createDeviceSharing } from './sharing/createDeviceSharing';
 
-export function createDeviceServices(): Services {
+export function createDeviceServices(server: ServerServices = createServerServices()): Services {
   const files = createDeviceFileStore();
   return {
-    billing: createUnavailableBilling(),
+    ...server,
     files,
     fonts: createBundledFonts(files),
     haptics: createDeviceHaptics(),

@@ -2,10 +2,11 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { createFakeBilling } from '@/dev/fakes/createFakeBilling';
+import { createMemoryFileStore } from '@/dev/fakes/createMemoryFileStore';
+import { createMemoryKeyValueStore } from '@/dev/fakes/createMemoryKeyValueStore';
 import { AppContext } from '@/hooks/app/useApp';
+import { openSession } from '@/storage/account/Session';
 import { createFeedback } from '@/storage/feedback/feedbackStore';
-import { createEntitlementStore } from '@/storage/tiers/entitlementStore';
-import { createLibraryFixture } from '@/testing/createLibraryFixture';
 
 import { UpgradeScreen } from './UpgradeScreen';
 
@@ -13,11 +14,21 @@ const mockNavigation = { goBack: jest.fn(), isFocused: () => true };
 jest.mock('@react-navigation/native', () => ({ useNavigation: () => mockNavigation }));
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => () => null);
 
+let deactivateSession;
+afterEach(() => act(deactivateSession));
+
 async function renderUpgrade(billingState) {
   const billing = createFakeBilling(billingState);
-  const entitlementStore = createEntitlementStore();
-  const { library } = await createLibraryFixture();
-  const app = { services: { billing }, library, entitlementStore, feedback: createFeedback() };
+  const services = {
+    billing,
+    keyValue: createMemoryKeyValueStore(),
+    files: createMemoryFileStore(),
+  };
+  const session = await openSession(services, 'ana');
+  session.activate();
+  deactivateSession = session.deactivate;
+  const { entitlementStore } = session;
+  const app = { ...session, services, user: { id: 'ana' }, feedback: createFeedback() };
   render(
     <AppContext value={app}>
       <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>

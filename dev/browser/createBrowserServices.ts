@@ -1,9 +1,11 @@
 import { hashBytes } from '@/core/records/hashes';
+import { createEmulatorServices } from '@/dev/createEmulatorServices';
 import { createFakeBilling } from '@/dev/fakes/createFakeBilling';
 import { createBundledFonts } from '@/services/fonts/createBundledFonts';
 import { createMediaWorker } from '@/services/mediaWorker/createMediaWorker';
 import type { Services } from '@/services/Services';
 
+import { createBrowserAuth } from './createBrowserAuth';
 import { createBrowserFileStore } from './createBrowserFileStore';
 import { createBrowserImageDecoder } from './createBrowserImageDecoder';
 import { createBrowserKeyValueStore } from './createBrowserKeyValueStore';
@@ -13,11 +15,16 @@ import { createIframeHost } from './createIframeHost';
 import { installPreviewControls } from './previewControls';
 
 export function createBrowserServices(): Services {
-  const billing = createFakeBilling();
-  const controls = installPreviewControls(billing.state);
+  const fakeBilling = createFakeBilling();
+  const controls = installPreviewControls(fakeBilling.state);
   const files = createBrowserFileStore(controls);
+  const server = createEmulatorServices({
+    appUrl: window.location.href,
+    fakeBilling,
+    createAuth: createBrowserAuth,
+  });
   return {
-    billing,
+    ...server,
     files,
     fonts: createBundledFonts(files),
     haptics: { play: (feedback) => void controls.events.push(`haptics:${feedback}`) },

@@ -1,8 +1,8 @@
+import { DAY_MS, TRIAL_DAY_COUNT, type Entitlement } from '@/core/tiers/entitlement';
 import type { Tier } from '@/core/tiers/tiers';
-import type { Billing, BillingOutcome, Entitlement } from '@/services/billing/Billing';
+import type { Billing, BillingOutcome } from '@/services/billing/Billing';
 
-const TRIAL_DAY_COUNT = 7;
-const DAY_MS = 24 * 60 * 60 * 1000;
+export const FAKE_PRICES = { plus: '$4.99 / month', pro: '$9.99 / month' };
 
 export interface FakeBillingState {
   tier: Tier;
@@ -56,8 +56,8 @@ export function createFakeBilling(initialState: Partial<FakeBillingState> = {}):
       assertReachable();
       const trialDayCount = state.trialEndsAt === null ? TRIAL_DAY_COUNT : 0;
       return [
-        { tier: 'plus', price: '$4.99 / month', trialDayCount },
-        { tier: 'pro', price: '$9.99 / month', trialDayCount },
+        { tier: 'plus', price: FAKE_PRICES.plus, trialDayCount },
+        { tier: 'pro', price: FAKE_PRICES.pro, trialDayCount },
       ];
     },
     async purchase(tier, trial) {

@@ -5,20 +5,23 @@ import { useStore, type StoreApi } from 'zustand';
 
 import type { InkResources } from '@/rendering/InkResources';
 import type { UnderlaySource } from '@/rendering/UnderlaySource';
-import type { Entitlement } from '@/services/billing/Billing';
+import type { User } from '@/services/auth/Authentication';
 import type { Services } from '@/services/Services';
+import type { Session } from '@/storage/account/Session';
+import type { SessionManager } from '@/storage/account/SessionManager';
 import type { Feedback } from '@/storage/feedback/feedbackStore';
-import type { Library, LibraryState } from '@/storage/projects/Library';
+import type { LibraryState } from '@/storage/projects/Library';
 import type { Settings } from '@/storage/settings/Settings';
 import type { Underlay } from '@/types/document';
 import type { RootStackParams } from '@/types/navigation';
 
-export interface App {
+/** Replaced when the user changes. The screens stay mounted and see the new session. */
+export interface App extends Omit<Session, 'activate' | 'deactivate'> {
   readonly services: Services;
-  readonly library: Library;
+  readonly user: User | null;
+  readonly sessions: SessionManager;
   /** `setState` also stores the change. */
   readonly settingsStore: StoreApi<Settings>;
-  readonly entitlementStore: StoreApi<Entitlement>;
   readonly feedback: Feedback;
   readonly inkResources: InkResources;
   /** Cheap: the work happens in `loadTile`. */

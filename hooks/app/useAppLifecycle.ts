@@ -1,25 +1,38 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { refreshEntitlement } from '@/storage/tiers/entitlementStore';
-
 import type { App } from './useApp';
 
 /**
- * Collects garbage at launch, saves before the system can suspend the app, and checks the plan at
- * launch and on return.
+ * Follows the signed-in user, collects garbage at launch, saves before the system can suspend the
+ * app, and checks the plan at launch and on return.
  */
-export function useAppLifecycle({ library, entitlementStore, services }: App): void {
+export function useAppLifecycle(app: App): void {
+  const { library, refreshEntitlement, services, sessions, feedback } = app;
+
+  useEffect(
+    () =>
+      services.auth.watchUser((user) => {
+        if (user === null && sessions.store.getState().user !== null) {
+          feedback.showMessage({ text: "Signed out. Sign in to see that account's projects." });
+        }
+        sessions
+          .switchUser(user)
+          .catch((error) => feedback.showError(error, "Couldn't open your projects."));
+      }),
+    [services, sessions, feedback],
+  );
+
   useEffect(() => {
     void library.collectGarbage();
   }, [library]);
 
   useEffect(() => {
-    void refreshEntitlement(entitlementStore, services.billing);
+    void refreshEntitlement();
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void refreshEntitlement(entitlementStore, services.billing);
+      if (state === 'active') void refreshEntitlement();
       else void library.flushPendingSaves();
     });
     return () => subscription.remove();
-  }, [library, entitlementStore, services]);
+  }, [library, refreshEntitlement]);
 }

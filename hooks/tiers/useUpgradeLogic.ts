@@ -1,11 +1,11 @@
 import { useCallback, useState } from 'react';
 
+import type { PaidTier } from '@/core/tiers/entitlement';
 import { PROJECT_LIMITS, TIER_LABELS, type Tier } from '@/core/tiers/tiers';
 import { getUpgradePrompt } from '@/core/tiers/upgradePrompt';
 import { useApp, useAppNavigation, useLibraryState } from '@/hooks/app/useApp';
 import { useAsyncValue } from '@/hooks/app/useAsyncValue';
-import type { BillingOutcome, Offer, PaidTier } from '@/services/billing/Billing';
-import { refreshEntitlement } from '@/storage/tiers/entitlementStore';
+import type { BillingOutcome, Offer } from '@/services/billing/Billing';
 
 import { useTier } from './useFeatureGate';
 
@@ -35,7 +35,7 @@ export interface UpgradeLogic {
 }
 
 export function useUpgradeLogic(reason: string | undefined): UpgradeLogic {
-  const { services, entitlementStore, feedback } = useApp();
+  const { services, entitlementStore, refreshEntitlement, feedback } = useApp();
   const { billing } = services;
   const navigation = useAppNavigation();
   const currentTier = useTier();
@@ -52,7 +52,7 @@ export function useUpgradeLogic(reason: string | undefined): UpgradeLogic {
   /** Resolves to the problem to show, or to null once the user has a paid plan. */
   async function applyOutcome(outcome: BillingOutcome): Promise<string | null> {
     if (outcome !== 'success') return FAILURE_MESSAGES[outcome];
-    if (!(await refreshEntitlement(entitlementStore, billing))) {
+    if (!(await refreshEntitlement())) {
       return "Couldn't confirm your plan. Tap Restore when you are back online.";
     }
     const { tier } = entitlementStore.getState();

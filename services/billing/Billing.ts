@@ -1,6 +1,4 @@
-import type { Tier } from '@/core/tiers/tiers';
-
-export type PaidTier = Exclude<Tier, 'free'>;
+import type { Entitlement, PaidTier } from '@/core/tiers/entitlement';
 
 export interface Offer {
   readonly tier: PaidTier;
@@ -8,12 +6,6 @@ export interface Offer {
   readonly price: string | null;
   /** 0 when no trial is on offer. */
   readonly trialDayCount: number;
-}
-
-export interface Entitlement {
-  readonly tier: Tier;
-  readonly expiresAt: number | null;
-  readonly source: 'none' | 'trial' | 'purchase' | 'grant';
 }
 
 export type BillingOutcome = 'success' | 'cancelled' | 'unreachable' | 'refused' | 'unavailable';
