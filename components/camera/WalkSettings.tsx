@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/components/ui/AppText';
+import { Slider } from '@/components/ui/Slider';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { COLORS, FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/theme';
+import { formatMeters } from '@/core/walk/formatMeters';
+import type { CameraSession } from '@/hooks/camera/useCameraSession';
+import type { Units } from '@/types/units';
+
+/** The sliders count in tenths of a meter. */
+const STEPS_PER_METER = 10;
+
+interface HeightSliderProps {
+  label: string;
+  meters: number;
+  rangeMeters: readonly [min: number, max: number];
+  units: Units;
+  onChange: (meters: number) => void;
+}
+
+function HeightSlider({
+  label,
+  meters,
+  rangeMeters,
+  units,
+  onChange,
+}: HeightSliderProps): ReactElement {
+  const reportValue = (value: number): void => onChange(value / STEPS_PER_METER);
+  return (
+    <View style={styles.sliderRow}>
+      <AppText variant="caption" color="textMuted" style={styles.sliderLabel}>
+        {label}
+      </AppText>
+      <Slider
+        label={label}
+        value={Math.round(meters * STEPS_PER_METER)}
+        min={rangeMeters[0] * STEPS_PER_METER}
+        max={rangeMeters[1] * STEPS_PER_METER}
+        formatValue={(value) => formatMeters(value / STEPS_PER_METER, units)}
+        onChange={reportValue}
+        onCommit={reportValue}
+      />
+    </View>
+  );
+}
+
+interface WalkSettingsProps extends Pick<CameraSession, 'tracking'> {
+  units: Units;
+  wallHeightMeters: number;
+  onWallHeightChange: (meters: number) => void;
+}
+
+export function WalkSettings({
+  tracking,
+  units,
+  wallHeightMeters,
+  onWallHeightChange,
+}: WalkSettingsProps): ReactElement {
+  const eyeHeightMeters = useStore(tracking, ({ position }) => position[2]);
+  const isFollowingSteps = useStore(tracking, (state) => state.isFollowingSteps);
+  return (
+    <ScrollView style={styles.card} contentContainerStyle={styles.content}>
+      <HeightSlider
+        label="Eye height"
+        meters={eyeHeightMeters}
+        rangeMeters={[0.5, 4]}
+        units={units}
+        onChange={(meters) =>
+          tracking.setState(({ position: [x, y] }) => ({ position: [x, y, meters] }))
+        }
+      />
+      <HeightSlider
+        label="Wall height"
+        meters={wallHeightMeters}
+        rangeMeters={[0.5, 9]}
+        units={units}
+        onChange={onWallHeightChange}
+      />
+      <SwitchRow
+        label="Follow my steps"
+        value={isFollowingSteps}
+        onChange={(value) => tracking.setState({ isFollowingSteps: value })}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    ...FLOATING_SHADOW,
+    width: '100%',
+    maxWidth: 380,
+    flexGrow: 0,
+    borderRadius: RADIUS.lg,
+    backgroundColor: COLORS.surface,
+  },
+  content: { paddingVertical: SPACING.xs },
+  sliderRow: { paddingHorizontal: SPACING.lg, flexDirection: 'row', alignItems: 'center' },
+  sliderLabel: { width: 80 },
+});
