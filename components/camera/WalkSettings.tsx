@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/components/ui/AppText';
 import { Slider } from '@/components/ui/Slider';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { COLORS, FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/theme';
@@ -31,11 +30,9 @@ function HeightSlider({
   const reportValue = (value: number): void => onChange(value / STEPS_PER_METER);
   return (
     <View style={styles.sliderRow}>
-      <AppText variant="caption" color="textMuted" style={styles.sliderLabel}>
-        {label}
-      </AppText>
       <Slider
         label={label}
+        caption={label}
         value={Math.round(meters * STEPS_PER_METER)}
         min={rangeMeters[0] * STEPS_PER_METER}
         max={rangeMeters[1] * STEPS_PER_METER}
@@ -99,5 +96,4 @@ const styles = StyleSheet.create({
   },
   content: { paddingVertical: SPACING.xs },
   sliderRow: { paddingHorizontal: SPACING.lg, flexDirection: 'row', alignItems: 'center' },
-  sliderLabel: { width: 80 },
 });

@@ -25,10 +25,10 @@ function readPoints(values: ArrayLike<number>, stride: number): Point[] {
   }));
 }
 
-/** Dimensions, notes, stencils and fills are not walls. */
+/** Dimensions, annotations, stencils and fills are not walls. */
 function getWallLines(element: SheetElement, sheet: Sheet): Point[][] {
   if (element.kind === 'stroke') return [readPoints(element.points, POINT_STRIDE)];
-  if (element.kind !== 'shape') return [];
+  if (element.kind !== 'shape' || ['arrow', 'cloud'].includes(element.form)) return [];
   return getElementPrimitives(element, sheet)
     .filter((primitive) => primitive.type === 'line')
     .flatMap(({ polylines, isClosed }) =>
