@@ -3,6 +3,8 @@ import type { ExpoConfig } from 'expo/config';
 const APP_ID = 'com.plumbleaf.app';
 // COLORS.background. Expo's config loader cannot import the theme's TypeScript module.
 const BACKGROUND_COLOR = '#222222';
+const CAMERA_PERMISSION_TEXT =
+  'Plumbleaf uses the camera to photograph a plan or a site, and to show your sketch on site.';
 
 const config: ExpoConfig = {
   name: 'Plumbleaf',
@@ -31,8 +33,11 @@ const config: ExpoConfig = {
       monochromeImage: './assets/images/monochrome-icon.png',
       backgroundColor: BACKGROUND_COLOR,
     },
+    // Without it, Android 12 and later deliver about five motion samples a second.
+    permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
     // WRITE_EXTERNAL_STORAGE stays: the camera picker requires it up to Android 9.
     blockedPermissions: [
+      'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
@@ -42,10 +47,23 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        cameraPermission: 'Plumbleaf uses the camera to photograph a plan or a site to draw over.',
+        cameraPermission: CAMERA_PERMISSION_TEXT,
         photosPermission: 'Plumbleaf opens the photo you choose so that you can draw over it.',
         microphonePermission: false,
       },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_PERMISSION_TEXT,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-sensors',
+      { motionPermission: 'Plumbleaf follows your steps as you walk through a sketch.' },
     ],
     [
       'expo-splash-screen',

@@ -6,6 +6,8 @@ import { NAVIGATION_THEME } from '@/components/app/libraryThemes';
 import { useApp } from '@/hooks/app/useApp';
 import type { RootStackParams } from '@/types/navigation';
 
+import { PerspectiveFinderScreen } from './camera/PerspectiveFinderScreen';
+import { SketchWalkScreen } from './camera/SketchWalkScreen';
 import { CanvasScreen } from './canvas/CanvasScreen';
 import { ExportScreen } from './export/ExportScreen';
 import { ProjectScreen } from './projects/ProjectScreen';
@@ -39,6 +41,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
           <Stack.Screen name="NewSheet" component={NewSheetScreen} />
+          <Stack.Screen name="PerspectiveFinder" component={PerspectiveFinderScreen} />
+          <Stack.Screen name="SketchWalk" component={SketchWalkScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="Upgrade" component={UpgradeScreen} />
         </Stack.Group>

@@ -31,22 +31,34 @@ it('includes AsyncStorage in iOS backups', () => {
   expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
 });
 
-it.each(['Camera', 'PhotoLibrary', 'PhotoLibraryAdd'])('explains %s access on iOS', (name) => {
-  expect(ios.infoPlist[`NS${name}UsageDescription`]).toMatch(/^Plumbleaf /);
+it.each(['Camera', 'Motion', 'PhotoLibrary', 'PhotoLibraryAdd'])(
+  'explains %s access on iOS',
+  (name) => {
+    expect(ios.infoPlist[`NS${name}UsageDescription`]).toMatch(/^Plumbleaf /);
+  },
+);
+
+it('declares high-rate sensors on Android', () => {
+  expect(android.manifest.manifest['uses-permission']).toContainEqual({
+    $: { 'android:name': 'android.permission.HIGH_SAMPLING_RATE_SENSORS' },
+  });
 });
 
 it('declares no microphone access on iOS', () => {
   expect(ios.infoPlist).not.toHaveProperty('NSMicrophoneUsageDescription');
 });
 
-it.each(['RECORD_AUDIO', 'READ_EXTERNAL_STORAGE'])('removes %s on Android', (name) => {
-  expect(android.manifest.manifest['uses-permission']).toContainEqual({
-    $: expect.objectContaining({
-      'android:name': `android.permission.${name}`,
-      'tools:node': 'remove',
-    }),
-  });
-});
+it.each(['RECORD_AUDIO', 'ACTIVITY_RECOGNITION', 'READ_EXTERNAL_STORAGE'])(
+  'removes %s on Android',
+  (name) => {
+    expect(android.manifest.manifest['uses-permission']).toContainEqual({
+      $: expect.objectContaining({
+        'android:name': `android.permission.${name}`,
+        'tools:node': 'remove',
+      }),
+    });
+  },
+);
 
 it.each(['', '~ipad'])(
   'rotates to every orientation in UISupportedInterfaceOrientations%s',

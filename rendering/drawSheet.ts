@@ -3,12 +3,12 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 import { SheetIndex } from '@/core/document/SheetIndex';
 import type { Sheet } from '@/types/document';
 import type { Bounds } from '@/types/geometry';
-import { runInSlices, throwIfAborted } from '@/utils/runInSlices';
+import { runInSlices } from '@/utils/runInSlices';
 
 import { drawLayers } from './drawLayers';
+import { drawUnderlay } from './drawUnderlay';
 import type { InkResources } from './InkResources';
 import type { UnderlaySource } from './UnderlaySource';
-import { drawUnderlayTile, getUnderlayTileAddresses } from './underlayTiles';
 
 export interface DrawSheetOptions {
   readonly resources: InkResources;
@@ -35,12 +35,7 @@ export async function drawSheet(
   const { resources, underlaySource, bounds, pixelScale, signal } = options;
   const { underlay } = sheet;
   if (underlay?.visible && underlaySource) {
-    for (const address of getUnderlayTileAddresses(underlay, underlaySource, bounds, pixelScale)) {
-      throwIfAborted(signal);
-      const image = await underlaySource.loadTile(address.level, address.column, address.row);
-      drawUnderlayTile(canvas, underlay, address, image);
-      image.dispose();
-    }
+    await drawUnderlay(canvas, underlay, underlaySource, options);
   }
   const index = options.index ?? new SheetIndex(sheet);
   const layers = sheet.layers

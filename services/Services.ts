@@ -1,5 +1,6 @@
 import type { Authentication } from './auth/Authentication';
 import type { Billing } from './billing/Billing';
+import type { Camera } from './camera/Camera';
 import type { FileStore } from './files/FileStore';
 import type { Fonts } from './fonts/Fonts';
 import type { FunctionsClient } from './functions/FunctionsClient';
@@ -8,6 +9,7 @@ import type { Hashing } from './hashing/Hashing';
 import type { ImageDecoder } from './images/ImageDecoder';
 import type { KeyValueStore } from './keyValue/KeyValueStore';
 import type { MediaWorker } from './mediaWorker/MediaWorker';
+import type { Motion } from './motion/Motion';
 import type { Permissions } from './permissions/Permissions';
 import type { Pickers } from './pickers/Pickers';
 import type { Sharing } from './sharing/Sharing';
@@ -16,6 +18,7 @@ import type { Sharing } from './sharing/Sharing';
 export interface Services {
   readonly auth: Authentication;
   readonly billing: Billing;
+  readonly camera: Camera;
   readonly files: FileStore;
   readonly fonts: Fonts;
   readonly functions: FunctionsClient;
@@ -24,6 +27,7 @@ export interface Services {
   readonly imageDecoder: ImageDecoder;
   readonly keyValue: KeyValueStore;
   readonly mediaWorker: MediaWorker;
+  readonly motion: Motion;
   readonly permissions: Permissions;
   readonly pickers: Pickers;
   readonly sharing: Sharing;

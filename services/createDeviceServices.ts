@@ -1,3 +1,4 @@
+import { createDeviceCamera } from './camera/createDeviceCamera';
 import { createDeviceFileStore } from './files/createDeviceFileStore';
 import { createBundledFonts } from './fonts/createBundledFonts';
 import { createDeviceHaptics } from './haptics/createDeviceHaptics';
@@ -6,6 +7,7 @@ import { createDeviceImageDecoder } from './images/createDeviceImageDecoder';
 import { createDeviceKeyValueStore } from './keyValue/createDeviceKeyValueStore';
 import { createMediaWorker } from './mediaWorker/createMediaWorker';
 import { createWebViewHost } from './mediaWorker/createWebViewHost';
+import { createDeviceMotion } from './motion/createDeviceMotion';
 import { createDevicePermissions } from './permissions/createDevicePermissions';
 import { createDevicePickers } from './pickers/createDevicePickers';
 import { createServerServices, type ServerServices } from './server/createServerServices';
@@ -16,6 +18,7 @@ export function createDeviceServices(server: ServerServices = createServerServic
   const files = createDeviceFileStore();
   return {
     ...server,
+    camera: createDeviceCamera(),
     files,
     fonts: createBundledFonts(files),
     haptics: createDeviceHaptics(),
@@ -23,6 +26,7 @@ export function createDeviceServices(server: ServerServices = createServerServic
     imageDecoder: createDeviceImageDecoder(),
     keyValue: createDeviceKeyValueStore(),
     mediaWorker: createMediaWorker(createWebViewHost()),
+    motion: createDeviceMotion(),
     permissions: createDevicePermissions(),
     pickers: createDevicePickers(),
     sharing: createDeviceSharing(files),

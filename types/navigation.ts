@@ -9,6 +9,8 @@ export type RootStackParams = {
   /** With `template`, the sheet gets that background. */
   BlankSheet: { projectId: string; template?: TemplateKind };
   Templates: { projectId: string };
+  PerspectiveFinder: { projectId: string };
+  SketchWalk: { projectId: string; sheetId: string };
   Canvas: { projectId: string; sheetId: string };
   /** `sheetId` preselects one sheet; without it the whole set is selected. */
   Export: { projectId: string; sheetId?: string };

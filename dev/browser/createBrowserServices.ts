@@ -1,11 +1,13 @@
 import { hashBytes } from '@/core/records/hashes';
 import { createEmulatorServices } from '@/dev/createEmulatorServices';
 import { createFakeBilling } from '@/dev/fakes/createFakeBilling';
+import { createFakeMotion } from '@/dev/fakes/createFakeMotion';
 import { createBundledFonts } from '@/services/fonts/createBundledFonts';
 import { createMediaWorker } from '@/services/mediaWorker/createMediaWorker';
 import type { Services } from '@/services/Services';
 
 import { createBrowserAuth } from './createBrowserAuth';
+import { createBrowserCamera } from './createBrowserCamera';
 import { createBrowserFileStore } from './createBrowserFileStore';
 import { createBrowserImageDecoder } from './createBrowserImageDecoder';
 import { createBrowserKeyValueStore } from './createBrowserKeyValueStore';
@@ -17,6 +19,7 @@ import { installPreviewControls } from './previewControls';
 export function createBrowserServices(): Services {
   const fakeBilling = createFakeBilling();
   const controls = installPreviewControls(fakeBilling.state);
+  const motion = createFakeMotion(controls);
   const files = createBrowserFileStore(controls);
   const server = createEmulatorServices({
     appUrl: window.location.href,
@@ -25,6 +28,7 @@ export function createBrowserServices(): Services {
   });
   return {
     ...server,
+    camera: createBrowserCamera(motion, controls),
     files,
     fonts: createBundledFonts(files),
     haptics: { play: (feedback) => void controls.events.push(`haptics:${feedback}`) },
@@ -32,6 +36,7 @@ export function createBrowserServices(): Services {
     imageDecoder: createBrowserImageDecoder(),
     keyValue: createBrowserKeyValueStore(controls),
     mediaWorker: createMediaWorker(createIframeHost()),
+    motion,
     permissions: {
       request: async (permission) => !controls.refusedPermissions.includes(permission),
       openSystemSettings: async () => void controls.events.push('permissions:openSystemSettings'),

@@ -1,12 +1,15 @@
 import type { FakeBillingState } from '@/dev/fakes/createFakeBilling';
+import type { FakeMotionState } from '@/dev/fakes/createFakeMotion';
 import type { Permission } from '@/services/permissions/Permissions';
 
 /**
  * `window.plumbleafPreview` steers the browser's stand-ins. A test, or a developer in the console,
  * assigns its fields at any time. Fields assigned before the page loads override the defaults.
  */
-export interface PreviewControls extends FakeBillingState {
+export interface PreviewControls extends FakeBillingState, FakeMotionState {
   refusedPermissions: Permission[];
+  /** Makes the camera show one flat color. */
+  isCameraCovered: boolean;
   /** Makes every write to the key-value store and the file store fail. */
   isStorageFull: boolean;
   /** The stand-ins append what a phone would have done, such as "haptics:snap". */
@@ -23,6 +26,9 @@ declare global {
 export function installPreviewControls(billingState: FakeBillingState): PreviewControls {
   const defaults = {
     refusedPermissions: [],
+    isCameraCovered: false,
+    hasMotionSensors: true,
+    motionSamples: [],
     isStorageFull: false,
     events: [],
   };

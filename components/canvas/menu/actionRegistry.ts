@@ -1,3 +1,8 @@
+import {
+  createFindPerspectiveAction,
+  createRectifyAction,
+  createSketchWalkAction,
+} from './cameraActions';
 import type { CanvasAction } from './CanvasAction';
 import {
   createGesturesAction,
@@ -12,6 +17,9 @@ export const CANVAS_ACTIONS: readonly CanvasAction[] = [
   createGridAction,
   createSnappingAction,
   createSaveTemplateAction,
+  createRectifyAction,
+  createFindPerspectiveAction,
+  createSketchWalkAction,
   // Help and settings stay last.
   createGesturesAction,
   createSettingsAction,

@@ -1,6 +1,7 @@
 import { blankPaperSource } from './blankPaperSource';
 import { cameraSource } from './cameraSource';
 import { imageFileSource } from './imageFileSource';
+import { perspectiveFinderSource } from './perspectiveFinderSource';
 import { photoLibrarySource } from './photoLibrarySource';
 import type { SheetSource } from './SheetSource';
 import { templateSource } from './templateSource';
@@ -12,4 +13,5 @@ export const SHEET_SOURCES: readonly SheetSource[] = [
   photoLibrarySource,
   imageFileSource,
   cameraSource,
+  perspectiveFinderSource,
 ];
