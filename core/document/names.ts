@@ -6,6 +6,7 @@ export const MAX_NAME_LENGTHS = {
   sheet: 80,
   layer: 80,
   folder: 60,
+  stencil: 60,
   palette: 60,
   template: 80,
   fill: 60,

@@ -108,6 +108,10 @@ export function createStencilDefinition(
 
     transform: transformPlacement,
 
+    // A drawing symbol, such as a north arrow, is not an item of the building.
+    getScheduleEntry: ({ name, artwork }) =>
+      artwork.scaleRatio === null ? null : { name, count: 1 },
+
     rescale: (placement, matrix) => ({
       ...placement,
       ...transformPoint(placement, matrix),

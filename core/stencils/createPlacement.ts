@@ -8,19 +8,18 @@ import { decodeParts } from './stencilParts';
 interface PlacementOptions {
   readonly center: SheetPoint;
   readonly color: string;
-  readonly order: number;
   readonly scaleRatio: number | null;
 }
 
 export function createPlacement(
   { name, artwork }: Stencil,
-  { center, color, order, scaleRatio }: PlacementOptions,
+  { center, color, scaleRatio }: PlacementOptions,
 ): StencilPlacement {
   const hasMultiplyInk = decodeParts(artwork.parts).some((part) => part.blend === 'multiply');
   return {
     kind: 'stencil',
     id: createId(),
-    order,
+    order: 0,
     name,
     artwork,
     x: center.x,

@@ -1,7 +1,7 @@
 import type { SheetEditor } from '@/core/document/SheetEditor';
 import type { SnapSettings } from '@/core/snapping/Snap';
-import type { PenStyle } from '@/types/elements';
-import type { SheetPoint } from '@/types/geometry';
+import type { PenStyle, SheetElement } from '@/types/elements';
+import type { Matrix, SheetPoint } from '@/types/geometry';
 import type { Primitive } from '@/types/primitives';
 
 export interface ToolContext {
@@ -15,7 +15,17 @@ export interface ToolContext {
   readonly snapping?: SnapSettings;
 }
 
+/** Elements that a gesture carries. They are rendered again only when `elements` is another array. */
+export interface FloatingElements {
+  readonly elements: readonly SheetElement[];
+  readonly matrix: Matrix;
+  /** 0..1 */
+  readonly opacity: number;
+}
+
 export interface ToolPreview {
+  /** Drawn above all layers, below `overlay`. */
+  readonly floating?: FloatingElements;
   /** Drawn within the active layer, as it will look once committed. */
   readonly ink?: readonly Primitive[];
   /** Drawn above all layers: handles, markers and cursors. */

@@ -5,6 +5,7 @@ import type { SheetEditor } from '@/core/document/SheetEditor';
 import type { ToolPreview } from '@/core/tools/Tool';
 import { DEFAULT_VIEWPORT, getVisibleBounds } from '@/core/viewport/viewport';
 import type { App } from '@/hooks/app/useApp';
+import { FloatingImage } from '@/rendering/frame/FloatingImage';
 import { recordPreview } from '@/rendering/frame/recordPreview';
 import { SceneBuilder } from '@/rendering/frame/SceneBuilder';
 import type { Bounds, Size, Viewport } from '@/types/geometry';
@@ -26,6 +27,7 @@ export class CanvasPresenter {
   /** The last live stroke that the sheet includes. */
   lastStrokeSerial = 0;
   private readonly sceneBuilder: SceneBuilder;
+  private readonly floatingImage = new FloatingImage();
   private readonly unsubscribe: () => void;
   private frameRequest: number | null = null;
   private settleTimer: ReturnType<typeof setTimeout> | null = null;
@@ -92,6 +94,7 @@ export class CanvasPresenter {
     this.unsubscribe();
     if (this.frameRequest !== null) cancelAnimationFrame(this.frameRequest);
     this.sceneBuilder.dispose();
+    this.floatingImage.clear();
     scheduleOnUI(showScene, this.state, null, Infinity);
     scheduleOnUI(showPreview, this.state, null);
   }
@@ -119,6 +122,7 @@ export class CanvasPresenter {
     const options = {
       editor,
       sceneBuilder,
+      floatingImage: this.floatingImage,
       resources,
       viewport,
       area,

@@ -15,6 +15,7 @@ import type { Bounds, Viewport } from '@/types/geometry';
 import { drawMagnifier, getMagnifiedView } from './drawMagnifier';
 import { drawPaper } from './drawPaper';
 import { drawReadout } from './drawReadout';
+import type { FloatingImage } from './FloatingImage';
 import type { SceneBuilder } from './SceneBuilder';
 
 /** A tool's preview, in sheet coordinates. The receiver disposes of the pictures. */
@@ -26,6 +27,7 @@ export interface PreviewPictures {
 export interface PreviewOptions {
   readonly editor: SheetEditor;
   readonly sceneBuilder: SceneBuilder;
+  readonly floatingImage: FloatingImage;
   readonly resources: InkResources;
   readonly viewport: Viewport;
   /** The part of the screen that no tool bar covers. */
@@ -46,13 +48,17 @@ function drawSharpSheet(canvas: SkCanvas, view: SheetView, options: PreviewOptio
 }
 
 export function recordPreview(preview: ToolPreview, options: PreviewOptions): PreviewPictures {
-  const { sceneBuilder, resources, viewport, area, pixelRatio } = options;
-  const { ink = [], overlay = [], readout, magnifierPoint } = preview;
+  const { editor, sceneBuilder, floatingImage, resources, viewport, area, pixelRatio } = options;
+  const { ink = [], overlay = [], floating, readout, magnifierPoint } = preview;
   const view = magnifierPoint && getMagnifiedView(magnifierPoint, viewport.scale, pixelRatio);
   sceneBuilder.setMagnifiedView(view ?? null);
   return {
     ink: recordPicture((canvas) => drawPrimitives(canvas, ink, resources)),
     overlay: recordPicture((canvas) => {
+      const pixelScale = viewport.scale * pixelRatio;
+      if (floating)
+        floatingImage.draw(canvas, floating, { resources, scale: editor.sheet, pixelScale });
+      else floatingImage.clear();
       drawPrimitives(canvas, overlay, resources);
       concatMatrix(canvas, invertMatrix(getPlacementMatrix(viewport)));
       if (readout) {

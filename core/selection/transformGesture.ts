@@ -1,0 +1,92 @@
+import { createElementEdit } from '@/core/document/operations';
+import { getAngle, getDistance } from '@/core/geometry/points';
+import { getDotProduct, getVector } from '@/core/geometry/vectors';
+import { TAP_DISTANCE } from '@/core/tools/overlays';
+import type { ToolPreview } from '@/core/tools/Tool';
+import type { Matrix, SheetPoint } from '@/types/geometry';
+import type { SheetScale } from '@/types/units';
+import { clamp } from '@/utils/clamp';
+
+import { getMoveMatrix, getRotationMatrix } from './matrices';
+import type { FramedSelection } from './SelectionEditor';
+import { formatSheetSize, type SelectionFrame } from './selectionFrame';
+import type { SelectionGesture } from './SelectionGesture';
+import { getFrameOverlay, transformFrame, type SelectionHandle } from './selectionHandles';
+
+const RADIANS_PER_DEGREE = Math.PI / 180;
+const SNAP_STEP_DEGREES = 15;
+const SNAP_TOLERANCE_DEGREES = 4;
+const MIN_RESIZE_FACTOR = 0.05;
+const MAX_RESIZE_FACTOR = 20;
+
+interface TransformOptions {
+  readonly selection: FramedSelection;
+  readonly handle: SelectionHandle;
+  readonly downPoint: SheetPoint;
+  readonly canResize: boolean;
+  readonly onSnap: () => void;
+  readonly onTap: () => void;
+  readonly onTransform: (matrix: Matrix) => void;
+}
+
+/** A whole degree, or the multiple of 15° that is near. */
+function snapDegrees(angleRadians: number): number {
+  const degrees = angleRadians / RADIANS_PER_DEGREE;
+  const nearest = Math.round(degrees / SNAP_STEP_DEGREES) * SNAP_STEP_DEGREES;
+  return Math.abs(degrees - nearest) <= SNAP_TOLERANCE_DEGREES ? nearest : Math.round(degrees);
+}
+
+function getResizeMatrix(anchor: SheetPoint, from: SheetPoint, to: SheetPoint): Matrix {
+  const diagonal = getVector(anchor, from);
+  const factor = getDotProduct(getVector(anchor, to), diagonal) / getDotProduct(diagonal, diagonal);
+  return getMoveMatrix(anchor, anchor, clamp(factor, MIN_RESIZE_FACTOR, MAX_RESIZE_FACTOR));
+}
+
+/** Drags a handle. The elements float under a matrix, and are transformed once, at the end. */
+export function createTransformGesture(options: TransformOptions): SelectionGesture {
+  const { selection, handle, downPoint, canResize } = options;
+  const { layer, elements, frame } = selection;
+  let matrix: Matrix | null = null;
+  let degrees = snapDegrees(frame.angleRadians);
+
+  function rotateTo(point: SheetPoint): Matrix {
+    const turn = getAngle(frame.center, point) - getAngle(frame.center, downPoint);
+    const nextDegrees = snapDegrees(frame.angleRadians + turn);
+    if (nextDegrees !== degrees && nextDegrees % SNAP_STEP_DEGREES === 0) options.onSnap();
+    degrees = nextDegrees;
+    return getRotationMatrix(frame.center, degrees * RADIANS_PER_DEGREE - frame.angleRadians);
+  }
+
+  function getReadout(moved: SelectionFrame, scale: SheetScale): ToolPreview['readout'] {
+    const point = moved.center;
+    if (handle.mode === 'move') return undefined;
+    if (handle.mode === 'rotate') return { point, text: `${((degrees % 360) + 360) % 360}°` };
+    const percentage = Math.round(100 * (matrix?.[0] ?? 1));
+    return { point, text: formatSheetSize(moved, scale) ?? `${percentage}%` };
+  }
+
+  return {
+    moveTo(point, { editor, zoom }) {
+      if (!matrix) {
+        if (getDistance(point, downPoint) * zoom < TAP_DISTANCE) return;
+        editor.applyDraft([createElementEdit(layer.id, elements, [])]);
+      }
+      if (handle.mode === 'resize') matrix = getResizeMatrix(handle.anchor, downPoint, point);
+      else matrix = handle.mode === 'move' ? getMoveMatrix(downPoint, point) : rotateTo(point);
+    },
+    finish({ editor }) {
+      editor.cancelDraft();
+      if (matrix) options.onTransform(matrix);
+      else if (handle.mode === 'move') options.onTap();
+    },
+    getPreview({ editor, zoom }) {
+      if (!matrix) return { overlay: getFrameOverlay(frame, zoom, canResize) };
+      const moved = transformFrame(frame, matrix);
+      return {
+        floating: { elements, matrix, opacity: layer.opacity / 100 },
+        overlay: getFrameOverlay(moved, zoom, canResize),
+        readout: getReadout(moved, editor.sheet),
+      };
+    },
+  };
+}
