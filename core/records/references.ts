@@ -30,6 +30,10 @@ export function getAssetIds(value: unknown): string[] {
   return findHashes(value, 'asset');
 }
 
+export function listManifestHashes(value: unknown): Set<string> {
+  return new Set(findHashes(value, 'manifest'));
+}
+
 /**
  * Lists every blob and asset that `value`, a record or any part of one, needs. Garbage collection
  * keeps exactly these and sync transfers exactly these, on the device and on the server.
@@ -43,7 +47,7 @@ export async function listReferences(
   async function addReferences(source: unknown): Promise<void> {
     getAssetIds(source).forEach((assetId) => references.assetIds.add(assetId));
     findHashes(source, 'blob').forEach((hash) => references.blobHashes.add(hash));
-    for (const hash of new Set(findHashes(source, 'manifest'))) {
+    for (const hash of listManifestHashes(source)) {
       references.blobHashes.add(hash);
       await addReferences(await readManifest(hash));
     }

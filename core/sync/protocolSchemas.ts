@@ -28,9 +28,11 @@ export const serverRecordSchema = Joi.object({
   isConflictCopy: Joi.boolean(),
 });
 
+const encodingSchema = Joi.valid('utf8', 'base64');
+
 const blobsSchema = Joi.array()
   .items(
-    Joi.object({ hash: hashSchema, encoding: Joi.valid('utf8', 'base64'), data: Joi.string() }),
+    Joi.object({ hash: hashSchema, encoding: encodingSchema, data: Joi.string() }),
   )
   .max(MAX_BATCH_BLOB_COUNT);
 
@@ -64,7 +66,7 @@ export const REQUEST_SCHEMAS: { [Name in SyncFunctionName]: Joi.ObjectSchema<Syn
     }),
     syncPull: Joi.object({ lastSyncAt: timeSchema }),
     blobUpload: Joi.object({ blobs: blobsSchema.min(1).unique('hash') }),
-    blobDownload: Joi.object({ hashes: hashesSchema.min(1).max(MAX_BATCH_BLOB_COUNT) }),
+    blobDownload: Joi.object({ hashes: hashesSchema.min(1).max(MAX_BATCH_BLOB_COUNT), encoding: encodingSchema }),
     assetPut: Joi.object({ assetId: hashSchema, index: assetIndexSchema }),
     assetGet: Joi.object({ assetId: hashSchema }),
     assetRemove: Joi.object({ assetId: hashSchema }),

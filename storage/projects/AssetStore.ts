@@ -1,3 +1,4 @@
+import { CorruptRecordError } from '@/core/records/recordText';
 import type { FilePath, FileStore } from '@/services/files/FileStore';
 import type { Hashing } from '@/services/hashing/Hashing';
 import { createTaskQueue } from '@/utils/createTaskQueue';
@@ -24,12 +25,23 @@ export class AssetStore {
     assetIds.forEach((assetId) => this.retainedIds.add(assetId));
   }
 
+  releaseAll(): void {
+    this.retainedIds.clear();
+  }
+
+  isPresent(assetId: string): Promise<boolean> {
+    return this.files.exists(this.getPath(assetId));
+  }
+
   isRetained(assetId: string): boolean {
     return this.retainedIds.has(assetId);
   }
 
-  async add(bytes: Uint8Array): Promise<string> {
+  async add(bytes: Uint8Array, expectedId?: string): Promise<string> {
     const assetId = await this.hashing.computeSha256(bytes);
+    if (expectedId !== undefined && assetId !== expectedId) {
+      throw new CorruptRecordError(`The hash of bytes must be ${expectedId}, got ${assetId}`);
+    }
     const path = this.getPath(assetId);
     this.retain([assetId]);
     await this.enqueue(async () => {

@@ -8,6 +8,7 @@ import type {
 import type { FilePath } from '@/services/files/FileStore';
 import type { Project, Sheet, SheetSummary } from '@/types/document';
 
+import type { LibraryContext } from './LibraryContext';
 import type { OpenEditor } from './OpenEditors';
 
 export interface LibraryState {
@@ -37,6 +38,8 @@ export class ProjectLimitError extends Error {
  */
 export interface Library {
   readonly store: StoreApi<LibraryState>;
+  /** For `storage/sync/` only. */
+  readonly context: LibraryContext;
 
   createProject(name: string, folderId?: string | null): Promise<Project>;
   renameProject(projectId: string, name: string): Promise<void>;

@@ -101,7 +101,7 @@ export class LibraryContext {
     return this.records.writeEdit({ kind: 'project', id: projectId, value });
   }
 
-  /** Call within `runExclusive`. An account keeps a tombstone until its other devices can learn of it. */
+  /** Call within `runExclusive`. In an account it leaves a tombstone, which sync pushes. */
   async deleteRecord({ kind, id }: RecordAddress): Promise<void> {
     if (this.options.namespace === SIGNED_OUT_NAMESPACE) return this.records.remove({ kind, id });
     await this.records.writeEdit({ kind, id, value: null });

@@ -11,6 +11,7 @@ export async function createLibrary(options: LibraryOptions): Promise<Library> {
   const context = await openLibraryContext(options);
 
   return {
+    context,
     store: context.records.projectState,
     recordStore: context.records.accountState,
     ...createRecordCommands(context),

@@ -19,6 +19,13 @@ export class BlobStore {
     return this.intactHashes.has(hash);
   }
 
+  /** The text may be torn. */
+  async readText(hash: string): Promise<string | null> {
+    if (this.unconfirmedHashes.has(hash)) return null;
+    const [text] = await this.keyValue.getMany(this.getKeys([hash]));
+    return text;
+  }
+
   /** Passes the blobs to `decode`, which must throw when they are corrupt. */
   async read<T>(hashes: readonly string[], decode: (blobs: string[]) => T): Promise<T> {
     const values = await this.keyValue.getMany(this.getKeys(hashes));

@@ -1,0 +1,30 @@
+import { ApiError } from '@/core/api/ApiError';
+import type { MediaStore } from '@/services/media/MediaStore';
+import type { LibraryContext } from '@/storage/projects/LibraryContext';
+
+/** An asset has no name or type of its own. What refers to it says how to read it. */
+const ASSET_MIME = 'application/octet-stream';
+
+export async function uploadAsset(context: LibraryContext, mediaStore: MediaStore, assetId: string): Promise<void> {
+  // A project can be duplicated before its asset arrives. The device that has the file uploads it.
+  if (await context.assets.isPresent(assetId)) {
+    const bytes = await context.options.files.read(context.assets.getPath(assetId));
+    await mediaStore.put(assetId, bytes, ASSET_MIME);
+  }
+  await context.runExclusive(() => context.syncQueue.uploads.remove(assetId));
+}
+
+/** Does nothing while the device that added the asset has not uploaded it. */
+export async function downloadAsset(
+  context: LibraryContext,
+  mediaStore: MediaStore,
+  assetId: string,
+  signal: AbortSignal,
+): Promise<void> {
+  try {
+    const bytes = await mediaStore.get(assetId);
+    if (!signal.aborted) await context.assets.add(bytes, assetId);
+  } catch (error) {
+    if (!(error instanceof ApiError && error.code === 'notFound')) throw error;
+  }
+}
