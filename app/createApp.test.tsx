@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
 import { createFeedback } from '@/storage/feedback/feedbackStore';
+import { SyncEngine } from '@/storage/sync/SyncEngine';
 import { addStrokes, createLibraryFixture } from '@/testing/createLibraryFixture';
 
 import { createApp } from './createApp';
@@ -18,11 +19,17 @@ jest.mock(
 
 async function renderApp() {
   const fixture = await createLibraryFixture();
-  const services = { auth: { watchUser: () => () => {} }, mediaWorker: { HostView: () => null } };
+  const services = {
+    auth: { watchUser: () => () => {} },
+    mediaWorker: { HostView: () => null },
+    network: { watchConnections: () => () => {} },
+  };
   jest.mocked(loadApp).mockResolvedValue(
     createStore(() => ({
       services,
       library: fixture.library,
+      sync: new SyncEngine(fixture.library.context, null),
+      entitlementStore: createStore(() => ({ tier: 'free' })),
       feedback: createFeedback(),
       refreshEntitlement: async () => true,
     })),

@@ -8,11 +8,14 @@ import type { Haptics } from './haptics/Haptics';
 import type { Hashing } from './hashing/Hashing';
 import type { ImageDecoder } from './images/ImageDecoder';
 import type { KeyValueStore } from './keyValue/KeyValueStore';
+import type { MediaStore } from './media/MediaStore';
 import type { MediaWorker } from './mediaWorker/MediaWorker';
 import type { Motion } from './motion/Motion';
+import type { Network } from './network/Network';
 import type { Permissions } from './permissions/Permissions';
 import type { Pickers } from './pickers/Pickers';
 import type { Sharing } from './sharing/Sharing';
+import type { SyncClient } from './sync/SyncClient';
 
 /** Every external dependency of the app. */
 export interface Services {
@@ -28,7 +31,10 @@ export interface Services {
   readonly keyValue: KeyValueStore;
   readonly mediaWorker: MediaWorker;
   readonly motion: Motion;
+  readonly network: Network;
   readonly permissions: Permissions;
   readonly pickers: Pickers;
   readonly sharing: Sharing;
+  /** Returns the store of the account that `client` belongs to. */
+  createMediaStore(client: SyncClient): MediaStore;
 }

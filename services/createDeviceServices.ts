@@ -5,9 +5,11 @@ import { createDeviceHaptics } from './haptics/createDeviceHaptics';
 import { createDeviceHashing } from './hashing/createDeviceHashing';
 import { createDeviceImageDecoder } from './images/createDeviceImageDecoder';
 import { createDeviceKeyValueStore } from './keyValue/createDeviceKeyValueStore';
+import { createBlobMediaStore } from './media/createBlobMediaStore';
 import { createMediaWorker } from './mediaWorker/createMediaWorker';
 import { createWebViewHost } from './mediaWorker/createWebViewHost';
 import { createDeviceMotion } from './motion/createDeviceMotion';
+import { createDeviceNetwork } from './network/createDeviceNetwork';
 import { createDevicePermissions } from './permissions/createDevicePermissions';
 import { createDevicePickers } from './pickers/createDevicePickers';
 import { createServerServices, type ServerServices } from './server/createServerServices';
@@ -16,19 +18,22 @@ import { createDeviceSharing } from './sharing/createDeviceSharing';
 
 export function createDeviceServices(server: ServerServices = createServerServices()): Services {
   const files = createDeviceFileStore();
+  const hashing = createDeviceHashing();
   return {
     ...server,
     camera: createDeviceCamera(),
     files,
     fonts: createBundledFonts(files),
     haptics: createDeviceHaptics(),
-    hashing: createDeviceHashing(),
+    hashing,
     imageDecoder: createDeviceImageDecoder(),
     keyValue: createDeviceKeyValueStore(),
     mediaWorker: createMediaWorker(createWebViewHost()),
     motion: createDeviceMotion(),
+    network: createDeviceNetwork(),
     permissions: createDevicePermissions(),
     pickers: createDevicePickers(),
     sharing: createDeviceSharing(files),
+    createMediaStore: (client) => createBlobMediaStore(client, hashing),
   };
 }

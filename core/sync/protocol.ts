@@ -68,7 +68,10 @@ export interface SyncRequests {
   /** `lastSyncAt` is the last revision received, or 0. */
   syncPull: { readonly lastSyncAt: number };
   blobUpload: { readonly blobs: readonly TransferredBlob[] };
-  blobDownload: { readonly hashes: readonly string[]; readonly encoding: TransferredBlob['encoding'] };
+  blobDownload: {
+    readonly hashes: readonly string[];
+    readonly encoding: TransferredBlob['encoding'];
+  };
   assetPut: { readonly assetId: string; readonly index: AssetIndex };
   assetGet: { readonly assetId: string };
   assetRemove: { readonly assetId: string };

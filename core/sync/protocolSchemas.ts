@@ -31,9 +31,7 @@ export const serverRecordSchema = Joi.object({
 const encodingSchema = Joi.valid('utf8', 'base64');
 
 const blobsSchema = Joi.array()
-  .items(
-    Joi.object({ hash: hashSchema, encoding: encodingSchema, data: Joi.string() }),
-  )
+  .items(Joi.object({ hash: hashSchema, encoding: encodingSchema, data: Joi.string() }))
   .max(MAX_BATCH_BLOB_COUNT);
 
 const assetIndexSchema = Joi.object({
@@ -52,25 +50,27 @@ const refusedSchema = Joi.object({
   refusal: Joi.valid('projectLimit', 'folderTier', 'storageLimit'),
 });
 
-export const REQUEST_SCHEMAS: { [Name in SyncFunctionName]: Joi.ObjectSchema<SyncRequests[Name]> } =
-  {
-    syncPush: Joi.object({
-      ...ADDRESSED_RECORD_KEYS,
-      pushId: idSchema,
-      base: baseVersionSchema.allow(null),
-      updatedAt: timeSchema,
-      sentAt: timeSchema,
-    }).custom((request: PushRequest) => {
-      validateRecordValue(request);
-      return request;
-    }),
-    syncPull: Joi.object({ lastSyncAt: timeSchema }),
-    blobUpload: Joi.object({ blobs: blobsSchema.min(1).unique('hash') }),
-    blobDownload: Joi.object({ hashes: hashesSchema.min(1).max(MAX_BATCH_BLOB_COUNT), encoding: encodingSchema }),
-    assetPut: Joi.object({ assetId: hashSchema, index: assetIndexSchema }),
-    assetGet: Joi.object({ assetId: hashSchema }),
-    assetRemove: Joi.object({ assetId: hashSchema }),
-  };
+export const REQUEST_SCHEMAS: { [Name in SyncFunctionName]: Joi.AnySchema<SyncRequests[Name]> } = {
+  syncPush: Joi.object({
+    ...ADDRESSED_RECORD_KEYS,
+    pushId: idSchema,
+    base: baseVersionSchema.allow(null),
+    updatedAt: timeSchema,
+    sentAt: timeSchema,
+  }).custom((request: PushRequest) => {
+    validateRecordValue(request);
+    return request;
+  }),
+  syncPull: Joi.object({ lastSyncAt: timeSchema }),
+  blobUpload: Joi.object({ blobs: blobsSchema.min(1).unique('hash') }),
+  blobDownload: Joi.object({
+    hashes: hashesSchema.min(1).max(MAX_BATCH_BLOB_COUNT),
+    encoding: encodingSchema,
+  }),
+  assetPut: Joi.object({ assetId: hashSchema, index: assetIndexSchema }),
+  assetGet: Joi.object({ assetId: hashSchema }),
+  assetRemove: Joi.object({ assetId: hashSchema }),
+};
 
 export const REPLY_SCHEMAS: { [Name in SyncFunctionName]: Joi.Schema<SyncReplies[Name]> } = {
   syncPush: Joi.alternatives(

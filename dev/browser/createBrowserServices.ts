@@ -2,7 +2,10 @@ import { hashBytes } from '@/core/records/hashes';
 import { createEmulatorServices } from '@/dev/createEmulatorServices';
 import { createFakeBilling } from '@/dev/fakes/createFakeBilling';
 import { createFakeMotion } from '@/dev/fakes/createFakeMotion';
+import { createFakeMediaStore } from '@/dev/fakes/createFakeMediaStore';
 import { createBundledFonts } from '@/services/fonts/createBundledFonts';
+import type { Hashing } from '@/services/hashing/Hashing';
+import { createBlobMediaStore } from '@/services/media/createBlobMediaStore';
 import { createMediaWorker } from '@/services/mediaWorker/createMediaWorker';
 import type { Services } from '@/services/Services';
 
@@ -11,6 +14,7 @@ import { createBrowserCamera } from './createBrowserCamera';
 import { createBrowserFileStore } from './createBrowserFileStore';
 import { createBrowserImageDecoder } from './createBrowserImageDecoder';
 import { createBrowserKeyValueStore } from './createBrowserKeyValueStore';
+import { createBrowserNetwork } from './createBrowserNetwork';
 import { createBrowserPickers } from './createBrowserPickers';
 import { createBrowserSharing } from './createBrowserSharing';
 import { createIframeHost } from './createIframeHost';
@@ -26,22 +30,26 @@ export function createBrowserServices(): Services {
     fakeBilling,
     createAuth: createBrowserAuth,
   });
+  const hashing: Hashing = { computeSha256: async (bytes) => hashBytes(bytes) };
   return {
     ...server,
     camera: createBrowserCamera(motion, controls),
     files,
     fonts: createBundledFonts(files),
     haptics: { play: (feedback) => void controls.events.push(`haptics:${feedback}`) },
-    hashing: { computeSha256: async (bytes) => hashBytes(bytes) },
+    hashing,
     imageDecoder: createBrowserImageDecoder(),
     keyValue: createBrowserKeyValueStore(controls),
     mediaWorker: createMediaWorker(createIframeHost()),
     motion,
+    network: createBrowserNetwork(),
     permissions: {
       request: async (permission) => !controls.refusedPermissions.includes(permission),
       openSystemSettings: async () => void controls.events.push('permissions:openSystemSettings'),
     },
     pickers: createBrowserPickers(),
     sharing: createBrowserSharing(files),
+    createMediaStore: (client) =>
+      createFakeMediaStore(controls, createBlobMediaStore(client, hashing)),
   };
 }

@@ -1,12 +1,13 @@
 import type { FakeBillingState } from '@/dev/fakes/createFakeBilling';
 import type { FakeMotionState } from '@/dev/fakes/createFakeMotion';
+import type { MediaFaults } from '@/dev/fakes/createFakeMediaStore';
 import type { Permission } from '@/services/permissions/Permissions';
 
 /**
  * `window.plumbleafPreview` steers the browser's stand-ins. A test, or a developer in the console,
  * assigns its fields at any time. Fields assigned before the page loads override the defaults.
  */
-export interface PreviewControls extends FakeBillingState, FakeMotionState {
+export interface PreviewControls extends FakeBillingState, MediaFaults, FakeMotionState {
   refusedPermissions: Permission[];
   /** Makes the camera show one flat color. */
   isCameraCovered: boolean;
@@ -30,6 +31,8 @@ export function installPreviewControls(billingState: FakeBillingState): PreviewC
     hasMotionSensors: true,
     motionSamples: [],
     isStorageFull: false,
+    isMediaFailing: false,
+    mediaDelayMs: 0,
     events: [],
   };
   window.plumbleafPreview = Object.assign(billingState, defaults, window.plumbleafPreview);

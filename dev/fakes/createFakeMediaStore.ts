@@ -20,9 +20,13 @@ function createMemoryMediaStore(): MediaStore {
 }
 
 /** Delays or fails the calls to `backingStore`, which by default keeps its bytes in memory. */
-export function createFakeMediaStore(faults: MediaFaults, backingStore = createMemoryMediaStore()): MediaStore {
+export function createFakeMediaStore(
+  faults: MediaFaults,
+  backingStore = createMemoryMediaStore(),
+): MediaStore {
   async function applyFaults(): Promise<void> {
-    if (faults.mediaDelayMs > 0) await new Promise((resolve) => setTimeout(resolve, faults.mediaDelayMs));
+    if (faults.mediaDelayMs > 0)
+      await new Promise((resolve) => setTimeout(resolve, faults.mediaDelayMs));
     if (faults.isMediaFailing) throw new ApiError('unreachable');
   }
 

@@ -5,7 +5,13 @@ import { getRecordKey, isDeleted, type AddressedRecord } from '@/core/records/re
 import { MAX_ACCOUNT_BYTE_COUNT } from '@/core/sync/limits';
 import type { Tier } from '@/core/tiers/tiers';
 
-import type { AccountDocument, RecordDocument, SyncDatabase, SyncReader, SyncTransaction } from './SyncDatabase';
+import type {
+  AccountDocument,
+  RecordDocument,
+  SyncDatabase,
+  SyncReader,
+  SyncTransaction,
+} from './SyncDatabase';
 
 /** How long a blob or an asset is kept after its upload although nothing references it. */
 export const GRACE_PERIOD_MS = millisecondsInDay;

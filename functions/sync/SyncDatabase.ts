@@ -36,7 +36,10 @@ export type Collection = keyof Documents;
 
 export interface SyncReader {
   /** Returns the documents in the order of `ids`, with null for a missing one. */
-  getMany<Name extends Collection>(collection: Name, ids: readonly string[]): Promise<(Documents[Name] | null)[]>;
+  getMany<Name extends Collection>(
+    collection: Name,
+    ids: readonly string[],
+  ): Promise<(Documents[Name] | null)[]>;
   findRecordByPushId(pushId: string): Promise<RecordDocument | null>;
 }
 
@@ -48,7 +51,9 @@ export interface SyncTransaction extends SyncReader {
 
 /** One account's synced data. */
 export interface SyncDatabase extends SyncReader {
-  listDocuments<Name extends 'blobs' | 'assets'>(collection: Name): Promise<Map<string, Documents[Name]>>;
+  listDocuments<Name extends 'blobs' | 'assets'>(
+    collection: Name,
+  ): Promise<Map<string, Documents[Name]>>;
   /** In ascending order of revision. */
   listRecords(afterRevision: number, maxCount: number): Promise<RecordDocument[]>;
   /** Serializable. `task` may run more than once. */

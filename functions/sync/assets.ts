@@ -1,7 +1,12 @@
 import type { AssetIndex, SyncReplies, SyncRequests } from '@/core/sync/protocol';
 
 import { findMissingIds } from './blobs';
-import { AccountUpdate, DOCUMENT_OVERHEAD_BYTE_COUNT, readAccountDocument, type SyncAccount } from './SyncAccount';
+import {
+  AccountUpdate,
+  DOCUMENT_OVERHEAD_BYTE_COUNT,
+  readAccountDocument,
+  type SyncAccount,
+} from './SyncAccount';
 
 export function getIndexByteCount(index: AssetIndex): number {
   return DOCUMENT_OVERHEAD_BYTE_COUNT + JSON.stringify(index).length;
@@ -20,7 +25,8 @@ export async function putAsset(
     const update = await AccountUpdate.begin(transaction, now());
     update.requireNoSweepSince(checkedAccount);
     const [stored] = await transaction.getMany('assets', [assetId]);
-    const addedByteCount = getIndexByteCount(index) - (stored ? getIndexByteCount(stored.index) : 0);
+    const addedByteCount =
+      getIndexByteCount(index) - (stored ? getIndexByteCount(stored.index) : 0);
     if (!update.hasRoomFor(addedByteCount)) return { status: 'refused', refusal: 'storageLimit' };
     transaction.set('assets', assetId, { index, createdAt: update.now });
     update.addBytes(addedByteCount);

@@ -35,7 +35,9 @@ function decodeBlob({ hash, encoding, data }: TransferredBlob): Buffer {
   if (bytes.length > MAX_BLOB_BYTE_COUNT) throw new ApiError('tooLarge');
   const actualHash = createHash('sha256').update(bytes).digest('hex');
   if (actualHash !== hash) {
-    throw new ApiError('invalidRequest', undefined, { cause: `hash must be ${actualHash}, got ${hash}` });
+    throw new ApiError('invalidRequest', undefined, {
+      cause: `hash must be ${actualHash}, got ${hash}`,
+    });
   }
   return bytes;
 }

@@ -8,7 +8,12 @@ import { createId } from '@/utils/createId';
 import { getIndexByteCount } from './assets';
 import { createManifestReader } from './blobs';
 import { PAGE_RECORD_COUNT } from './pullRecords';
-import { AccountUpdate, GRACE_PERIOD_MS, readAccountDocument, type SyncAccount } from './SyncAccount';
+import {
+  AccountUpdate,
+  GRACE_PERIOD_MS,
+  readAccountDocument,
+  type SyncAccount,
+} from './SyncAccount';
 import type { RecordDocument, SyncDatabase } from './SyncDatabase';
 
 const SWEEP_BATCH_SIZE = 200;
@@ -21,7 +26,7 @@ interface Garbage {
 }
 
 async function* iterateRecords(database: SyncDatabase): AsyncGenerator<RecordDocument> {
-  for (let revision = 0; ; ) {
+  for (let revision = 0; ;) {
     const records = await database.listRecords(revision, PAGE_RECORD_COUNT);
     if (records.length === 0) return;
     yield* records;
@@ -65,8 +70,10 @@ async function listUnreferenced(database: SyncDatabase, cutoff: number): Promise
   const { blobHashes, assetIds } = await listAccountReferences(database);
   const garbage: Garbage[] = [];
   for (const [id, { index, createdAt }] of await database.listDocuments('assets')) {
-    if (assetIds.has(id) || createdAt > cutoff) index.partHashes.forEach((hash) => blobHashes.add(hash));
-    if (!assetIds.has(id)) garbage.push({ collection: 'assets', id, byteCount: getIndexByteCount(index), createdAt });
+    if (assetIds.has(id) || createdAt > cutoff)
+      index.partHashes.forEach((hash) => blobHashes.add(hash));
+    if (!assetIds.has(id))
+      garbage.push({ collection: 'assets', id, byteCount: getIndexByteCount(index), createdAt });
   }
   for (const [id, blob] of await database.listDocuments('blobs')) {
     if (!blobHashes.has(id)) garbage.push({ collection: 'blobs', id, ...blob });
@@ -110,7 +117,8 @@ export async function collectGarbage(account: SyncAccount): Promise<void> {
   await database.runTransaction(async (transaction) => {
     const update = await AccountUpdate.begin(transaction, now());
     // After a concurrent commit or upload, the run stays due.
-    if (update.previous.revision !== marked.revision || update.previous.byteCount !== byteCount) return;
+    if (update.previous.revision !== marked.revision || update.previous.byteCount !== byteCount)
+      return;
     const isInGracePeriod = unreferenced.some(({ createdAt }) => createdAt > cutoff);
     const collectAt = isInGracePeriod ? update.now + GRACE_PERIOD_MS : nextExpiry;
     update.commit({ collectAt: collectAt === Infinity ? null : collectAt });

@@ -9,7 +9,10 @@ function encodeDocument(collection: Collection, document: DocumentData): Documen
   return { ...document, value: gzipSync(JSON.stringify(document.value)) };
 }
 
-function decodeDocument<Name extends Collection>(collection: Name, data: DocumentData): Documents[Name] {
+function decodeDocument<Name extends Collection>(
+  collection: Name,
+  data: DocumentData,
+): Documents[Name] {
   if (collection !== 'records') return data as Documents[Name];
   return { ...data, value: JSON.parse(gunzipSync(data.value).toString()) } as Documents[Name];
 }
@@ -37,7 +40,9 @@ export function createFirestoreDatabase(user: DocumentReference): SyncDatabase {
     ...createReader(user),
     async listDocuments(collection) {
       const { docs } = await user.collection(collection).get();
-      return new Map(docs.map((snapshot) => [snapshot.id, decodeDocument(collection, snapshot.data())]));
+      return new Map(
+        docs.map((snapshot) => [snapshot.id, decodeDocument(collection, snapshot.data())]),
+      );
     },
     async listRecords(afterRevision, maxCount) {
       const query = user.collection('records').orderBy('revision').startAfter(afterRevision);
@@ -49,7 +54,10 @@ export function createFirestoreDatabase(user: DocumentReference): SyncDatabase {
         task({
           ...createReader(user, transaction),
           set: (collection, id, document) =>
-            transaction.set(user.collection(collection).doc(id), encodeDocument(collection, document)),
+            transaction.set(
+              user.collection(collection).doc(id),
+              encodeDocument(collection, document),
+            ),
           delete: (collection, id) => transaction.delete(user.collection(collection).doc(id)),
         }),
       ),

@@ -3,7 +3,7 @@ import { error as logError } from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import { MAX_REQUEST_BYTE_COUNT } from '@/core/sync/limits';
-import type { SyncFunctionName } from '@/core/sync/protocol';
+import type { SyncFunctionName, SyncRequests } from '@/core/sync/protocol';
 import { REQUEST_SCHEMAS } from '@/core/sync/protocolSchemas';
 import { getUserDocument } from '@/functions/account/getUserDocument';
 import { readTier } from '@/functions/billing/userPlan';
@@ -25,8 +25,11 @@ function getSyncAccount(dependencies: SyncDependencies, userId: string): SyncAcc
   };
 }
 
-function createSyncEndpoint<Name extends SyncFunctionName>(dependencies: Dependencies, name: Name): HttpsFunction {
-  return createEndpoint(dependencies, {
+function createSyncEndpoint<Name extends SyncFunctionName>(
+  dependencies: Dependencies,
+  name: Name,
+): HttpsFunction {
+  return createEndpoint<SyncRequests[Name]>(dependencies, {
     schema: REQUEST_SCHEMAS[name],
     maxBodyBytes: MAX_REQUEST_BYTE_COUNT,
     options: { memory: '1GiB', concurrency: 20, timeoutSeconds: 120 },
@@ -37,7 +40,11 @@ function createSyncEndpoint<Name extends SyncFunctionName>(dependencies: Depende
 /** The longest overdue account comes first, so a run that times out continues in the next one. */
 export async function collectDueAccounts(dependencies: SyncDependencies): Promise<void> {
   const { firestore, now } = dependencies;
-  const { docs } = await firestore.collectionGroup('sync').where('collectAt', '<=', now()).select().get();
+  const { docs } = await firestore
+    .collectionGroup('sync')
+    .where('collectAt', '<=', now())
+    .select()
+    .get();
   for (const { ref } of docs) {
     await collectGarbage(getSyncAccount(dependencies, ref.parent.parent!.id)).catch(logError);
   }

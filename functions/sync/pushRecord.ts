@@ -6,7 +6,12 @@ import type { PushRequest, PushResult, SyncReplies } from '@/core/sync/protocol'
 
 import { createManifestReader, findMissingIds } from './blobs';
 import { resolveConflict, type PushedRecord } from './resolveConflict';
-import { AccountUpdate, getRecordByteCount, readAccountDocument, type SyncAccount } from './SyncAccount';
+import {
+  AccountUpdate,
+  getRecordByteCount,
+  readAccountDocument,
+  type SyncAccount,
+} from './SyncAccount';
 import type { RecordDocument, SyncReader } from './SyncDatabase';
 import { correctFolderId, findTierRefusal, isConflict } from './tierRules';
 
@@ -14,7 +19,10 @@ import { correctFolderId, findTierRefusal, isConflict } from './tierRules';
 const RESULT_LIFETIME_MS = 180 * millisecondsInDay;
 
 /** Returns the record's value without the sheets that `other` has too. */
-function omitSharedSheets(value: RecordDocument['value'], other: RecordDocument['value']): object | null {
+function omitSharedSheets(
+  value: RecordDocument['value'],
+  other: RecordDocument['value'],
+): object | null {
   const sharedEntries = new Set(other?.sheets.map((entry) => JSON.stringify(entry)));
   const isChanged = (entry: object): boolean => !sharedEntries.has(JSON.stringify(entry));
   return value && { ...value, sheets: value.sheets.filter(isChanged) };
@@ -65,7 +73,11 @@ export async function pushRecord(
   // The transaction decides again. Refusing here spares the upload.
   const earlyRefusal = findTierRefusal(tier, checkedAccount, push, checkedRecord);
   if (earlyRefusal) return { status: 'refused', refusal: earlyRefusal };
-  const { hashes, missingAssetIds } = await findMissingReferences(database, push.value, checkedRecord?.value ?? null);
+  const { hashes, missingAssetIds } = await findMissingReferences(
+    database,
+    push.value,
+    checkedRecord?.value ?? null,
+  );
   if (hashes.length > 0) return { status: 'missingBlobs', hashes };
 
   return database.runTransaction(async (transaction) => {
@@ -77,10 +89,12 @@ export async function pushRecord(
     const refusal = findTierRefusal(tier, update.previous, push, stored);
     if (refusal) return { status: 'refused', refusal };
     const hasConflict = stored !== null && isConflict(push, stored);
-    const addedByteCount = getRecordByteCount(push) - (hasConflict ? 0 : getRecordByteCount(stored));
+    const addedByteCount =
+      getRecordByteCount(push) - (hasConflict ? 0 : getRecordByteCount(stored));
     // Deleting is how a full account frees space.
     const isFreeingSpace = stored !== null && !isDeleted(stored) && isDeleted(push);
-    if (!isFreeingSpace && !update.hasRoomFor(addedByteCount)) return { status: 'refused', refusal: 'storageLimit' };
+    if (!isFreeingSpace && !update.hasRoomFor(addedByteCount))
+      return { status: 'refused', refusal: 'storageLimit' };
 
     const correction = correctFolderId(tier, push, stored);
     const pushed = createPushedRecord(push, correction, receivedAt);
@@ -88,7 +102,10 @@ export async function pushRecord(
       ? await resolveConflict(update, pushed, push.base, stored)
       : { revision: update.writeRecord(pushed, stored), conflictCopyId: null };
     const result: PushResult = { status: 'stored', ...outcome, ...correction, missingAssetIds };
-    transaction.set('pushes', push.pushId, { result, deleteAt: new Date(update.now + RESULT_LIFETIME_MS) });
+    transaction.set('pushes', push.pushId, {
+      result,
+      deleteAt: new Date(update.now + RESULT_LIFETIME_MS),
+    });
     update.commit();
     return result;
   });

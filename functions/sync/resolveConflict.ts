@@ -32,7 +32,8 @@ export async function resolveConflict(
   }
   // A copy that holds the version which the push continues is superseded by it. Reusing that copy
   // leaves one, however long two devices keep editing at once.
-  const supersededCopy = base && (await update.transaction.findRecordByPushId(getCopyPushId(base.pushId)));
+  const supersededCopy =
+    base && (await update.transaction.findRecordByPushId(getCopyPushId(base.pushId)));
   const isPushNewer = pushed.updatedAt > stored.updatedAt;
   const revision = isPushNewer ? update.writeRecord(pushed, stored) : (base?.revision ?? 0);
 
@@ -40,6 +41,9 @@ export async function resolveConflict(
   if (value === null) return { revision, conflictCopyId: null };
   const id = supersededCopy?.id ?? createId();
   const copy = { kind, id, updatedAt, value: createConflictCopy(kind, value, id) };
-  update.writeRecord({ ...copy, pushId: getCopyPushId(pushId), isConflictCopy: true }, supersededCopy);
+  update.writeRecord(
+    { ...copy, pushId: getCopyPushId(pushId), isConflictCopy: true },
+    supersededCopy,
+  );
   return { revision, conflictCopyId: id };
 }

@@ -7,7 +7,10 @@ import { pushRecord } from './pushRecord';
 import type { SyncAccount } from './SyncAccount';
 
 export const SYNC_HANDLERS: {
-  [Name in SyncFunctionName]: (account: SyncAccount, request: SyncRequests[Name]) => Promise<SyncReplies[Name]>;
+  [Name in SyncFunctionName]: (
+    account: SyncAccount,
+    request: SyncRequests[Name],
+  ) => Promise<SyncReplies[Name]>;
 } = {
   syncPush: pushRecord,
   syncPull: pullRecords,

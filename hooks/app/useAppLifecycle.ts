@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { useSyncTriggers } from '@/hooks/sync/useSyncTriggers';
+
 import type { App } from './useApp';
 
 /**
@@ -9,6 +11,7 @@ import type { App } from './useApp';
  */
 export function useAppLifecycle(app: App): void {
   const { library, refreshEntitlement, services, sessions, feedback } = app;
+  useSyncTriggers(app);
 
   useEffect(
     () =>

@@ -43,6 +43,8 @@ export class CanvasController implements CanvasSession {
   readonly viewport: SharedValue<Viewport>;
   private readonly presenter: CanvasPresenter;
   private readonly toolHost: ToolHost;
+  /** After this call, commits are no longer saved. */
+  readonly stopAutosave: () => void;
   private readonly unsubscribeFromSettings: () => void;
   private readonly unsubscribeFromTier: () => void;
 
@@ -67,7 +69,7 @@ export class CanvasController implements CanvasSession {
       this.toolHost.getPreview(),
     );
 
-    editor.subscribeToCommits(() => {
+    this.stopAutosave = editor.subscribeToCommits(() => {
       app.library.scheduleSave(projectId, editor.sheet);
       this.publishReadout();
     });
@@ -164,6 +166,12 @@ export class CanvasController implements CanvasSession {
         return this.app.settingsStore.setState({ hasUsedStylus: true });
     }
   };
+
+  /** True from a touch until its stroke has been committed. */
+  isGestureActive(): boolean {
+    const { gesture, liveStrokes } = this.frameState;
+    return gesture.get().router.mode !== 'idle' || liveStrokes.get().length > 0;
+  }
 
   dispose(): void {
     this.toolHost.cancel();

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useApp } from '@/hooks/app/useApp';
 import { getErrorMessage } from '@/utils/UserFacingError';
@@ -13,7 +14,10 @@ export type OpenSheet =
 
 const LOADING: OpenSheet = { status: 'loading' };
 
-/** Loads a sheet for editing, and saves what is pending when the canvas closes. */
+/**
+ * Loads a sheet for editing, loads it again when sync replaces it, and saves what is pending when
+ * the canvas closes.
+ */
 export function useOpenSheet(projectId: string, sheetId: string): OpenSheet {
   const app = useApp();
   const [attemptCount, setAttemptCount] = useState(0);
@@ -22,6 +26,16 @@ export function useOpenSheet(projectId: string, sheetId: string): OpenSheet {
   useEffect(() => {
     let controller: CanvasController | null = null;
     let isClosed = false;
+    const unregister = app.library.registerEditor({
+      projectId,
+      sheetId,
+      isIdle: () => controller?.isGestureActive() === false && !Keyboard.isVisible(),
+      reload() {
+        controller?.stopAutosave();
+        setAttemptCount(attemptCount + 1);
+        app.feedback.showMessage({ text: 'Updated with changes from another device.' });
+      },
+    });
     app.library
       .loadSheet(projectId, sheetId)
       .then((sheet) => {
@@ -36,6 +50,7 @@ export function useOpenSheet(projectId: string, sheetId: string): OpenSheet {
       });
     return () => {
       isClosed = true;
+      unregister();
       controller?.dispose();
       setOpenSheet(LOADING);
       void app.library.flushPendingSaves();

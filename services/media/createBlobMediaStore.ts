@@ -52,7 +52,9 @@ export function createBlobMediaStore(client: SyncClient, hashing: Hashing): Medi
         if (reply.status === 'stored') return assetId;
         for (const hash of reply.hashes) {
           const data = await runInSlices(encodeBase64(parts[partHashes.indexOf(hash)]));
-          await client.callFunction('blobUpload', () => ({ blobs: [{ hash, encoding: 'base64', data }] }));
+          await client.callFunction('blobUpload', () => ({
+            blobs: [{ hash, encoding: 'base64', data }],
+          }));
         }
       }
     },
@@ -63,7 +65,10 @@ export function createBlobMediaStore(client: SyncClient, hashing: Hashing): Medi
       const bytes = new Uint8Array(index.byteCount);
       let offset = 0;
       for (const hash of index.partHashes) {
-        const { blobs } = await client.callFunction('blobDownload', () => ({ hashes: [hash], encoding: 'base64' }));
+        const { blobs } = await client.callFunction('blobDownload', () => ({
+          hashes: [hash],
+          encoding: 'base64',
+        }));
         if (blobs.length === 0) throw new ApiError('notFound');
         offset = await runInSlices(decodeBase64(blobs[0].data, bytes, offset));
       }

@@ -9,7 +9,10 @@ export class RefusedError extends Error {
   }
 }
 
-export type AcceptedReply<Name extends SyncFunctionName> = Exclude<SyncReplies[Name], { status: 'refused' }>;
+export type AcceptedReply<Name extends SyncFunctionName> = Exclude<
+  SyncReplies[Name],
+  { status: 'refused' }
+>;
 
 /** The sync functions of one account. */
 export interface SyncClient {

@@ -9,7 +9,10 @@ import { RefusedError, type AcceptedReply, type SyncClient } from './SyncClient'
 /** A batch of 1 MB at 70 kbit/s. */
 const TRANSFER_TIMEOUT_MS = 120_000;
 
-function parseReply<Name extends SyncFunctionName>(name: Name, reply: unknown): AcceptedReply<Name> {
+function parseReply<Name extends SyncFunctionName>(
+  name: Name,
+  reply: unknown,
+): AcceptedReply<Name> {
   // A newer server may add keys.
   const { error, value } = REPLY_SCHEMAS[name].validate(reply, {
     presence: 'required',

@@ -4,14 +4,18 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { validateRecord } from '@/core/records/recordText';
 import type { User } from '@/services/auth/Authentication';
+import { SIGNED_OUT_NAMESPACE } from '@/storage/projects/LibraryContext';
 import { MutableRecord, type RecordFormat } from '@/storage/records/MutableRecord';
+import { moveWork } from '@/storage/sync/moveWork';
 import { createTaskQueue } from '@/utils/createTaskQueue';
 
-import { openSession, SIGNED_OUT_NAMESPACE, type Session, type SessionServices } from './Session';
+import { openSession, type Session, type SessionServices } from './Session';
 
 export interface SessionState {
   readonly user: User | null;
   readonly session: Session;
+  /** Some signed-out work could not be moved into the account. The next launch tries again. */
+  readonly hasUnmovedWork?: boolean;
 }
 
 interface SignInRecord {
@@ -91,7 +95,19 @@ export class SessionManager {
       session.activate();
     }
     await this.updateRecord({ user });
-    this.store.setState({ user, session });
+    const hasUnmovedWork = user !== null && !(await this.moveSignedOutWork(session));
+    this.store.setState({ user, session, hasUnmovedWork });
+  }
+
+  /** Resolves to whether it completed. Firebase reports the user at each launch, which resumes it. */
+  private async moveSignedOutWork(target: Session): Promise<boolean> {
+    try {
+      const source = await this.getSession(SIGNED_OUT_NAMESPACE);
+      await moveWork(source.library.context, target.library.context);
+      return true;
+    } catch {
+      return false;
+    }
   }
 
   private async getSession(namespace: string): Promise<Session> {

@@ -8,7 +8,7 @@ import { hasUnsyncedEdits } from '@/storage/records/LocalRecord';
 import { throwIfAborted } from '@/utils/runInSlices';
 import { getErrorMessage } from '@/utils/UserFacingError';
 
-import { downloadAsset, uploadAsset } from './assetTransfer';
+import { downloadAsset, listMissingAssetIds, uploadAsset } from './assetTransfer';
 import { applyPulledRecord, pullRecords } from './pullRecords';
 import { pushRecord } from './pushRecord';
 import { RetryLoop } from './RetryLoop';
@@ -36,9 +36,16 @@ export class SyncEngine {
   private readonly blockers = new Map<string, SyncBlocker>();
   /** By record key or asset id: until when a blocked item is skipped. */
   private readonly retryTimes = new Map<string, number>();
-  private readonly failures: Record<'records' | 'assets', string | null> = { records: null, assets: null };
-  private readonly recordLoop = this.createLoop('records', (remote, signal) => this.syncRecords(remote, signal));
-  private readonly assetLoop = this.createLoop('assets', (remote, signal) => this.syncAssets(remote, signal));
+  private readonly failures: Record<'records' | 'assets', string | null> = {
+    records: null,
+    assets: null,
+  };
+  private readonly recordLoop = this.createLoop('records', (remote, signal) =>
+    this.syncRecords(remote, signal),
+  );
+  private readonly assetLoop = this.createLoop('assets', (remote, signal) =>
+    this.syncAssets(remote, signal),
+  );
 
   /** `remote` is null for signed-out work. */
   constructor(
@@ -93,14 +100,18 @@ export class SyncEngine {
   private async syncRecords({ client }: SyncRemote, signal: AbortSignal): Promise<void> {
     const { context } = this;
     // Deletions go first, since they make room under the project limit.
-    const unsynced = [...context.syncQueue.outbox.getValues(), ...context.records.table.getValues().filter(hasUnsyncedEdits)]
-      .sort((first, second) => Number(isDeleted(second)) - Number(isDeleted(first)));
+    const unsynced = [
+      ...context.syncQueue.outbox.getValues(),
+      ...context.records.table.getValues().filter(hasUnsyncedEdits),
+    ].sort((first, second) => Number(isDeleted(second)) - Number(isDeleted(first)));
     for (const key of new Set(unsynced.map(getRecordKey))) {
       await this.transfer(key, signal, () => pushRecord(context, client, key));
     }
     await pullRecords(context, client);
     for (const pulled of context.syncQueue.inbox.getValues()) {
-      await this.transfer(getRecordKey(pulled), signal, () => applyPulledRecord(context, client, pulled));
+      await this.transfer(getRecordKey(pulled), signal, () =>
+        applyPulledRecord(context, client, pulled),
+      );
     }
     await this.findMissingAssets();
     this.store.setState({ completedAt: context.now() });
@@ -113,25 +124,26 @@ export class SyncEngine {
       await this.transfer(assetId, signal, () => uploadAsset(context, mediaStore, assetId));
     }
     for (const assetId of await this.findMissingAssets()) {
-      await this.transfer(assetId, signal, () => downloadAsset(context, mediaStore, assetId, signal));
+      await this.transfer(assetId, signal, () =>
+        downloadAsset(context, mediaStore, assetId, signal),
+      );
       await this.findMissingAssets();
     }
   }
 
   private async findMissingAssets(): Promise<ReadonlySet<string>> {
-    const { assets, records } = this.context;
-    const { assetIds } = await this.context.listAvailableReferences(records.table.getValues());
-    const missingAssetIds = new Set<string>();
-    for (const assetId of assetIds) {
-      if (!(await assets.isPresent(assetId))) missingAssetIds.add(assetId);
-    }
+    const missingAssetIds = await listMissingAssetIds(this.context);
     this.store.setState({ missingAssetIds });
     this.publishState();
     return missingAssetIds;
   }
 
   /** A failure that concerns only `item` blocks it, and the run continues with the others. */
-  private async transfer(item: string, signal: AbortSignal, task: () => Promise<void>): Promise<void> {
+  private async transfer(
+    item: string,
+    signal: AbortSignal,
+    task: () => Promise<void>,
+  ): Promise<void> {
     throwIfAborted(signal);
     if (this.context.now() < (this.retryTimes.get(item) ?? 0)) return;
     this.transfers.add(item);
@@ -154,10 +166,16 @@ export class SyncEngine {
     const { missingAssetIds } = this.store.getState();
     const failure = failures.records ?? failures.assets;
     // While attempts fail, a retry does not turn "Waiting to sync" into "Syncing".
-    const activity = { blockers, missingAssetIds, transfers: failure ? new Set<string>() : this.transfers };
+    const activity = {
+      blockers,
+      missingAssetIds,
+      transfers: failure ? new Set<string>() : this.transfers,
+    };
     const statuses = context.records.table.getValues().flatMap((record) => {
       if (record.value === null && !hasUnsyncedEdits(record)) return [];
-      return [[getRecordKey(record), this.remote ? getSyncStatus(context, activity, record) : 'local']];
+      return [
+        [getRecordKey(record), this.remote ? getSyncStatus(context, activity, record) : 'local'],
+      ];
     });
     this.store.setState({ statuses: Object.fromEntries(statuses), failure });
   }

@@ -52,7 +52,8 @@ export function getSyncStatus(
   const key = getRecordKey(record);
   const assetIds = getRecordAssetIds(record);
   const uploads = assetIds.filter((assetId) => syncQueue.uploads.get(assetId));
-  const pending = hasUnsyncedEdits(record) || syncQueue.inbox.get(key) ? [key, ...uploads] : uploads;
+  const pending =
+    hasUnsyncedEdits(record) || syncQueue.inbox.get(key) ? [key, ...uploads] : uploads;
 
   const [blocker] = pending.flatMap((item) => blockers.get(item) ?? []);
   if (blocker) return blocker;

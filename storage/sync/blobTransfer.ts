@@ -11,12 +11,19 @@ async function hasHash({ hashing }: LibraryContext, text: string, hash: string):
 }
 
 /** Resolves to null for a blob that is missing, or that an interrupted write has torn. */
-export async function readVerifiedBlob(context: LibraryContext, hash: string): Promise<string | null> {
+export async function readVerifiedBlob(
+  context: LibraryContext,
+  hash: string,
+): Promise<string | null> {
   const text = await context.blobs.readText(hash);
   return text !== null && (await hasHash(context, text, hash)) ? text : null;
 }
 
-export async function uploadBlobs(context: LibraryContext, client: SyncClient, hashes: readonly string[]): Promise<void> {
+export async function uploadBlobs(
+  context: LibraryContext,
+  client: SyncClient,
+  hashes: readonly string[],
+): Promise<void> {
   let blobs: TransferredBlob[] = [];
   let byteCount = 0;
   for (const [index, hash] of hashes.entries()) {
@@ -33,10 +40,15 @@ export async function uploadBlobs(context: LibraryContext, client: SyncClient, h
 }
 
 /** Makes the blobs present and intact. Resolves to false when the server no longer has one. */
-export async function downloadBlobs(context: LibraryContext, client: SyncClient, hashes: readonly string[]): Promise<boolean> {
+export async function downloadBlobs(
+  context: LibraryContext,
+  client: SyncClient,
+  hashes: readonly string[],
+): Promise<boolean> {
   const missingHashes = new Set<string>();
   for (const hash of hashes) {
-    const isPresent = context.blobs.isIntact(hash) || (await readVerifiedBlob(context, hash)) !== null;
+    const isPresent =
+      context.blobs.isIntact(hash) || (await readVerifiedBlob(context, hash)) !== null;
     if (!isPresent) missingHashes.add(hash);
   }
   while (missingHashes.size > 0) {

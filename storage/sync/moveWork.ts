@@ -3,7 +3,11 @@ import type { LocalRecord } from '@/storage/records/LocalRecord';
 
 import { readVerifiedBlob } from './blobTransfer';
 
-async function copyContent(source: LibraryContext, target: LibraryContext, record: LocalRecord): Promise<void> {
+async function copyContent(
+  source: LibraryContext,
+  target: LibraryContext,
+  record: LocalRecord,
+): Promise<void> {
   const { blobHashes, assetIds } = await source.listAvailableReferences(record);
   for (const hash of blobHashes) {
     const text = await readVerifiedBlob(source, hash);

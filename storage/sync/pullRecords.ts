@@ -13,7 +13,10 @@ function isOutdated({ records }: LibraryContext, pulled: ServerRecord): boolean 
 }
 
 /** Edits are pushed first, and the server then keeps both versions. */
-function hasLocalEdits({ records, syncQueue, autosaver }: LibraryContext, pulled: ServerRecord): boolean {
+function hasLocalEdits(
+  { records, syncQueue, autosaver }: LibraryContext,
+  pulled: ServerRecord,
+): boolean {
   const record = records.find(pulled);
   return (
     (record !== null && hasUnsyncedEdits(record)) ||
@@ -26,7 +29,9 @@ function hasLocalEdits({ records, syncQueue, autosaver }: LibraryContext, pulled
 export async function pullRecords(context: LibraryContext, client: SyncClient): Promise<void> {
   const { syncQueue } = context;
   for (;;) {
-    const { records, hasMore } = await client.callFunction('syncPull', () => ({ lastSyncAt: syncQueue.lastSyncAt }));
+    const { records, hasMore } = await client.callFunction('syncPull', () => ({
+      lastSyncAt: syncQueue.lastSyncAt,
+    }));
     if (records.length === 0) return;
     await context.runExclusive(async () => {
       for (const record of records) {
@@ -39,10 +44,18 @@ export async function pullRecords(context: LibraryContext, client: SyncClient): 
 }
 
 /** Resolves to false when the server has collected a blob, so a newer version is on its way. */
-async function downloadContent(context: LibraryContext, client: SyncClient, pulled: ServerRecord): Promise<boolean> {
+async function downloadContent(
+  context: LibraryContext,
+  client: SyncClient,
+  pulled: ServerRecord,
+): Promise<boolean> {
   const current = await context.listAvailableReferences(context.records.find(pulled));
   const download = (hashes: Iterable<string>): Promise<boolean> =>
-    downloadBlobs(context, client, [...hashes].filter((hash) => !current.blobHashes.has(hash)));
+    downloadBlobs(
+      context,
+      client,
+      [...hashes].filter((hash) => !current.blobHashes.has(hash)),
+    );
 
   // One batch for all sheets, where following each manifest would take a request for each.
   if (!(await download(listManifestHashes(pulled.value)))) return false;
@@ -66,7 +79,11 @@ async function replaceRecord(context: LibraryContext, pulled: ServerRecord): Pro
 }
 
 /** Applies an inbox entry once its blobs have arrived, or leaves it for a later attempt. */
-export async function applyPulledRecord(context: LibraryContext, client: SyncClient, pulled: ServerRecord): Promise<void> {
+export async function applyPulledRecord(
+  context: LibraryContext,
+  client: SyncClient,
+  pulled: ServerRecord,
+): Promise<void> {
   const removeEntry = (): Promise<void> => context.syncQueue.inbox.remove(getRecordKey(pulled));
   if (isOutdated(context, pulled)) return context.runExclusive(removeEntry);
   if (hasLocalEdits(context, pulled)) return;

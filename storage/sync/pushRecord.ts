@@ -8,23 +8,38 @@ import { uploadBlobs } from './blobTransfer';
 import { getSyncBlocker } from './syncErrors';
 
 /** Resolves to the unanswered push, or else stores a new one if the record has unsynced edits. */
-function preparePush({ records, syncQueue: { outbox } }: LibraryContext, key: string): Promise<LocalRecord | null> {
+function preparePush(
+  { records, syncQueue: { outbox } }: LibraryContext,
+  key: string,
+): Promise<LocalRecord | null> {
   const record = records.table.get(key);
   const unansweredPush = outbox.get(key);
-  if (unansweredPush || !record || !hasUnsyncedEdits(record)) return Promise.resolve(unansweredPush);
+  if (unansweredPush || !record || !hasUnsyncedEdits(record))
+    return Promise.resolve(unansweredPush);
   return outbox.write(key, record).then(() => record);
 }
 
-async function sendPush(context: LibraryContext, client: SyncClient, push: LocalRecord): Promise<PushResult> {
+async function sendPush(
+  context: LibraryContext,
+  client: SyncClient,
+  push: LocalRecord,
+): Promise<PushResult> {
   const { isConflictCopy, ...request } = push;
   for (;;) {
-    const reply = await client.callFunction('syncPush', () => ({ ...request, sentAt: context.now() }));
+    const reply = await client.callFunction('syncPush', () => ({
+      ...request,
+      sentAt: context.now(),
+    }));
     if (reply.status === 'stored') return reply;
     await uploadBlobs(context, client, reply.hashes);
   }
 }
 
-function correctFolder(record: LocalRecord, push: LocalRecord, { folderId }: PushResult): LocalRecord['value'] {
+function correctFolder(
+  record: LocalRecord,
+  push: LocalRecord,
+  { folderId }: PushResult,
+): LocalRecord['value'] {
   const snapshot = getProjectSnapshot(record);
   if (folderId === undefined || !snapshot) return record.value;
   const corrected = { ...snapshot, folderId };
@@ -32,7 +47,11 @@ function correctFolder(record: LocalRecord, push: LocalRecord, { folderId }: Pus
 }
 
 /** The outbox entry goes last. After an interruption the push is repeated, with the same result. */
-async function completePush({ records, syncQueue }: LibraryContext, push: LocalRecord, result: PushResult): Promise<void> {
+async function completePush(
+  { records, syncQueue }: LibraryContext,
+  push: LocalRecord,
+  result: PushResult,
+): Promise<void> {
   for (const assetId of result.missingAssetIds) await syncQueue.uploads.write(assetId, assetId);
   const record = records.find(push);
   if (record) {
@@ -43,7 +62,11 @@ async function completePush({ records, syncQueue }: LibraryContext, push: LocalR
 }
 
 /** Repeats an unanswered push, then pushes the edits made since. */
-export async function pushRecord(context: LibraryContext, client: SyncClient, key: string): Promise<void> {
+export async function pushRecord(
+  context: LibraryContext,
+  client: SyncClient,
+  key: string,
+): Promise<void> {
   const pushCount = context.syncQueue.outbox.get(key) ? 2 : 1;
   for (let index = 0; index < pushCount; index++) {
     const push = await context.runExclusive(() => preparePush(context, key));
@@ -53,7 +76,8 @@ export async function pushRecord(context: LibraryContext, client: SyncClient, ke
       await context.runExclusive(() => completePush(context, push, result));
     } catch (error) {
       // The server has not stored this push, so a later edit may take its place.
-      if (getSyncBlocker(error)) await context.runExclusive(() => context.syncQueue.outbox.remove(key));
+      if (getSyncBlocker(error))
+        await context.runExclusive(() => context.syncQueue.outbox.remove(key));
       throw error;
     }
   }

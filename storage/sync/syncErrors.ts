@@ -10,6 +10,7 @@ export type SyncBlocker = Refusal | 'newerVersion' | 'invalid';
 export function getSyncBlocker(error: unknown): SyncBlocker | null {
   if (error instanceof RefusedError) return error.refusal;
   if (error instanceof NewerVersionError) return 'newerVersion';
-  const isRejected = error instanceof ApiError && ['invalidRequest', 'tooLarge'].includes(error.code);
+  const isRejected =
+    error instanceof ApiError && ['invalidRequest', 'tooLarge'].includes(error.code);
   return isRejected || error instanceof CorruptRecordError ? 'invalid' : null;
 }
