@@ -1,5 +1,5 @@
 import type { ElementBase } from './elements';
-import type { SheetPoint } from './geometry';
+import type { Point, SheetPoint } from './geometry';
 import type { FontName } from './primitives';
 
 /**
@@ -44,4 +44,26 @@ export interface Stamp extends ElementBase {
   readonly center: SheetPoint;
   readonly angleRadians: number;
   readonly textSizeMm: number;
+}
+
+/** From and to, in sheet pixels from the start of a wall. */
+export type Opening = readonly [from: number, to: number];
+
+export interface Wall {
+  /** The reading: from the start of the wall's inside face to its end. */
+  readonly vector: Point;
+  /** What the eraser has removed, in order and without overlaps. */
+  readonly openings: readonly Opening[];
+}
+
+/** A chain of measured walls. Its corners, its area and whether it is closed are derived. */
+export interface Room extends ElementBase {
+  readonly kind: 'room';
+  readonly name: string;
+  readonly start: SheetPoint;
+  readonly walls: readonly Wall[];
+  readonly wallThicknessPx: number;
+  readonly textSizeMm: number;
+  /** Whether the user has chosen to share a small closing error among the walls. */
+  readonly isErrorAccepted: boolean;
 }

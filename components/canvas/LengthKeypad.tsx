@@ -1,16 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { formatLength } from '@/core/units/formatLength';
-import { getEntryText, type LengthEntry } from '@/core/units/lengthEntry';
-import { LENGTH_ERROR_MESSAGES, parseLength } from '@/core/units/parseLength';
-import { useCanvasLayout } from '@/hooks/canvas/useCanvasLayout';
+import { getEntryText } from '@/core/units/lengthEntry';
+import { useLengthEntry } from '@/hooks/canvas/useLengthEntry';
 import type { Units } from '@/types/units';
-import { getErrorMessage } from '@/utils/UserFacingError';
 
+import { EntryDisplay } from './EntryDisplay';
 import { LengthKeys } from './LengthKeys';
 
 interface LengthKeypadProps {
@@ -29,83 +28,36 @@ interface LengthKeypadProps {
 /** Takes a real length without the system keyboard, which would cover the drawing. */
 export function LengthKeypad(props: LengthKeypadProps): ReactElement {
   const { label, units, currentValue = 0, result, submitLabel, onSubmit } = props;
-  const [entry, setEntry] = useState<LengthEntry>({ text: '', units });
-  const [error, setError] = useState<string | null>(null);
-  const isShort = useCanvasLayout().form === 'landscape';
-  const text = getEntryText(entry);
-  const parsed = parseLength(text, units);
+  const { entry, value, error, setEntry, submitLength } = useLengthEntry(units);
   const placeholder = currentValue > 0 ? formatLength(currentValue, units) : `0 ${entry.units}`;
-
-  async function submitLength(): Promise<void> {
-    if ('error' in parsed) return setError(LENGTH_ERROR_MESSAGES[parsed.error]);
-    try {
-      await onSubmit(parsed.value);
-    } catch (cause) {
-      setError(getErrorMessage(cause, "Couldn't use this length."));
-    }
-  }
 
   return (
     <View style={styles.keypad}>
-      <View
-        style={[styles.display, isShort && styles.shortDisplay, error !== null && styles.invalid]}
+      <EntryDisplay
+        label={label}
+        text={getEntryText(entry)}
+        placeholder={placeholder}
+        error={error}
       >
-        <View style={styles.entry}>
-          <AppText
-            role={error ? 'alert' : undefined}
-            variant="caption"
-            color={error ? 'error' : 'textMuted'}
-          >
-            {error ?? label}
-          </AppText>
-          <AppText
-            aria-live="polite"
-            variant="readout"
-            color={text ? 'text' : 'textMuted'}
-            style={styles.value}
-          >
-            {text || placeholder}
-          </AppText>
-        </View>
-        {result && 'value' in parsed && (
+        {result && value !== null && (
           <View style={styles.result}>
             <AppText variant="caption" color="textMuted">
               {result.label}
             </AppText>
             <AppText variant="readout" color="measurement" style={styles.resultValue}>
-              {result.format(parsed.value)}
+              {result.format(value)}
             </AppText>
           </View>
         )}
-      </View>
-      <LengthKeys
-        entry={entry}
-        onChange={(nextEntry) => {
-          setEntry(nextEntry);
-          setError(null);
-        }}
-      />
-      <Button label={submitLabel} onPress={submitLength} style={styles.submit} />
+      </EntryDisplay>
+      <LengthKeys entry={entry} onChange={setEntry} />
+      <Button label={submitLabel} onPress={() => submitLength(onSubmit)} style={styles.submit} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   keypad: { gap: SPACING.sm },
-  display: {
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-    flexDirection: 'row',
-    gap: SPACING.sm,
-    borderRadius: RADIUS.md,
-    borderWidth: 1,
-    borderColor: COLORS.inset,
-    backgroundColor: COLORS.inset,
-  },
-  shortDisplay: { paddingVertical: 0 },
-  invalid: { borderColor: COLORS.error },
-  entry: { flex: 1 },
-  value: { fontSize: 22, lineHeight: 30 },
   result: { alignItems: 'flex-end' },
   resultValue: { fontSize: 16, lineHeight: 30 },
   submit: { minHeight: TOUCH_TARGET_SIZE },

@@ -55,16 +55,18 @@ const IMPERIAL_ROWS = [
 
 interface LengthKeysProps {
   entry: LengthEntry;
+  /** Leaves out the keys for units and fractions. */
+  isNumberOnly?: boolean;
   onChange: (entry: LengthEntry) => void;
 }
 
-export function LengthKeys({ entry, onChange }: LengthKeysProps): ReactElement {
+export function LengthKeys({ entry, isNumberOnly, onChange }: LengthKeysProps): ReactElement {
   const unitRows = isImperial(entry.units) ? IMPERIAL_ROWS : METRIC_ROWS;
   return (
     <View style={styles.keys}>
       {NUMBER_ROWS.map((numberKeys, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
-          {[...numberKeys, ...unitRows[rowIndex]].map((key) => {
+          {[...numberKeys, ...(isNumberOnly ? [] : unitRows[rowIndex])].map((key) => {
             const isNumberKey = numberKeys.includes(key);
             const isSelected = key.units && key.units === entry.units;
             return (

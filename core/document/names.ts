@@ -10,6 +10,8 @@ export const MAX_NAME_LENGTHS = {
   palette: 60,
   template: 80,
   fill: 60,
+  room: 60,
+  stamp: 40,
 } as const;
 
 type NameKind = keyof typeof MAX_NAME_LENGTHS;

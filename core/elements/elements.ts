@@ -6,6 +6,7 @@ import type { SheetScale } from '@/types/units';
 import type { ElementDefinition } from './ElementDefinition';
 import { noteDefinition } from './note';
 import { getPrimitivesBounds } from './primitiveBounds';
+import { roomDefinition } from './room';
 import { scaleLineDefinition } from './scaleLine';
 import { shapeDefinition } from './shape';
 import { stampDefinition } from './stamp';
@@ -23,6 +24,7 @@ export const ELEMENT_DEFINITIONS: {
   shape: shapeDefinition,
   note: noteDefinition,
   stamp: stampDefinition,
+  room: roomDefinition,
 };
 
 export function getElementDefinition(element: SheetElement): ElementDefinition<SheetElement> {

@@ -21,6 +21,11 @@ export class Snapper {
     private readonly options: SnapOptions = {},
   ) {}
 
+  /** The kind of the last target. */
+  get kind(): Snap['kind'] | null {
+    return this.snap?.kind ?? null;
+  }
+
   /** Returns `point` itself when nothing is near. `anchor` is the fixed end of a line. */
   snapPoint(point: SheetPoint, anchor?: SheetPoint): SheetPoint {
     const snap = findSnap(point, this.context, anchor, this.options);

@@ -100,3 +100,18 @@ export function createNoteTool({ onEdit }: { onEdit: (note: Note) => void }): To
     },
   };
 }
+
+/** Takes no gestures, and shows the leader of a note that has no text to be saved with yet. */
+export function createNotePreviewTool(note: Note): Tool {
+  const ignoreEvent = (): void => undefined;
+  return {
+    editsActiveLayer: false,
+    pointerDown: ignoreEvent,
+    pointerMove: ignoreEvent,
+    pointerUp: ignoreEvent,
+    cancel: ignoreEvent,
+    getPreview: ({ editor }) => ({
+      ink: getElementPrimitives({ ...note, text: '' }, editor.sheet),
+    }),
+  };
+}

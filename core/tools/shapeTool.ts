@@ -13,8 +13,10 @@ import { createElementBase, findElementAt, findTouchedElement } from './activeLa
 import { getSegmentHandles, SegmentDrag } from './SegmentDrag';
 import type { Tool, ToolContext, ToolPreview } from './Tool';
 
+export type DrawnForm = Exclude<ShapeForm, 'polyline'>;
+
 interface ShapeToolOptions {
-  readonly form: Exclude<ShapeForm, 'polyline'>;
+  readonly form: DrawnForm;
   /** Called with the shape that was just drawn, adjusted or tapped, and with null for a miss. */
   readonly onSelect: (shape: Shape | null) => void;
 }

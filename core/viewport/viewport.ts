@@ -25,7 +25,7 @@ export function getVisibleBounds(viewport: Viewport, { width, height }: Size): B
   return transformBounds(screen, invertMatrix(getPlacementMatrix(viewport)));
 }
 
-function createAnchoredViewport(
+export function createAnchoredViewport(
   sheetPoint: SheetPoint,
   screenPoint: ScreenPoint,
   zoom: number,

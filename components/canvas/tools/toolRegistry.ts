@@ -1,9 +1,13 @@
 import type { CanvasTool } from './CanvasTool';
 import { eraserTool } from './EraserTool';
 import { lassoTool } from './LassoTool';
+import { noteTool } from './NoteTool';
 import { penTool } from './PenTool';
+import { roomTool } from './RoomTool';
 import { scalePenTool } from './ScalePenTool';
 import { scaleRulerTool } from './ScaleRulerTool';
+import { SHAPE_TOOLS } from './ShapeTools';
+import { stampTool } from './StampTool';
 import { stencilTool } from './StencilTool';
 import { underlayTool } from './UnderlayTool';
 
@@ -14,7 +18,11 @@ export const CANVAS_TOOLS: readonly CanvasTool[] = [
   lassoTool,
   scalePenTool,
   scaleRulerTool,
+  roomTool,
   stencilTool,
+  noteTool,
+  ...SHAPE_TOOLS,
+  stampTool,
   // No button: the underlay's row in the Layers panel starts it.
   underlayTool,
 ];

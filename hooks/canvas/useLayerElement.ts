@@ -1,0 +1,40 @@
+import { useMemo } from 'react';
+
+import { createElementEdit, getLayer } from '@/core/document/operations';
+import type { Sheet } from '@/types/document';
+import type { SheetElement } from '@/types/elements';
+
+import { useCanvasSession, useCanvasState } from './CanvasSession';
+
+interface LayerElement<T> {
+  /** Null while it is not on the active layer: before it is first saved, or after an undo. */
+  readonly element: T | null;
+  /** Adds, replaces or, with null, removes it. Returns false when the layer cannot be edited. */
+  saveElement(replacement: T | null): boolean;
+}
+
+function findElement(sheet: Sheet, layerId: string, id?: string): SheetElement | undefined {
+  const hasId = (element: SheetElement): boolean => element.id === id;
+  const chunk = getLayer(sheet, layerId).elements.find((elements) => elements.some(hasId));
+  return chunk?.find(hasId);
+}
+
+/** The committed version of `original`, which the user may drag or undo while a panel edits it. */
+export function useLayerElement<T extends SheetElement>(original: T | null): LayerElement<T> {
+  const { editor, store, requireEditableLayer } = useCanvasSession();
+  const sheet = useCanvasState((state) => state.sheet);
+  const layerId = useCanvasState((state) => state.activeLayerId);
+  const id = original?.id;
+  return {
+    element: useMemo(() => (findElement(sheet, layerId, id) as T) ?? null, [sheet, layerId, id]),
+    saveElement(replacement) {
+      if (!requireEditableLayer()) return false;
+      const { activeLayerId } = store.getState();
+      const current = findElement(editor.sheet, activeLayerId, id);
+      if (!current && !replacement) return true;
+      const [removed, added] = [current, replacement].map((element) => (element ? [element] : []));
+      editor.apply([createElementEdit(activeLayerId, removed, added)]);
+      return true;
+    },
+  };
+}
