@@ -51,7 +51,10 @@ function findInLayers(
   const layers = editor.sheet.layers.filter(isLayerEditable).reverse();
   const active = layers.filter((layer) => layer.id === activeLayerId);
   for (const layer of new Set([...active, ...layers])) {
-    const matches = editor.findElements(layer.id, bounds).filter(isMatch);
+    const matches = editor
+      .findElements(layer.id, bounds)
+      // A template's background belongs to the paper.
+      .filter((element) => element.kind !== 'templateBackground' && isMatch(element));
     if (matches.length > 0) return matches;
   }
   return [];

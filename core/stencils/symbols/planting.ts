@@ -61,7 +61,7 @@ function drawConiferSide(random: Random): Drawing {
     const side = index % 2 === 0 ? 1 : -1;
     return `M${side * index * 8} ${600 + index * 230}q${side * (30 + index * 10)} 130 ${side * (80 + index * 30)} 170`;
   });
-  return { tint: [edge], detail: [edge], fine: boughs, solid: ['M-45 2980H45L60 3400H-60Z'] };
+  return { tint: [edge], detail: [edge], fine: boughs, solid: ['M-42 2880H42L60 3400H-60Z'] };
 }
 
 export const PLANTING: readonly SymbolDefinition[] = [
@@ -81,7 +81,7 @@ export const PLANTING: readonly SymbolDefinition[] = [
     { name: 'Branching tree', size: [5000, 5000], keywords: 'winter bare' },
     (random) => ({
       fine: [drawCircle(0, 0, 1000)],
-      solid: [drawCircle(0, 0, 45), ...drawLimbs(random, 7, 4, 310)],
+      solid: [drawCircle(0, 0, 45), ...drawLimbs(random, 7, 4, 292)],
     }),
   ),
   definePlant({ name: 'Proposed tree', size: [4000, 4000], keywords: 'new street' }, () => ({
@@ -135,15 +135,15 @@ export const PLANTING: readonly SymbolDefinition[] = [
   definePlant(
     { name: 'Tree, in leaf', view: 'elevation', size: [6500, 8000], keywords: 'deciduous' },
     (random) => {
-      const center = { x: 0, y: -1500 };
+      const center = { x: 0, y: -1450 };
       const edge = drawScallops(
-        getRingPoints(random, { count: 76, radius: 1000, lobeDepth: 0.17, center }),
+        getRingPoints(random, { count: 76, radius: 1050, lobeDepth: 0.12, center }),
         0.5,
       );
       const trunk = drawBranches(random, {
         start: { x: 0, y: 0 },
         angleRadians: -Math.PI / 2,
-        length: 640,
+        length: 590,
         width: 105,
         depth: 4,
       });

@@ -1,0 +1,41 @@
+import { openBlankCanvas, selectTool } from '../support/canvas';
+import { test } from '../support/fixtures';
+import { chooseMenuItem, tapButton } from '../support/projects';
+import { saveScreenshots } from '../support/screenshots';
+import { placeStencil } from '../support/stencils';
+
+test('stencils and the lasso', async ({ page, openApp, touch }) => {
+  await openApp({ tier: 'plus' });
+  await openBlankCanvas(page, { units: 'm', scale: '1:50' });
+  await selectTool(page, 'Stencils');
+  await saveScreenshots(page, 'stencil-categories', ['phone', 'tablet']);
+  await tapButton(page, 'Furniture');
+  await saveScreenshots(page, 'stencil-furniture', ['small-phone']);
+  await placeStencil(page, touch, 'Double bed', { x: 110, y: 330 });
+  await tapButton(page, 'Library');
+  await placeStencil(page, touch, 'Single door', { x: 230, y: 330 });
+  await saveScreenshots(page, 'stencil-placed', ['phone', 'phone-landscape']);
+
+  await selectTool(page, 'Magic lasso');
+  await touch.dragThrough([
+    { x: 20, y: 200 },
+    { x: 310, y: 200 },
+    { x: 310, y: 460 },
+    { x: 20, y: 460 },
+  ]);
+  await saveScreenshots(page, 'lasso-selection', ['small-phone']);
+  await touch.pointerDown({ x: 150, y: 330 });
+  await touch.pointerMove({ x: 160, y: 360 });
+  await touch.pointerMove({ x: 170, y: 400 });
+  await saveScreenshots(page, 'lasso-drag', ['phone']);
+  await touch.pointerUp();
+  await chooseMenuItem(page, 'Selection actions', 'Move to layer');
+  await saveScreenshots(page, 'lasso-layers', ['phone']);
+  await tapButton(page, 'Cancel');
+  await chooseMenuItem(page, 'Selection actions', 'Save as stencil');
+  await page.getByRole('textbox', { name: 'Stencil name' }).fill('Guest room with a long name');
+  await tapButton(page, 'Save');
+  await selectTool(page, 'Stencils');
+  await tapButton(page, 'My stencils');
+  await saveScreenshots(page, 'stencil-custom', ['phone']);
+});
