@@ -22,6 +22,16 @@ const config: ExpoConfig = {
     infoPlist: {
       // Lets ProMotion displays draw ink at 120 Hz.
       CADisableMinimumFrameDurationOnPhone: true,
+      // "Open in". The system hands over a copy, so the original is never opened for writing.
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'PDF',
+          CFBundleTypeRole: 'Viewer',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: ['com.adobe.pdf'],
+        },
+      ],
+      LSSupportsOpeningDocumentsInPlace: false,
       // Required by "Save Image" in the share sheet.
       NSPhotoLibraryAddUsageDescription: 'Plumbleaf saves the sheets you export to your photos.',
     },
@@ -35,6 +45,13 @@ const config: ExpoConfig = {
     },
     // Without it, Android 12 and later deliver about five motion samples a second.
     permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: [{ scheme: 'content', mimeType: 'application/pdf' }],
+      },
+    ],
     // WRITE_EXTERNAL_STORAGE stays: the camera picker requires it up to Android 9.
     blockedPermissions: [
       'android.permission.ACTIVITY_RECOGNITION',

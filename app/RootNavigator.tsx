@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
 import { NAVIGATION_THEME } from '@/components/app/libraryThemes';
+import { IncomingPdfListener } from '@/components/pdf/IncomingPdfListener';
 import { useApp } from '@/hooks/app/useApp';
 import type { RootStackParams } from '@/types/navigation';
 
@@ -10,6 +11,7 @@ import { PerspectiveFinderScreen } from './camera/PerspectiveFinderScreen';
 import { SketchWalkScreen } from './camera/SketchWalkScreen';
 import { CanvasScreen } from './canvas/CanvasScreen';
 import { ExportScreen } from './export/ExportScreen';
+import { PdfManagerScreen } from './pdf/PdfManagerScreen';
 import { ProjectScreen } from './projects/ProjectScreen';
 import { ProjectsScreen } from './projects/ProjectsScreen';
 import { RecentlyDeletedScreen } from './projects/RecentlyDeletedScreen';
@@ -36,6 +38,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Project" component={ProjectScreen} />
         <Stack.Screen name="BlankSheet" component={BlankSheetScreen} />
         <Stack.Screen name="Templates" component={TemplatesScreen} />
+        <Stack.Screen name="PdfManager" component={PdfManagerScreen} />
         {/* A stroke that starts at the edge of the screen must not leave the canvas. */}
         <Stack.Screen name="Canvas" component={CanvasScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
@@ -47,6 +50,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Upgrade" component={UpgradeScreen} />
         </Stack.Group>
       </Stack.Navigator>
+      <IncomingPdfListener />
     </NavigationContainer>
   );
 }

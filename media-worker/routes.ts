@@ -1,5 +1,9 @@
-import { RENDER_PDF } from '@/core/mediaWorker/pdfRequests';
+import { OPEN_PDF, READ_PDF_SCALES, RENDER_PDF } from '@/core/mediaWorker/pdfRequests';
 
 import { createRoute, type Route } from './Handler';
 
-export const ROUTES: readonly Route[] = [createRoute(RENDER_PDF, () => import('./pdf/renderPdf'))];
+export const ROUTES: readonly Route[] = [
+  createRoute(OPEN_PDF, () => import('./pdf/openPdf')),
+  createRoute(READ_PDF_SCALES, () => import('./pdf/readPdfScales')),
+  createRoute(RENDER_PDF, () => import('./pdf/renderPdf')),
+];

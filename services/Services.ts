@@ -1,6 +1,7 @@
 import type { Authentication } from './auth/Authentication';
 import type { Billing } from './billing/Billing';
 import type { Camera } from './camera/Camera';
+import type { IncomingDocuments } from './documents/IncomingDocuments';
 import type { FileStore } from './files/FileStore';
 import type { Fonts } from './fonts/Fonts';
 import type { FunctionsClient } from './functions/FunctionsClient';
@@ -28,6 +29,7 @@ export interface Services {
   readonly haptics: Haptics;
   readonly hashing: Hashing;
   readonly imageDecoder: ImageDecoder;
+  readonly incomingDocuments: IncomingDocuments;
   readonly keyValue: KeyValueStore;
   readonly mediaWorker: MediaWorker;
   readonly motion: Motion;

@@ -1,4 +1,5 @@
 import { createDeviceCamera } from './camera/createDeviceCamera';
+import { createDeviceIncomingDocuments } from './documents/createDeviceIncomingDocuments';
 import { createDeviceFileStore } from './files/createDeviceFileStore';
 import { createBundledFonts } from './fonts/createBundledFonts';
 import { createDeviceHaptics } from './haptics/createDeviceHaptics';
@@ -28,6 +29,7 @@ export function createDeviceServices(server: ServerServices = createServerServic
     hashing,
     imageDecoder: createDeviceImageDecoder(),
     keyValue: createDeviceKeyValueStore(),
+    incomingDocuments: createDeviceIncomingDocuments(),
     mediaWorker: createMediaWorker(createWebViewHost()),
     motion: createDeviceMotion(),
     network: createDeviceNetwork(),

@@ -2,7 +2,12 @@ import { spawnSync } from 'node:child_process';
 import { PNG } from 'pngjs';
 
 /** Runs a poppler-utils command on `pdf`, and fails on any syntax complaint that it prints. */
-function runPoppler(command: string, pdf: Uint8Array, options: string[], output: string[] = []) {
+export function runPoppler(
+  command: string,
+  pdf: Uint8Array,
+  options: string[],
+  output: string[] = [],
+) {
   const { stdout, stderr, error } = spawnSync(command, [...options, '-', ...output], {
     input: pdf,
     maxBuffer: Infinity,

@@ -26,6 +26,8 @@ export interface Underlay {
   readonly name: string;
   /** The SHA-256 of the asset's bytes, in hexadecimal. */
   readonly assetId: string;
+  /** The one-based page of the asset, for a `pdfPage`. */
+  readonly pdfPage?: number;
   /** The source's size in its own pixels. */
   readonly widthPx: number;
   readonly heightPx: number;

@@ -11,6 +11,8 @@ export type RootStackParams = {
   Templates: { projectId: string };
   PerspectiveFinder: { projectId: string };
   SketchWalk: { projectId: string; sheetId: string };
+  /** Without `projectId`, as after "Open in", the screen asks for the project. */
+  PdfManager: { file: { uri: string; name: string; byteCount: number | null }; projectId?: string };
   Canvas: { projectId: string; sheetId: string };
   /** `sheetId` preselects one sheet; without it the whole set is selected. */
   Export: { projectId: string; sheetId?: string };

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { CanvasWorkspace } from '@/components/canvas/CanvasWorkspace';
@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
 import { COLORS } from '@/constants/theme';
+import { createCanvasControls } from '@/hooks/canvas/CanvasControls';
 import { CanvasSessionContext } from '@/hooks/canvas/CanvasSession';
 import { useOpenSheet } from '@/hooks/canvas/useOpenSheet';
 import type { RootStackParams } from '@/types/navigation';
@@ -16,13 +17,15 @@ import type { RootStackParams } from '@/types/navigation';
 export function CanvasScreen({ route }: StackScreenProps<RootStackParams, 'Canvas'>): ReactElement {
   const { projectId, sheetId } = route.params;
   const openSheet = useOpenSheet(projectId, sheetId);
+  // Outlives the sheet, so that the next one opens with the same tool.
+  const [controls] = useState(createCanvasControls);
   const isFocused = useIsFocused();
 
   if (openSheet.status === 'ready') {
     return (
       <CanvasSessionContext value={openSheet.session}>
         {isFocused && <StatusBar style="dark" />}
-        <CanvasWorkspace key={sheetId} />
+        <CanvasWorkspace key={openSheet.session.editor.sheet.id} controls={controls} />
       </CanvasSessionContext>
     );
   }

@@ -1,11 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SPACING } from '@/constants/theme';
 import {
   CanvasControlsContext,
-  createCanvasControls,
   useControlsState,
+  type CanvasControls,
 } from '@/hooks/canvas/CanvasControls';
 import { useCanvasLayout } from '@/hooks/canvas/useCanvasLayout';
 
@@ -23,8 +23,7 @@ function OpenPanel(): ReactElement | null {
 }
 
 /** The drawing, with the bars and the open panel above it. */
-export function CanvasWorkspace(): ReactElement {
-  const [controls] = useState(createCanvasControls);
+export function CanvasWorkspace({ controls }: { controls: CanvasControls }): ReactElement {
   const { form, margins, barInsets, scaleBarPosition } = useCanvasLayout();
   return (
     <CanvasControlsContext value={controls}>

@@ -68,6 +68,18 @@ export function ExportOptions({ logic }: { logic: ExportLogic }): ReactElement {
         value={describeSheets(logic)}
         onPress={() => setDialogName('sheets')}
       />
+      {logic.canFilterMarked && (
+        <SwitchRow
+          label="Only marked pages"
+          description={
+            logic.markedCount === undefined
+              ? 'Counting…'
+              : `${logic.markedCount} of ${logic.selectedIds.length} marked`
+          }
+          value={logic.isMarkedOnly}
+          onChange={logic.setIsMarkedOnly}
+        />
+      )}
       <ListRow label="Paper" value={describePaper(logic)} onPress={() => setDialogName('paper')} />
       <ListRow
         label="Scale"

@@ -19,6 +19,21 @@ function PreviewContent({ logic }: { logic: ExportLogic }): ReactElement {
       </PreviewMessage>
     );
   }
+  if (logic.pageCount === 0) {
+    return (
+      <PreviewMessage
+        icon="draw"
+        title="No marked pages"
+        message="None of these sheets has visible markup yet."
+      >
+        <Button
+          variant="link"
+          label="Include all pages"
+          onPress={() => logic.setIsMarkedOnly(false)}
+        />
+      </PreviewMessage>
+    );
+  }
   switch (page?.status) {
     case undefined:
       return <PreviewSpinner />;
@@ -53,8 +68,7 @@ interface ExportPreviewProps {
 }
 
 export function ExportPreview({ logic, style }: ExportPreviewProps): ReactElement {
-  const { page, pageIndex, showPage } = logic;
-  const pageCount = logic.selectedIds.length;
+  const { page, pageIndex, pageCount = 0, showPage } = logic;
   return (
     <View style={[styles.panel, style]}>
       <View style={styles.page}>

@@ -40,8 +40,13 @@ export function hasMeasurements(sheet: Sheet): boolean {
 }
 
 /** Changes what the paper means. Nothing moves, and every label is derived again. */
-export function reinterpretScale(sheet: Sheet, scaleRatio: number): Operation[] {
-  return scaleRatio === sheet.scaleRatio ? [] : [createSheetUpdate(sheet, { scaleRatio })];
+export function reinterpretScale(
+  sheet: Sheet,
+  scaleRatio: number,
+  units = sheet.units,
+): Operation[] {
+  const isUnchanged = scaleRatio === sheet.scaleRatio && units === sheet.units;
+  return isUnchanged ? [] : [createSheetUpdate(sheet, { scaleRatio, units })];
 }
 
 /** Scales about the center of the paper, so that a drawing stays on it. */

@@ -1,4 +1,4 @@
-import type { Paper, SheetProperties } from '@/types/document';
+import type { Paper, SheetProperties, Underlay } from '@/types/document';
 import type { Bounds, Placement } from '@/types/geometry';
 import type { Primitive, TextPrimitive } from '@/types/primitives';
 
@@ -10,6 +10,10 @@ export interface PageSource extends Pick<
   readonly sheetId: string;
   /** Null when nothing is visible. */
   readonly contentBounds: Bounds | null;
+  /** Null unless the sheet is a page of an imported PDF. */
+  readonly pdfUnderlay: Underlay | null;
+  /** Whether visible ink lies on the paper. */
+  readonly isMarked: boolean;
   /** The one-based position in the project. */
   readonly sheetNumber: number;
 }

@@ -1,7 +1,9 @@
 import { findPaperSize, getPaperName } from '@/core/document/papers';
 import { getContentBounds, getPaperBounds } from '@/core/document/sheetBounds';
+import { getElementBounds } from '@/core/elements/elements';
 import { doBoundsIntersect, transformBounds } from '@/core/geometry/bounds';
 import { getPlacementMatrix, invertMatrix } from '@/core/geometry/matrix';
+import { isPdfSheet } from '@/core/pdf/pdfSheets';
 import { formatRatio } from '@/core/units/formatScale';
 import { getScalePresets } from '@/core/units/scalePresets';
 import type { Paper, Sheet } from '@/types/document';
@@ -33,10 +35,31 @@ function getPrintableBounds(sheet: Sheet): Bounds | null {
   };
 }
 
+function hasPrintableInk(sheet: Sheet): boolean {
+  const paper = sheet.paper && getPaperBounds(sheet.paper);
+  return sheet.layers
+    .filter((layer) => layer.visible)
+    .flatMap((layer) => layer.elements.flat())
+    .some((element) => !paper || doBoundsIntersect(getElementBounds(element, sheet), paper));
+}
+
 export function createPageSource(sheet: Sheet, sheetNumber: number): PageSource {
   const { id: sheetId, name, paper, scaleRatio, units } = sheet;
-  const contentBounds = getPrintableBounds(sheet);
-  return { sheetId, name, paper, scaleRatio, units, contentBounds, sheetNumber };
+  const pdfUnderlay = isPdfSheet(sheet) ? sheet.underlay : null;
+  // A PDF page fills its paper even while hidden, so that the markup never moves against it.
+  const contentBounds = pdfUnderlay && paper ? getPaperBounds(paper) : getPrintableBounds(sheet);
+  const isMarked = hasPrintableInk(sheet);
+  return {
+    sheetId,
+    name,
+    paper,
+    scaleRatio,
+    units,
+    contentBounds,
+    pdfUnderlay,
+    isMarked,
+    sheetNumber,
+  };
 }
 
 /** The standard ratios that print smaller than `ratio` does, nearest first. */

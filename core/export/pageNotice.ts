@@ -99,10 +99,13 @@ export function getPageNotice(
   if (result.status !== 'ready') {
     return result.status === 'overflow' ? getOverflowNotice(source, sources, options) : null;
   }
-  if (!result.isFrameOmitted) return getOddRatioNotice(result, sources.length);
+  if (!result.isFrameOmitted) {
+    // An imported page goes back at the size that it came in, whatever its ratio.
+    return source.pdfUnderlay ? null : getOddRatioNotice(result, sources.length);
+  }
   const omitted = options.hasTitleBlock ? 'title block' : 'scale bar';
   return {
-    message: `The drawing fills its paper, so the ${omitted} is left off.`,
+    message: `The ${source.pdfUnderlay ? 'PDF page' : 'drawing'} fills its paper, so the ${omitted} is left off.`,
     offers: getPaperOffers(findLargerPaper(source, sources, options)),
   };
 }

@@ -23,3 +23,17 @@ export function invertMatrix([a, b, c, d, e, f]: Matrix): Matrix {
     (b * e - a * f) / determinant,
   ];
 }
+
+/** Returns the matrix that applies `inner`, then `outer`. */
+export function multiplyMatrices(outer: Matrix, inner: Matrix): Matrix {
+  const [a, b, c, d] = outer;
+  const { x, y } = transformPoint({ x: inner[4], y: inner[5] }, outer);
+  return [
+    a * inner[0] + c * inner[1],
+    b * inner[0] + d * inner[1],
+    a * inner[2] + c * inner[3],
+    b * inner[2] + d * inner[3],
+    x,
+    y,
+  ];
+}

@@ -22,6 +22,7 @@ const UNDERLAY_KEYS: Record<keyof Underlay, Joi.Schema> = {
   type: Joi.valid('image', 'photo', 'pdfPage', 'map', 'model3d', 'template'),
   name: Joi.string().allow(''),
   assetId: hashSchema,
+  pdfPage: Joi.number().integer().min(1).optional(),
   widthPx: positiveSchema,
   heightPx: positiveSchema,
   placement: Joi.object({

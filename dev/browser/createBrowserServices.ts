@@ -13,6 +13,7 @@ import { createBrowserAuth } from './createBrowserAuth';
 import { createBrowserCamera } from './createBrowserCamera';
 import { createBrowserFileStore } from './createBrowserFileStore';
 import { createBrowserImageDecoder } from './createBrowserImageDecoder';
+import { createBrowserIncomingDocuments } from './createBrowserIncomingDocuments';
 import { createBrowserKeyValueStore } from './createBrowserKeyValueStore';
 import { createBrowserNetwork } from './createBrowserNetwork';
 import { createBrowserPickers } from './createBrowserPickers';
@@ -40,6 +41,7 @@ export function createBrowserServices(): Services {
     hashing,
     imageDecoder: createBrowserImageDecoder(),
     keyValue: createBrowserKeyValueStore(controls),
+    incomingDocuments: createBrowserIncomingDocuments(),
     mediaWorker: createMediaWorker(createIframeHost()),
     motion,
     network: createBrowserNetwork(),

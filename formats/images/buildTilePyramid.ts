@@ -53,7 +53,7 @@ function getLevelAddresses({ width, height }: Size, level: number): TileAddress[
   return getTileAddresses(bounds, level, TILE_SIZE / 2 ** level);
 }
 
-function getTileSize({ width, height }: Size, { level, column, row }: TileAddress): Size {
+export function getTileSize({ width, height }: Size, { level, column, row }: TileAddress): Size {
   return {
     width: Math.min(TILE_SIZE, Math.ceil(width * 2 ** level) - column * TILE_SIZE),
     height: Math.min(TILE_SIZE, Math.ceil(height * 2 ** level) - row * TILE_SIZE),

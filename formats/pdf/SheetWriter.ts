@@ -3,6 +3,7 @@ import type { PDFRef } from '@cantoo/pdf-lib';
 import { getElementBounds, getElementPrimitives } from '@/core/elements/elements';
 import { doBoundsIntersect } from '@/core/geometry/bounds';
 import { getPlacementMatrix } from '@/core/geometry/matrix';
+import { isPdfSheet } from '@/core/pdf/pdfSheets';
 import type { ExportJob } from '@/formats/export/Exporter';
 import { hasMultiplyInk } from '@/rendering/drawLayers';
 import type { Layer, Sheet, Underlay } from '@/types/document';
@@ -26,10 +27,10 @@ export class SheetWriter {
     private readonly job: ExportJob,
   ) {}
 
-  /** Returns a form of the visible underlay and layers within `bounds`. */
+  /** Returns a form of the visible underlay and layers within `bounds`, without a PDF page. */
   async writeSheet(sheet: Sheet, bounds: Bounds): Promise<PDFRef> {
     const form = new FormWriter(this.resources.context);
-    if (sheet.underlay?.visible) {
+    if (sheet.underlay?.visible && !isPdfSheet(sheet)) {
       form.paintObject(await this.writeUnderlay(sheet.underlay, bounds), {});
     }
     for (const layer of sheet.layers) {

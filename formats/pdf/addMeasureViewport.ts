@@ -1,12 +1,13 @@
 import { PDFHexString, PDFName, type PDFDict } from '@cantoo/pdf-lib';
 
+import { PX_PER_MM } from '@/constants/sheet';
 import { getPaperBounds } from '@/core/document/sheetBounds';
 import type { PageLayout } from '@/core/export/PageLayout';
 import { transformBounds } from '@/core/geometry/bounds';
 import { formatRatio } from '@/core/units/formatScale';
 import { MM_PER_UNIT } from '@/core/units/scale';
 
-import { POINTS_PER_MM, type SheetPage } from './createPage';
+import type { SheetPage } from './createPage';
 
 /** Lets other PDF tools measure in the sheet's units. A page that is not to scale gets none. */
 export function addMeasureViewport({ page, matrix }: SheetPage, layout: PageLayout): void {
@@ -16,7 +17,9 @@ export function addMeasureViewport({ page, matrix }: SheetPage, layout: PageLayo
   const createNumberFormat = (label: string, factor: number): PDFDict =>
     context.obj({ Type: 'NumberFormat', U: PDFHexString.fromText(label), C: factor, D: 100 });
 
-  const unitsPerPoint = printedRatio / POINTS_PER_MM / MM_PER_UNIT[source.units];
+  // A unit of user space is a point, unless an imported page has a /UserUnit.
+  const userUnitsPerMm = Math.hypot(matrix[0], matrix[1]) * PX_PER_MM;
+  const unitsPerUserUnit = printedRatio / userUnitsPerMm / MM_PER_UNIT[source.units];
   const { minX, minY, maxX, maxY } = transformBounds(getPaperBounds(paper), matrix);
   const viewport = {
     Type: 'Viewport',
@@ -25,7 +28,7 @@ export function addMeasureViewport({ page, matrix }: SheetPage, layout: PageLayo
       Type: 'Measure',
       Subtype: 'RL',
       R: PDFHexString.fromText(formatRatio(printedRatio, source.units)),
-      X: [createNumberFormat(source.units, unitsPerPoint)],
+      X: [createNumberFormat(source.units, unitsPerUserUnit)],
       D: [createNumberFormat(source.units, 1)],
       A: [createNumberFormat(`sq ${source.units}`, 1)],
     },

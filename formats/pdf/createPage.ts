@@ -1,4 +1,12 @@
-import type { PDFDocument, PDFPage } from '@cantoo/pdf-lib';
+import {
+  concatTransformationMatrix,
+  drawObject,
+  popGraphicsState,
+  pushGraphicsState,
+  type PDFDocument,
+  type PDFPage,
+  type PDFRef,
+} from '@cantoo/pdf-lib';
 
 import { PX_PER_MM } from '@/constants/sheet';
 import type { PageLayout } from '@/core/export/PageLayout';
@@ -13,7 +21,7 @@ export interface SheetPage {
   readonly matrix: Matrix;
 }
 
-/** Appends the page that a sheet is drawn on. No other code assumes the page's geometry. */
+/** Appends an empty page of the layout's paper. */
 export function createPage(document: PDFDocument, { paper }: PageLayout): SheetPage {
   const heightPt = paper.heightMm * POINTS_PER_MM;
   const scale = POINTS_PER_MM / PX_PER_MM;
@@ -21,4 +29,14 @@ export function createPage(document: PDFDocument, { paper }: PageLayout): SheetP
     page: document.addPage([paper.widthMm * POINTS_PER_MM, heightPt]),
     matrix: [scale, 0, 0, -scale, 0, heightPt],
   };
+}
+
+/** `matrix` maps the form's space to the page's user space. */
+export function paintForm(page: PDFPage, formRef: PDFRef, matrix: Matrix): void {
+  page.pushOperators(
+    pushGraphicsState(),
+    concatTransformationMatrix(...matrix),
+    drawObject(page.node.newXObject('Form', formRef)),
+    popGraphicsState(),
+  );
 }

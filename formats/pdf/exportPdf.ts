@@ -1,12 +1,4 @@
-import {
-  concatTransformationMatrix,
-  drawObject,
-  PDFDocument,
-  popGraphicsState,
-  PrintScaling,
-  pushGraphicsState,
-  type PDFRef,
-} from '@cantoo/pdf-lib';
+import { PDFDocument, PrintScaling, type PDFRef } from '@cantoo/pdf-lib';
 
 import { getPaperBounds } from '@/core/document/sheetBounds';
 import type { PageLayout } from '@/core/export/PageLayout';
@@ -16,9 +8,10 @@ import { throwIfAborted } from '@/utils/runInSlices';
 
 import { addBookmarks } from './addBookmarks';
 import { addMeasureViewport } from './addMeasureViewport';
-import { createPage, type SheetPage } from './createPage';
+import { createPage, paintForm, type SheetPage } from './createPage';
 import { FormWriter } from './FormWriter';
 import { OptionalContent } from './OptionalContent';
+import { OriginalPages } from './original/OriginalPages';
 import { PdfResources } from './PdfResources';
 import { SheetWriter } from './SheetWriter';
 import { writePrimitive } from './writePrimitive';
@@ -34,12 +27,7 @@ function paintPage(
   const form = new FormWriter(resources.context);
   form.paintObject(sheetRef, { matrix: getPlacementMatrix(layout.placement) });
   for (const primitive of layout.framePrimitives) writePrimitive(form, primitive, resources);
-  page.pushOperators(
-    pushGraphicsState(),
-    concatTransformationMatrix(...matrix),
-    drawObject(page.node.newXObject('Sheet', form.finish(getPaperBounds(layout.paper)))),
-    popGraphicsState(),
-  );
+  paintForm(page, form.finish(getPaperBounds(layout.paper)), matrix);
 }
 
 export const exportPdf: Exporter = async (job, append) => {
@@ -47,11 +35,12 @@ export const exportPdf: Exporter = async (job, append) => {
   const resources = await PdfResources.create(document.context, job.content.resources);
   const optionalContent = new OptionalContent(document);
   const sheetWriter = new SheetWriter(resources, optionalContent, job);
+  const originalPages = new OriginalPages(document, resources, optionalContent, job);
 
   for (const [index, layout] of job.pages.entries()) {
     throwIfAborted(job.signal);
     const sheet = await job.content.loadSheet(layout.source.sheetId);
-    const sheetPage = createPage(document, layout);
+    const sheetPage = (await originalPages.addPage(layout)) ?? createPage(document, layout);
     paintPage(
       sheetPage,
       layout,

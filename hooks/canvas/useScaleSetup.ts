@@ -10,6 +10,7 @@ import { formatRatio } from '@/core/units/formatScale';
 import { assertRatioInRange, parseRatio } from '@/core/units/parseRatio';
 import { findScalePreset } from '@/core/units/scalePresets';
 import { useApp } from '@/hooks/app/useApp';
+import { useSharedScale } from '@/hooks/pdf/useSharedScale';
 import type { Units } from '@/types/units';
 
 import { useCanvasControls } from './CanvasControls';
@@ -20,7 +21,8 @@ const PRESET_TOLERANCE = 0.005;
 
 interface ScaleSetup {
   setUnits(units: Units): void;
-  chooseRatio(ratio: number): Promise<void>;
+  /** `units` replaces the sheet's in the same undo step, where the ink stays in position. */
+  chooseRatio(ratio: number, units?: Units): Promise<void>;
   requestCustomRatio(): void;
   /** `realLength` is in the sheet's units. Rejects with a UserFacingError for an extreme ratio. */
   calibrate(lengthPx: number, realLength: number): Promise<void>;
@@ -30,22 +32,24 @@ export function useScaleSetup(): ScaleSetup {
   const { feedback } = useApp();
   const session = useCanvasSession();
   const { closePanel } = useCanvasControls();
+  const { offerToOtherPages } = useSharedScale();
   const { editor } = session;
 
-  async function reinterpretPaper(ratio: number): Promise<void> {
+  async function reinterpretPaper(ratio: number, units = editor.sheet.units): Promise<void> {
     const needsConfirmation = ratio !== editor.sheet.scaleRatio && hasMeasurements(editor.sheet);
     const confirmation = {
       title: 'Change all measurements?',
-      message: `Nothing on the sheet moves. Every length and area is worked out again at ${formatRatio(ratio, editor.sheet.units)}. You can undo this.`,
+      message: `Nothing on the sheet moves. Every length and area is worked out again at ${formatRatio(ratio, units)}. You can undo this.`,
       confirmLabel: 'Change scale',
     };
     if (needsConfirmation && !(await feedback.requestConfirmation(confirmation))) return;
-    editor.apply(reinterpretScale(editor.sheet, ratio));
+    editor.apply(reinterpretScale(editor.sheet, ratio, units));
     closePanel();
+    offerToOtherPages();
   }
 
-  async function chooseRatio(ratio: number): Promise<void> {
-    if (getRatioEffect(editor.sheet) !== 'resize') return reinterpretPaper(ratio);
+  async function chooseRatio(ratio: number, units?: Units): Promise<void> {
+    if (getRatioEffect(editor.sheet) !== 'resize') return reinterpretPaper(ratio, units);
     const operations = resizeToRatio(editor.sheet, ratio);
     editor.apply(operations);
     if (operations.length > 0) session.resetView();

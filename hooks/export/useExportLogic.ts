@@ -4,6 +4,7 @@ import { useMemo, useState } from 'react';
 import { layOutPage } from '@/core/export/layOutPage';
 import type { LayoutResult, SetContext } from '@/core/export/PageLayout';
 import { getPageNotice } from '@/core/export/pageNotice';
+import { isPdfSheet } from '@/core/pdf/pdfSheets';
 import type { ExportContent } from '@/formats/export/Exporter';
 import { findResolutionRefusal } from '@/formats/export/resolutionLimit';
 import { useLibraryState } from '@/hooks/app/useApp';
@@ -32,10 +33,18 @@ export interface ExportLogic extends ExportSettings, Omit<ExportRun, 'shareExpor
   /** The previewed page. Undefined while loading and after a failure. */
   readonly page: LayoutResult | undefined;
   readonly pageIndex: number;
+  /** The selected sheets that pass `isMarkedOnly`. Undefined while loading. */
+  readonly pageCount: number | undefined;
+  /** The selected sheets with visible ink. Undefined while loading. */
+  readonly markedCount: number | undefined;
+  /** Whether "Only marked pages" applies: several sheets, with a PDF page among them. */
+  readonly canFilterMarked: boolean;
+  readonly isMarkedOnly: boolean;
   readonly loadError: string | null;
   readonly notice: ExportNotice | null;
   readonly canShare: boolean;
   selectSheets(sheetIds: readonly string[]): void;
+  setIsMarkedOnly(isMarkedOnly: boolean): void;
   showPage(pageIndex: number): void;
   reloadSheets(): void;
   share(): void;
@@ -50,9 +59,16 @@ export function useExportLogic({ projectId, sheetId }: RootStackParams['Export']
   const [pageIndex, setPageIndex] = useState(0);
   const [dateText] = useState(() => formatDate(Date.now(), 'd MMM yyyy'));
   const content = useExportContent(projectId);
-  const settings = useExportSettings();
+  const selectedSheets = sheets.filter(({ id }) => selectedIds.includes(id));
+  const settings = useExportSettings(selectedSheets.every(isPdfSheet));
   const { shareExport, ...run } = useExportRun();
-  const { sources, loadError } = usePageSources(content, sheets, selectedIds);
+  const { sources: selectedSources, loadError } = usePageSources(content, sheets, selectedIds);
+  const [isMarkedOnly, setIsMarkedOnly] = useState(false);
+  const canFilterMarked = selectedSheets.length > 1 && selectedSheets.some(isPdfSheet);
+  const sources = useMemo(
+    () => selectedSources?.filter(({ isMarked }) => isMarked || !(isMarkedOnly && canFilterMarked)),
+    [selectedSources, isMarkedOnly, canFilterMarked],
+  );
   const { format, pageOptions, dpi, isTransparent } = settings;
 
   const results = useMemo(() => {
@@ -94,11 +110,19 @@ export function useExportLogic({ projectId, sheetId }: RootStackParams['Export']
     selectedIds,
     page,
     pageIndex,
+    pageCount: sources?.length,
+    markedCount: selectedSources?.filter(({ isMarked }) => isMarked).length,
+    canFilterMarked,
+    isMarkedOnly,
     loadError,
     notice,
     canShare: pages.length > 0 && !notice?.isBlocking,
     selectSheets(sheetIds) {
       setSelectedIds(sheetIds);
+      setPageIndex(0);
+    },
+    setIsMarkedOnly(isOn) {
+      setIsMarkedOnly(isOn);
       setPageIndex(0);
     },
     showPage: setPageIndex,

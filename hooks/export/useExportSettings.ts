@@ -17,14 +17,15 @@ export interface ExportSettings {
   setIsTransparent(isTransparent: boolean): void;
 }
 
-export function useExportSettings(): ExportSettings {
+/** `hasOwnFrames` says that every sheet is a PDF page, which brings its own title block. */
+export function useExportSettings(hasOwnFrames: boolean): ExportSettings {
   const { requireFeature } = useFeatureGate();
   const [format, setFormat] = useState(EXPORT_FORMATS[0]);
   const [chosenOptions, setChosenOptions] = useState<Partial<PageOptions>>({});
   const [dpi, setDpi] = useState(DEFAULT_DPI);
   const [isTransparent, setIsTransparent] = useState(false);
 
-  const { isFramedByDefault } = format;
+  const isFramedByDefault = format.isFramedByDefault && !hasOwnFrames;
   const pageOptions = useMemo(
     () => ({
       paper: null,

@@ -2,14 +2,17 @@ import { readInput } from '@/media-worker/readInput';
 
 import { loadPdfium, type Pdfium } from './pdfium';
 
-const PASSWORD_ERROR_CODE = 4;
+const REASONS_BY_ERROR_CODE: Partial<Record<number, PdfLoadError['reason']>> = {
+  4: 'password',
+  5: 'security',
+};
 
 export class PdfLoadError extends Error {
-  readonly needsPassword: boolean;
+  readonly reason: 'password' | 'security' | 'format';
 
   constructor(errorCode: number) {
     super(`PDFium cannot load the document: error ${errorCode}`);
-    this.needsPassword = errorCode === PASSWORD_ERROR_CODE;
+    this.reason = REASONS_BY_ERROR_CODE[errorCode] ?? 'format';
   }
 }
 
@@ -56,15 +59,19 @@ export class PdfDocument {
   }
 }
 
-let current: { url: string; password: string; document: PdfDocument } | null = null;
+let current: { url: string; document: PdfDocument } | null = null;
 
-/** Keeps one document open, which is valid until another is opened. */
-export async function openDocument(url: string, password = ''): Promise<PdfDocument> {
-  if (current?.url !== url || current.password !== password) {
-    current?.document.close();
-    current = null;
+export function closeCachedDocument(): void {
+  current?.document.close();
+  current = null;
+}
+
+/** Keeps one unencrypted document open, which is valid until another is opened. */
+export async function openCachedDocument(url: string): Promise<PdfDocument> {
+  if (current?.url !== url) {
+    closeCachedDocument();
     const [pdfium, bytes] = await Promise.all([loadPdfium(), readInput(url)]);
-    current = { url, password, document: new PdfDocument(pdfium, bytes, password) };
+    current = { url, document: new PdfDocument(pdfium, bytes, '') };
   }
   return current.document;
 }

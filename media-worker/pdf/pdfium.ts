@@ -27,3 +27,7 @@ export function withMemory<T>(
     pdfium.wasmExports.free(pointer);
   }
 }
+
+export function readUtf16({ pdfium }: Pdfium, pointer: number, unitCount: number): string {
+  return new TextDecoder('utf-16le').decode(pdfium.HEAPU8.slice(pointer, pointer + unitCount * 2));
+}

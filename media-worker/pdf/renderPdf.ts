@@ -2,7 +2,7 @@ import type { RenderPdfParams } from '@/core/mediaWorker/pdfRequests';
 import { encodeCanvas } from '@/media-worker/encodeCanvas';
 import type { HandlerContext } from '@/media-worker/Handler';
 
-import { openDocument, type PdfDocument } from './PdfDocument';
+import { openCachedDocument, type PdfDocument } from './PdfDocument';
 import { withMemory } from './pdfium';
 
 const BITMAP_FORMAT_BGRA = 4;
@@ -46,7 +46,7 @@ export default async function renderPdf(
   params: RenderPdfParams,
   context: HandlerContext,
 ): Promise<null> {
-  const pixels = renderPixels(await openDocument(params.url), params);
+  const pixels = renderPixels(await openCachedDocument(params.url), params);
   canvas.width = pixels.width;
   canvas.height = pixels.height;
   canvas.getContext('2d', { willReadFrequently: true })?.putImageData(pixels, 0, 0);

@@ -7,6 +7,7 @@ import type {
 } from '@/core/records/accountRecord';
 import type { FilePath } from '@/services/files/FileStore';
 import type { Project, Sheet, SheetSummary } from '@/types/document';
+import type { SheetScale } from '@/types/units';
 
 import type { LibraryContext } from './LibraryContext';
 import type { OpenEditor } from './OpenEditors';
@@ -26,6 +27,11 @@ export interface LibraryState {
 export type AccountRecordsState = {
   readonly [Kind in AccountRecordKind]: readonly AccountRecord<Kind>[];
 };
+
+interface AddSheetsOptions {
+  readonly signal?: AbortSignal;
+  onProgress?(writtenCount: number): void;
+}
 
 /** Creating, duplicating or restoring a project would exceed the tier's limit. */
 export class ProjectLimitError extends Error {
@@ -53,7 +59,17 @@ export interface Library {
   purgeProject(projectId: string): Promise<void>;
 
   /** Inserts all of the sheets at `index`, the end by default, or none of them. */
-  addSheets(projectId: string, sheets: readonly Sheet[], index?: number): Promise<void>;
+  addSheets(
+    projectId: string,
+    sheets: readonly Sheet[],
+    index?: number,
+    options?: AddSheetsOptions,
+  ): Promise<void>;
+  /** Changes the scale of all of the sheets or of none, and moves nothing. None may be open for editing. */
+  rescaleSheets(
+    projectId: string,
+    scales: readonly (SheetScale & { readonly id: string })[],
+  ): Promise<void>;
   renameSheet(projectId: string, sheetId: string, name: string): Promise<void>;
   duplicateSheet(projectId: string, sheetId: string): Promise<void>;
   /** Resolves to the function that undoes the deletion. */

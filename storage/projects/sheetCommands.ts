@@ -2,6 +2,8 @@ import { getCopyName, parseName, truncateName } from '@/core/document/names';
 import type { SheetEntry } from '@/core/records/projectSnapshot';
 import type { Sheet } from '@/types/document';
 import { createId } from '@/utils/createId';
+import { throwIfAborted } from '@/utils/runInSlices';
+import { UserFacingError } from '@/utils/UserFacingError';
 
 import { getSheetKey } from './Autosaver';
 import type { Library } from './Library';
@@ -53,15 +55,39 @@ export function createSheetCommands(context: LibraryContext): SheetCommands {
   return {
     loadSheet,
 
-    addSheets: (projectId, sheets, index) =>
+    addSheets: (projectId, sheets, index, { signal, onProgress } = {}) =>
       context.runExclusive(async () => {
         const entries: SheetEntry[] = [];
         for (const sheet of sheets) {
           const name = truncateName('sheet', sheet.name);
           entries.push(await context.sheets.write({ ...sheet, name }));
+          onProgress?.(entries.length);
+          throwIfAborted(signal);
         }
         await insertEntries(projectId, entries, index);
       }),
+
+    async rescaleSheets(projectId, scales) {
+      // A pending save would later put its sheet's previous scale back.
+      if (!(await context.autosaver.flush())) {
+        throw new UserFacingError("Couldn't save your latest edits, so the scale has not changed.");
+      }
+      await context.runExclusive(async () => {
+        const sheets: SheetEntry[] = [];
+        for (const entry of records.getSnapshot(projectId).sheets) {
+          const scale = scales.find(({ id }) => id === entry.id);
+          if (!scale) {
+            sheets.push(entry);
+            continue;
+          }
+          const { scaleRatio, units } = scale;
+          sheets.push(
+            await context.sheets.write({ ...(await context.readEntry(entry)), scaleRatio, units }),
+          );
+        }
+        await context.updateProject(projectId, { sheets });
+      });
+    },
 
     renameSheet: (projectId, sheetId, name) =>
       context.runExclusive(() => {

@@ -13,6 +13,9 @@ import { useAppNavigation, useLibraryState } from '@/hooks/app/useApp';
 import { useIsTablet } from '@/hooks/app/useIsTablet';
 import { useCanvasControls } from '@/hooks/canvas/CanvasControls';
 import { useCanvasSession, useCanvasState } from '@/hooks/canvas/CanvasSession';
+import { useCanvasLayout } from '@/hooks/canvas/useCanvasLayout';
+
+import { SheetPager } from './SheetPager';
 
 function Breadcrumb(): ReactElement {
   const { projectId } = useCanvasSession();
@@ -35,6 +38,7 @@ function Breadcrumb(): ReactElement {
 export function SheetBar(): ReactElement {
   const navigation = useAppNavigation();
   const isTablet = useIsTablet();
+  const { form } = useCanvasLayout();
   const { togglePanel } = useCanvasControls();
   const scaleText = useCanvasState(({ sheet }) => formatScale(sheet));
   const hasScale = useCanvasState(({ sheet }) => sheet.scaleRatio !== null);
@@ -57,6 +61,7 @@ export function SheetBar(): ReactElement {
           {scaleText}
         </AppText>
       </Touchable>
+      {form !== 'portrait' && <SheetPager />}
     </FloatingBar>
   );
 }

@@ -4,6 +4,7 @@ import { FloatingBar } from '@/components/ui/FloatingBar';
 import { useControlsState } from '@/hooks/canvas/CanvasControls';
 import { useCanvasLayout } from '@/hooks/canvas/useCanvasLayout';
 
+import { SheetPager } from './SheetPager';
 import { ViewButtons } from './ViewButtons';
 
 /** On an upright phone, within reach of the thumb. A bottom sheet would half cover it. */
@@ -13,6 +14,7 @@ export function ViewBar(): ReactElement | null {
   if (isPanelOpen) return null;
   return (
     <FloatingBar isVertical style={{ alignSelf: handSide === 'right' ? 'flex-end' : 'flex-start' }}>
+      <SheetPager />
       <ViewButtons />
     </FloatingBar>
   );

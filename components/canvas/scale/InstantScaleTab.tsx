@@ -9,6 +9,9 @@ import { findScalePreset, getScalePresets, type ScalePreset } from '@/core/units
 import { useCanvasState } from '@/hooks/canvas/CanvasSession';
 import { useScaleSetup } from '@/hooks/canvas/useScaleSetup';
 
+import { PrintedScales } from './PrintedScales';
+import { ShareScaleButton } from './ShareScaleButton';
+
 const CUSTOM_CHOICE = { value: 'custom', label: 'Custom' } as const;
 
 const EXPLANATIONS = {
@@ -26,6 +29,10 @@ export function InstantScaleTab({ onCalibrate }: { onCalibrate: () => void }): R
 
   return (
     <>
+      {sheet.underlay?.type === 'pdfPage' && (
+        <PrintedScales underlay={sheet.underlay} onCalibrate={onCalibrate} />
+      )}
+      <ShareScaleButton />
       <UnitsControl label="Units" value={units} onChange={setUnits} />
       <AppText variant="caption" color="textMuted">
         {EXPLANATIONS[effect]}

@@ -2,6 +2,7 @@ import { blankPaperSource } from './blankPaperSource';
 import { cameraSource } from './cameraSource';
 import { imageFileSource } from './imageFileSource';
 import { perspectiveFinderSource } from './perspectiveFinderSource';
+import { pdfSource } from './pdfSource';
 import { photoLibrarySource } from './photoLibrarySource';
 import type { SheetSource } from './SheetSource';
 import { templateSource } from './templateSource';
@@ -10,6 +11,7 @@ import { templateSource } from './templateSource';
 export const SHEET_SOURCES: readonly SheetSource[] = [
   blankPaperSource,
   templateSource,
+  pdfSource,
   photoLibrarySource,
   imageFileSource,
   cameraSource,

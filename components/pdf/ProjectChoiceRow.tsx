@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ChoiceRow } from '@/components/export/ChoiceRow';
+import { AppDialog } from '@/components/ui/AppDialog';
+import { Button } from '@/components/ui/Button';
+import { ListRow } from '@/components/ui/ListRow';
+import { useLibraryState } from '@/hooks/app/useApp';
+
+const NEW_PROJECT = { id: null, name: 'New project' };
+
+interface ProjectChoiceRowProps {
+  /** Null is a new project. */
+  projectId: string | null;
+  onChange: (projectId: string | null) => void;
+}
+
+export function ProjectChoiceRow({ projectId, onChange }: ProjectChoiceRowProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const projects = Object.values(useLibraryState((state) => state.projects))
+    .filter((project) => project.deletedAt === null)
+    .sort((first, second) => second.updatedAt - first.updatedAt);
+  const choices = [NEW_PROJECT, ...projects];
+  const closeDialog = (): void => setIsOpen(false);
+  return (
+    <>
+      <ListRow
+        label="Add to"
+        value={choices.find(({ id }) => id === projectId)?.name}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <AppDialog
+          title="Add to"
+          onDismiss={closeDialog}
+          actions={<Button variant="link" label="Cancel" onPress={closeDialog} />}
+        >
+          <View role="radiogroup">
+            {choices.map(({ id, name }) => (
+              <ChoiceRow
+                key={id ?? name}
+                label={name}
+                isChecked={id === projectId}
+                onPress={() => {
+                  onChange(id);
+                  closeDialog();
+                }}
+              />
+            ))}
+          </View>
+        </AppDialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { useAppNavigation, useLibraryState } from '@/hooks/app/useApp';
+
+import { useCanvasControls } from './CanvasControls';
+import { useCanvasSession } from './CanvasSession';
+
+interface SheetPager {
+  /** One-based. */
+  readonly sheetNumber: number;
+  readonly sheetCount: number;
+  showSheet(sheetNumber: number): void;
+}
+
+export function useSheetPager(): SheetPager {
+  const navigation = useAppNavigation();
+  const { projectId, editor } = useCanvasSession();
+  const { closePanel } = useCanvasControls();
+  const sheetIds = useLibraryState(({ projects }) => projects[projectId]?.sheetIds) ?? [];
+  return {
+    sheetNumber: sheetIds.indexOf(editor.sheet.id) + 1,
+    sheetCount: sheetIds.length,
+    showSheet(sheetNumber) {
+      // A panel may be about an element of this sheet.
+      closePanel();
+      navigation.setParams({ sheetId: sheetIds[sheetNumber - 1] });
+    },
+  };
+}
