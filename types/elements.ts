@@ -1,4 +1,5 @@
 import type { Note, Room, Shape, Stamp } from './drafting';
+import type { Fill } from './fills';
 import type { Placement, SheetPoint } from './geometry';
 import type { Stencil } from './stencils';
 import type { TemplateBackground } from './templates';
@@ -68,7 +69,7 @@ export interface StencilPlacement extends ElementBase, Stencil, Placement {
 
 /** Every kind except Stroke is plain JSON. */
 export type SheetElement =
-  Stroke | ScaleLine | Shape | Note | Stamp | Room | TemplateBackground | StencilPlacement;
+  Stroke | ScaleLine | Shape | Note | Stamp | Room | TemplateBackground | StencilPlacement | Fill;
 
 /**
  * Elements sorted by paint order, in non-empty immutable chunks. An edit replaces only the chunks

@@ -4,6 +4,7 @@ import type { Primitive } from '@/types/primitives';
 import type { SheetScale } from '@/types/units';
 
 import type { ElementDefinition } from './ElementDefinition';
+import { fillDefinition } from './fill';
 import { noteDefinition } from './note';
 import { getPrimitivesBounds } from './primitiveBounds';
 import { roomDefinition } from './room';
@@ -19,6 +20,7 @@ export const ELEMENT_DEFINITIONS: {
 } = {
   stroke: strokeDefinition,
   scaleLine: scaleLineDefinition,
+  fill: fillDefinition,
   stencil: createStencilDefinition(getElementDefinition),
   templateBackground: templateBackgroundDefinition,
   shape: shapeDefinition,

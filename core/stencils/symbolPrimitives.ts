@@ -1,5 +1,6 @@
 import { PX_PER_MM } from '@/constants/sheet';
 import { COLORS } from '@/constants/theme';
+import { transformCoordinates } from '@/core/geometry/transformCoordinates';
 import type { InkStyle } from '@/types/elements';
 import type { Matrix } from '@/types/geometry';
 import type { Coordinates, Primitive } from '@/types/primitives';
@@ -44,12 +45,6 @@ function getFlattenedPaths(artwork: StencilArtwork): FlattenedPaths {
     flattenedPathsCache.set(artwork, flattened);
   }
   return flattened;
-}
-
-function transformCoordinates(values: Coordinates, [a, b, c, d, e, f]: Matrix): Coordinates {
-  return values.map((value, index) =>
-    index % 2 === 0 ? a * value + c * values[index + 1] + e : b * values[index - 1] + d * value + f,
-  );
 }
 
 function createPrimitive(

@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import { useApp, useSettings } from '@/hooks/app/useApp';
 
 const MAX_RECENT_COLOR_COUNT = 7;
@@ -12,10 +14,13 @@ export function useInkColor(): InkColor {
   const { settingsStore } = useApp();
   return {
     color: useSettings((settings) => settings.color),
-    selectColor: (color) =>
-      settingsStore.setState(({ recentColors }) => ({
-        color,
-        recentColors: [...new Set([color, ...recentColors])].slice(0, MAX_RECENT_COLOR_COUNT),
-      })),
+    selectColor: useCallback(
+      (color: string) =>
+        settingsStore.setState(({ recentColors }) => ({
+          color,
+          recentColors: [...new Set([color, ...recentColors])].slice(0, MAX_RECENT_COLOR_COUNT),
+        })),
+      [settingsStore],
+    ),
   };
 }

@@ -1,6 +1,7 @@
 import { COLORS } from '@/constants/theme';
 import type { PenSettings } from '@/core/pens/pens';
 import type { PenKind } from '@/types/elements';
+import type { HatchKind } from '@/types/fills';
 import type { Units } from '@/types/units';
 
 /** Preferences of this device, shared by all accounts. */
@@ -22,6 +23,11 @@ export interface Settings {
   readonly penSettings: Readonly<Partial<Record<PenKind, PenSettings>>>;
   readonly color: string;
   readonly recentColors: readonly string[];
+  readonly fillHatch: HatchKind | null;
+  /** The widest opening that smart fill closes, on paper. */
+  readonly fillGapMm: number;
+  /** A built-in or saved palette. Null until the user chooses one. */
+  readonly paletteId: string | null;
   readonly eraserMode: 'partial' | 'whole';
   /** In screen points. */
   readonly eraserDiameter: number;
@@ -42,6 +48,9 @@ export const DEFAULT_SETTINGS: Settings = {
   penSettings: {},
   color: COLORS.ink,
   recentColors: [],
+  fillHatch: null,
+  fillGapMm: 3,
+  paletteId: null,
   eraserMode: 'partial',
   eraserDiameter: 20,
 };

@@ -1,6 +1,7 @@
 import Joi from 'joi';
 
 import { colorSchema } from '@/core/elements/schemas';
+import { HATCH_KINDS } from '@/core/fills/hatches/patterns';
 import { PENS } from '@/core/pens/pens';
 import { unitsSchema } from '@/core/records/sheetProperties';
 
@@ -26,6 +27,9 @@ export const SETTINGS_SCHEMAS: Record<keyof Settings, Joi.Schema> = {
   ),
   color: colorSchema,
   recentColors: Joi.array().items(colorSchema),
+  fillHatch: Joi.valid(null, ...HATCH_KINDS),
+  fillGapMm: Joi.number().min(0),
+  paletteId: Joi.string().allow(null),
   eraserMode: Joi.valid('partial', 'whole'),
   eraserDiameter: Joi.number().positive(),
 };

@@ -5,16 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { COLORS, TOUCH_TARGET_SIZE } from '@/constants/theme';
-import { useInkColor } from '@/hooks/canvas/useInkColor';
 
 interface SwatchGridProps {
   label: string;
   swatches: readonly { readonly color: string; readonly name: string }[];
+  value: string;
+  onChange: (color: string) => void;
 }
 
-/** Tapping a swatch makes it the ink color. */
-export function SwatchGrid({ label, swatches }: SwatchGridProps): ReactElement {
-  const { color: selectedColor, selectColor } = useInkColor();
+export function SwatchGrid({ label, swatches, value, onChange }: SwatchGridProps): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       {swatches.map(({ color, name }) => (
@@ -22,12 +21,12 @@ export function SwatchGrid({ label, swatches }: SwatchGridProps): ReactElement {
           key={color}
           role="radio"
           aria-label={name}
-          aria-checked={color === selectedColor}
-          onPress={() => selectColor(color)}
+          aria-checked={color === value}
+          onPress={() => onChange(color)}
           style={styles.cell}
         >
           <View style={[styles.swatch, { backgroundColor: color }]}>
-            {color === selectedColor && (
+            {color === value && (
               <Icon name="check" size={20} color={colord(color).isDark() ? 'onPrimary' : 'ink'} />
             )}
           </View>

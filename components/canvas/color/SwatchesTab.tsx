@@ -3,11 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { COLORS } from '@/constants/theme';
 import { useApp } from '@/hooks/app/useApp';
+import { useInkColor } from '@/hooks/canvas/useInkColor';
 
 import { SwatchGrid } from './SwatchGrid';
 
 /** Rows of neutrals, markup colors and washes. */
-const SWATCHES = Object.entries({
+export const SWATCHES = Object.entries({
   Black: COLORS.ink,
   Graphite: '#4a4a4f',
   Gray: '#85868b',
@@ -33,11 +34,12 @@ const SWATCHES = Object.entries({
 
 export function SwatchesTab(): ReactElement {
   const { settingsStore } = useApp();
+  const { color: inkColor, selectColor } = useInkColor();
   // Read once, so that the swatches stay under the finger while the user tries them.
   const [recentColors] = useState(() => settingsStore.getState().recentColors);
   return (
     <>
-      <SwatchGrid label="Swatches" swatches={SWATCHES} />
+      <SwatchGrid label="Swatches" value={inkColor} onChange={selectColor} swatches={SWATCHES} />
       {recentColors.length > 0 && (
         <>
           <AppText variant="caption" color="textMuted">
@@ -45,6 +47,8 @@ export function SwatchesTab(): ReactElement {
           </AppText>
           <SwatchGrid
             label="Recent colors"
+            value={inkColor}
+            onChange={selectColor}
             swatches={recentColors.map((color) => ({ color, name: color }))}
           />
         </>

@@ -2,11 +2,13 @@ import type { CanvasTool } from './CanvasTool';
 import { eraserTool } from './EraserTool';
 import { lassoTool } from './LassoTool';
 import { noteTool } from './NoteTool';
+import { outlineFillTool } from './OutlineFillTool';
 import { penTool } from './PenTool';
 import { roomTool } from './RoomTool';
 import { scalePenTool } from './ScalePenTool';
 import { scaleRulerTool } from './ScaleRulerTool';
 import { SHAPE_TOOLS } from './ShapeTools';
+import { smartFillTool } from './SmartFillTool';
 import { stampTool } from './StampTool';
 import { stencilTool } from './StencilTool';
 import { underlayTool } from './UnderlayTool';
@@ -23,6 +25,8 @@ export const CANVAS_TOOLS: readonly CanvasTool[] = [
   noteTool,
   ...SHAPE_TOOLS,
   stampTool,
+  outlineFillTool,
+  smartFillTool,
   // No button: the underlay's row in the Layers panel starts it.
   underlayTool,
 ];

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { Panel } from '@/components/canvas/Panel';
+import { AppText } from '@/components/ui/AppText';
+import { Slider } from '@/components/ui/Slider';
+import { PX_PER_MM } from '@/constants/sheet';
+import { formatSheetLength } from '@/core/units/formatLength';
+import { useApp, useSettings } from '@/hooks/app/useApp';
+import { useCanvasState } from '@/hooks/canvas/CanvasSession';
+
+/** On paper: a doorway of 1.5 m at 1:50. */
+const MAX_GAP_MM = 30;
+
+export function GapPanel(): ReactElement {
+  const { settingsStore } = useApp();
+  const gapMm = useSettings((settings) => settings.fillGapMm);
+  const { scaleRatio, units } = useCanvasState((state) => state.sheet);
+  const formatGap = (valueMm: number): string =>
+    scaleRatio === null
+      ? `${Math.round((100 * valueMm) / MAX_GAP_MM)}%`
+      : formatSheetLength(valueMm * PX_PER_MM, scaleRatio, units);
+  return (
+    <Panel title="Gap tolerance">
+      <Slider
+        label="Widest gap"
+        value={gapMm}
+        min={0}
+        max={MAX_GAP_MM}
+        formatValue={formatGap}
+        onCommit={(fillGapMm) => settingsStore.setState({ fillGapMm })}
+      />
+      <AppText variant="caption" color="textMuted">
+        Smart fill treats an opening up to this width as closed, and measures to the inner edge of
+        the lines. If a dimension or a door swing divides a room, drag across its parts to fill them
+        as one.
+      </AppText>
+    </Panel>
+  );
+}
