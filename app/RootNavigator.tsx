@@ -12,6 +12,7 @@ import { SketchWalkScreen } from './camera/SketchWalkScreen';
 import { CanvasScreen } from './canvas/CanvasScreen';
 import { ExportScreen } from './export/ExportScreen';
 import { PdfManagerScreen } from './pdf/PdfManagerScreen';
+import { FolderScreen } from './projects/FolderScreen';
 import { ProjectScreen } from './projects/ProjectScreen';
 import { ProjectsScreen } from './projects/ProjectsScreen';
 import { RecentlyDeletedScreen } from './projects/RecentlyDeletedScreen';
@@ -34,6 +35,7 @@ export function RootNavigator(): ReactElement {
       >
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
         <Stack.Screen name="Projects" component={ProjectsScreen} />
+        <Stack.Screen name="Folder" component={FolderScreen} />
         <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
         <Stack.Screen name="Project" component={ProjectScreen} />
         <Stack.Screen name="BlankSheet" component={BlankSheetScreen} />

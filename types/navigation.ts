@@ -3,6 +3,7 @@ import type { TemplateKind } from './templates';
 export type RootStackParams = {
   Welcome: undefined;
   Projects: undefined;
+  Folder: { folderId: string };
   RecentlyDeleted: undefined;
   Project: { projectId: string };
   NewSheet: { projectId: string };

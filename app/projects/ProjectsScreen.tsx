@@ -16,7 +16,9 @@ import { formatCount } from '@/utils/formatCount';
 
 export function ProjectsScreen(): ReactElement {
   const logic = useProjectsLogic();
-  const { projects, projectCount, deletedCount, unreadableCount, createProject } = logic;
+  const { projects, folders, deletedCount, unreadableCount, createProject } = logic;
+  const hasItems = projects.length + folders.length > 0;
+  const isEmpty = !hasItems && logic.projectCount === 0;
   const navigation = useAppNavigation();
   const recentlyDeletedLink =
     deletedCount === 0 ? null : (
@@ -37,7 +39,13 @@ export function ProjectsScreen(): ReactElement {
           text={`${formatCount(unreadableCount, 'project')} can't be read by this version of Plumbleaf. Nothing was deleted. Update the app and try again.`}
         />
       )}
-      {projectCount === 0 && (
+      {logic.hasUnmovedWork && (
+        <Notice
+          style={styles.notice}
+          text="Some projects from before you signed in couldn't be moved into your account. They are still on this device. Free up some space, then reopen Plumbleaf."
+        />
+      )}
+      {isEmpty && (
         <EmptyState
           icon={<ArtworkStack />}
           title="Create your first project"
@@ -47,15 +55,17 @@ export function ProjectsScreen(): ReactElement {
           {recentlyDeletedLink}
         </EmptyState>
       )}
-      {projectCount > 0 && projects.length === 0 && (
+      {!isEmpty && !hasItems && (
         <EmptyState
           icon="magnify"
           title="No projects found"
           message="Check the spelling, or try fewer words."
         />
       )}
-      {projects.length > 0 && <ProjectGrid projects={projects} footer={recentlyDeletedLink} />}
-      {projectCount > 0 && <ActionButton label="New project" onPress={createProject} />}
+      {hasItems && (
+        <ProjectGrid folders={folders} projects={projects} footer={recentlyDeletedLink} />
+      )}
+      {!isEmpty && <ActionButton label="New project" onPress={createProject} />}
     </Screen>
   );
 }

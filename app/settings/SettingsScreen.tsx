@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { PlanRow } from '@/components/settings/PlanRow';
 import { UnitsControl } from '@/components/sheets/UnitsControl';
+import { SyncSection } from '@/components/sync/SyncSection';
 import { AppText } from '@/components/ui/AppText';
 import { FormScrollView, FormSection } from '@/components/ui/FormScrollView';
 import { ListRow } from '@/components/ui/ListRow';
@@ -33,6 +34,7 @@ export function SettingsScreen(): ReactElement {
     <Screen>
       <ScreenHeader title="Settings" />
       <FormScrollView>
+        <SyncSection />
         <FormSection title="Default units for new sheets">
           <UnitsControl
             label="Default units"

@@ -1,48 +1,43 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { ActionMenu } from '@/components/ui/ActionMenu';
+import { SyncStatusButton } from '@/components/sync/SyncStatusButton';
 import { AppText } from '@/components/ui/AppText';
-import { Touchable } from '@/components/ui/Touchable';
-import { SPACING } from '@/constants/theme';
 import { formatUpdatedDate } from '@/core/document/projectList';
 import { useAppNavigation } from '@/hooks/app/useApp';
-import { useProjectActions } from '@/hooks/projects/useProjectActions';
+import { useProjectSyncStatus } from '@/hooks/sync/useSyncState';
 import type { Project } from '@/types/document';
 
-import { getProjectMenuActions } from './getProjectMenuActions';
+import { GridCard } from './GridCard';
 import { ProjectCover } from './ProjectCover';
+import { ProjectMenu } from './ProjectMenu';
 
 export function ProjectCard({ project, width }: { project: Project; width: number }): ReactElement {
   const navigation = useAppNavigation();
-  const actions = useProjectActions();
+  const status = useProjectSyncStatus(project.id);
+  const updatedDate = (
+    <AppText variant="caption" color="textMuted" numberOfLines={1}>
+      {formatUpdatedDate(project.updatedAt)}
+    </AppText>
+  );
   return (
-    <View style={{ width }}>
-      <Touchable
-        aria-label={`Open ${project.name}`}
-        onPress={() => navigation.navigate('Project', { projectId: project.id })}
-      >
-        <ProjectCover projectId={project.id} />
-        <View style={styles.labels}>
-          <AppText variant="compactLabel" numberOfLines={1}>
-            {project.name}
-          </AppText>
-          <AppText variant="caption" color="textMuted" numberOfLines={1}>
-            {formatUpdatedDate(project.updatedAt)}
-          </AppText>
-        </View>
-      </Touchable>
-      <View style={[styles.menu, { top: width + SPACING.xs }]}>
-        <ActionMenu
-          label={`Actions for ${project.name}`}
-          actions={getProjectMenuActions(project, actions)}
-        />
-      </View>
-    </View>
+    <GridCard
+      name={project.name}
+      openLabel={`Open ${project.name}`}
+      width={width}
+      cover={<ProjectCover projectId={project.id} />}
+      menu={<ProjectMenu project={project} label={`Actions for ${project.name}`} />}
+      onOpen={() => navigation.navigate('Project', { projectId: project.id })}
+    >
+      {status === 'synced' ? (
+        updatedDate
+      ) : (
+        <SyncStatusButton status={status} name={project.name} style={styles.status}>
+          {updatedDate}
+        </SyncStatusButton>
+      )}
+    </GridCard>
   );
 }
 
-const styles = StyleSheet.create({
-  labels: { minHeight: 48, paddingTop: SPACING.sm, paddingRight: SPACING.xxl, gap: 2 },
-  menu: { position: 'absolute', right: -SPACING.sm },
-});
+const styles = StyleSheet.create({ status: { gap: 3 } });

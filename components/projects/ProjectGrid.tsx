@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FolderCard } from '@/components/folders/FolderCard';
 import { ACTION_BUTTON_CLEARANCE } from '@/components/ui/ActionButton';
 import { SPACING } from '@/constants/theme';
+import type { Folder } from '@/hooks/folders/useFolders';
 import type { Project } from '@/types/document';
 
 import { ProjectCard } from './ProjectCard';
@@ -11,11 +13,13 @@ import { ProjectCard } from './ProjectCard';
 const MIN_COLUMN_WIDTH = 200;
 
 interface ProjectGridProps {
+  /** Shown before the projects. */
+  folders?: readonly Folder[];
   projects: readonly Project[];
-  footer: ReactElement | null;
+  footer?: ReactElement | null;
 }
 
-export function ProjectGrid({ projects, footer }: ProjectGridProps): ReactElement {
+export function ProjectGrid({ folders = [], projects, footer }: ProjectGridProps): ReactElement {
   const { left, right } = useSafeAreaInsets();
   const width = useWindowDimensions().width - left - right - 2 * SPACING.lg;
   const columnCount = Math.max(2, Math.floor(width / MIN_COLUMN_WIDTH));
@@ -24,14 +28,20 @@ export function ProjectGrid({ projects, footer }: ProjectGridProps): ReactElemen
     <FlatList
       // FlatList cannot change its column count while it is mounted.
       key={columnCount}
-      data={projects}
+      data={[...folders, ...projects]}
       numColumns={columnCount}
       initialNumToRender={4}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
       columnWrapperStyle={styles.row}
       contentContainerStyle={styles.content}
-      renderItem={({ item }) => <ProjectCard key={item.id} project={item} width={cardWidth} />}
+      renderItem={({ item }) =>
+        'sheetIds' in item ? (
+          <ProjectCard key={item.id} project={item} width={cardWidth} />
+        ) : (
+          <FolderCard key={item.id} folder={item} width={cardWidth} />
+        )
+      }
       ListFooterComponent={footer}
     />
   );
@@ -39,5 +49,5 @@ export function ProjectGrid({ projects, footer }: ProjectGridProps): ReactElemen
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: ACTION_BUTTON_CLEARANCE },
-  row: { gap: SPACING.md, marginBottom: SPACING.lg },
+  row: { gap: SPACING.md, marginBottom: SPACING.xs },
 });

@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionMenu } from '@/components/ui/ActionMenu';
+import { SyncStatusButton } from '@/components/sync/SyncStatusButton';
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { Touchable } from '@/components/ui/Touchable';
-import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
-import { formatUpdatedDate } from '@/core/document/projectList';
-import { useAppNavigation } from '@/hooks/app/useApp';
-import { useProjectActions } from '@/hooks/projects/useProjectActions';
+import { SPACING } from '@/constants/theme';
+import { findFolder, useFolders } from '@/hooks/folders/useFolders';
+import { useProjectSyncStatus } from '@/hooks/sync/useSyncState';
 import type { Project } from '@/types/document';
 import { formatCount } from '@/utils/formatCount';
 
-import { getProjectMenuActions } from './getProjectMenuActions';
+import { Breadcrumb } from './Breadcrumb';
+import { ProjectMenu } from './ProjectMenu';
 
 interface ProjectHeaderProps {
   project: Project;
@@ -21,49 +19,37 @@ interface ProjectHeaderProps {
 }
 
 export function ProjectHeader({ project, onExport }: ProjectHeaderProps): ReactElement {
-  const navigation = useAppNavigation();
-  const actions = useProjectActions();
+  const folder = findFolder(useFolders(), project);
+  const status = useProjectSyncStatus(project.id);
   const sheetCount = project.sheetIds.length;
   return (
     <>
-      <View style={styles.bar}>
-        <Touchable aria-label="Back" style={styles.breadcrumb} onPress={navigation.goBack}>
-          <Icon name="chevron-left" />
-          <AppText color="textMuted">Projects</AppText>
-        </Touchable>
+      <Breadcrumb folderName={folder?.name}>
         <IconButton
           icon="export-variant"
           label="Export set"
           isDisabled={sheetCount === 0}
           onPress={onExport}
         />
-        <ActionMenu
-          icon="dots-horizontal"
-          label="Project actions"
-          actions={getProjectMenuActions(project, actions)}
-        />
-      </View>
+        <ProjectMenu project={project} icon="dots-horizontal" label="Project actions" />
+      </Breadcrumb>
       <View style={styles.labels}>
         <AppText role="heading" variant="title" numberOfLines={2}>
           {project.name}
         </AppText>
-        <AppText variant="caption" color="textMuted">
-          {formatCount(sheetCount, 'sheet')} · {formatUpdatedDate(project.updatedAt)}
-        </AppText>
+        <View style={styles.details}>
+          <AppText variant="caption" color="textMuted" style={styles.detail}>
+            {formatCount(sheetCount, 'sheet')}
+          </AppText>
+          <SyncStatusButton status={status} name="Sync status" style={styles.detail} />
+        </View>
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingTop: 6, paddingHorizontal: SPACING.xs, flexDirection: 'row' },
-  breadcrumb: {
-    minHeight: TOUCH_TARGET_SIZE,
-    marginRight: 'auto',
-    paddingHorizontal: SPACING.xs,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-  },
-  labels: { padding: SPACING.lg, paddingTop: 0, gap: SPACING.xs },
+  labels: { paddingHorizontal: SPACING.lg },
+  details: { flexDirection: 'row', gap: SPACING.md },
+  detail: { paddingTop: SPACING.sm },
 });

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/app/useApp';
+import { useFolderActions } from '@/hooks/folders/useFolderActions';
 import type { ProjectsLogic } from '@/hooks/projects/useProjectsLogic';
 
 import { ProjectCounter } from './ProjectCounter';
@@ -20,6 +21,7 @@ const SORT_OPTIONS = [
 export function ProjectsHeader({ logic }: { logic: ProjectsLogic }): ReactElement {
   const { projectCount, projectLimit, query, sort, setQuery, setSort } = logic;
   const navigation = useAppNavigation();
+  const { isLocked, createFolder } = useFolderActions();
   const sortActions = SORT_OPTIONS.map(({ value, ...option }) => ({
     ...option,
     isChecked: value === sort,
@@ -38,6 +40,14 @@ export function ProjectsHeader({ logic }: { logic: ProjectsLogic }): ReactElemen
           <IconButton icon="magnify" label="Search" onPress={() => setQuery('')} />
         )}
         {projectCount > 0 && <ActionMenu icon="sort-variant" label="Sort" actions={sortActions} />}
+        {query === null && projectCount > 0 && (
+          <IconButton
+            icon="folder-plus-outline"
+            label="New folder"
+            isLocked={isLocked}
+            onPress={() => createFolder()}
+          />
+        )}
         <IconButton
           icon="cog-outline"
           label="Settings"

@@ -26,6 +26,9 @@ export function SheetThumbnail({ projectId, sheet }: SheetThumbnailProps): React
         />
       )}
       {thumbnail.status === 'empty' && <Icon name="draw" size={30} color="pasteboard" />}
+      {thumbnail.status === 'downloading' && (
+        <Icon name="cloud-download-outline" size={30} color="textDisabled" />
+      )}
       {thumbnail.status === 'failed' && (
         <Icon name="image-off-outline" size={30} color="textDisabled" />
       )}

@@ -18,16 +18,18 @@ function normalizeForSearch(text: string): string {
     .toLowerCase();
 }
 
+export function matchesQuery(name: string, query: string): boolean {
+  const words = normalizeForSearch(query).split(/\s+/);
+  return words.every((word) => normalizeForSearch(name).includes(word));
+}
+
 /** Returns the projects whose names contain every word of `query`, in the order of `sort`. */
 export function findProjects(
   projects: readonly Project[],
   query: string,
   sort: keyof typeof COMPARATORS,
 ): Project[] {
-  const words = normalizeForSearch(query).split(/\s+/);
-  return projects
-    .filter((project) => words.every((word) => normalizeForSearch(project.name).includes(word)))
-    .sort(COMPARATORS[sort]);
+  return projects.filter((project) => matchesQuery(project.name, query)).sort(COMPARATORS[sort]);
 }
 
 /** "Today, 09:41", "Yesterday", "4 Jan" or "4 Jan 2025". */

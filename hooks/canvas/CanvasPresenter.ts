@@ -11,6 +11,7 @@ import { SceneBuilder } from '@/rendering/frame/SceneBuilder';
 import type { Bounds, Size, Viewport } from '@/types/geometry';
 
 import { showPreview, showScene, type FrameState } from './frameState';
+import { showUnderlayError } from './showUnderlayError';
 
 /** The time that one frame may spend on tiles, which leaves the rest for input. */
 const FRAME_BUDGET_MS = 10;
@@ -47,7 +48,7 @@ export class CanvasPresenter {
         resources: app.inkResources,
         getUnderlaySource: (underlay) => app.getUnderlaySource(underlay),
         onTileLoaded: () => this.requestFrame(),
-        onError: (error) => app.feedback.showError(error, "Couldn't show the underlay."),
+        onError: (error) => showUnderlayError(app, editor.sheet.underlay, error),
       },
       activeLayerId,
     );

@@ -1,0 +1,41 @@
+import { useApp, useAppNavigation } from '@/hooks/app/useApp';
+import type { SyncStatus } from '@/storage/sync/SyncState';
+
+import { SYNC_STATUS_TEXT } from './syncStatusText';
+
+/** Returns a function that explains a status in a dialog, with the action that resolves it. */
+export function useExplainSyncStatus(): (status: SyncStatus) => Promise<void> {
+  const { feedback, sync } = useApp();
+  const navigation = useAppNavigation();
+
+  async function syncNow(): Promise<void> {
+    await sync.syncNow();
+    const { failure } = sync.store.getState();
+    if (failure) feedback.showMessage({ text: failure });
+  }
+
+  const actions: Partial<Record<SyncStatus, { label: string; run(): void }>> = {
+    projectLimit: {
+      label: 'Upgrade',
+      run: () => navigation.navigate('Upgrade', { reason: 'projectLimit' }),
+    },
+    folderTier: {
+      label: 'Upgrade',
+      run: () => navigation.navigate('Upgrade', { reason: 'folders' }),
+    },
+    waiting: { label: 'Sync now', run: syncNow },
+    downloading: { label: 'Sync now', run: syncNow },
+  };
+
+  return async (status) => {
+    const { label, explanation } = SYNC_STATUS_TEXT[status];
+    const action = actions[status];
+    const isConfirmed = await feedback.requestConfirmation({
+      title: label,
+      message: explanation,
+      confirmLabel: action?.label ?? 'OK',
+      cancelLabel: action ? 'Not now' : null,
+    });
+    if (isConfirmed) action?.run();
+  };
+}
