@@ -2,7 +2,7 @@ import { COLORS } from '@/constants/theme';
 import { getReadingAngle } from '@/core/elements/scaleLine';
 import { flattenPoints, getAngle, interpolatePoint, offsetPoint } from '@/core/geometry/points';
 import { formatSheetLength } from '@/core/units/formatLength';
-import { formatRoundLength, getGraduation } from '@/core/units/graduation';
+import { getRulerTicks } from '@/core/units/rulerTicks';
 import type { SheetPoint } from '@/types/geometry';
 import type { Primitive } from '@/types/primitives';
 import type { Units } from '@/types/units';
@@ -43,18 +43,14 @@ function getRulerPrimitives(
   ]);
 
   const minStepPx = Math.max(MIN_LABEL_SPACING / zoom, lengthPx / MAX_LABEL_COUNT);
-  const { step, stepPx, subdivisionCount } = getGraduation(minStepPx, scaleRatio, units);
   const ticks: number[][] = [];
   const labels: Primitive[] = [];
-  for (let index = 0; (index * stepPx) / subdivisionCount <= lengthPx + 1e-6; index++) {
-    const position = index / subdivisionCount;
-    const isLabelled = Number.isInteger(position);
-    const alongPx = position * stepPx;
-    ticks.push(flattenPoints([getPoint(alongPx, 0), getPoint(alongPx, isLabelled ? 16 : 8)]));
-    if (!isLabelled) continue;
+  for (const { alongPx, label } of getRulerTicks(lengthPx, minStepPx, scaleRatio, units)) {
+    ticks.push(flattenPoints([getPoint(alongPx, 0), getPoint(alongPx, label === null ? 8 : 16)]));
+    if (label === null) continue;
     labels.push({
       type: 'text',
-      text: index === 0 ? '0' : formatRoundLength(position * step, units).replace(/ [a-z]+$/, ''),
+      text: label,
       ...getPoint(alongPx, 30),
       sizePx: 11 / zoom,
       angleRadians,

@@ -22,6 +22,7 @@ import type { Bounds, Size, Viewport } from '@/types/geometry';
 import { CanvasPresenter } from './CanvasPresenter';
 import type { CanvasSession, EdgeInsets } from './CanvasSession';
 import { createFrameState, type FrameState, type InputSettings } from './frameState';
+import { GuideController } from './guides/GuideController';
 import { getSnapSettings } from './getSnapSettings';
 import { requireEditableLayer } from './requireEditableLayer';
 import type { CanvasEvent } from './runTouchCommands';
@@ -41,6 +42,7 @@ export class CanvasController implements CanvasSession {
   readonly store: StoreApi<CanvasState>;
   readonly frameState: FrameState;
   readonly viewport: SharedValue<Viewport>;
+  readonly guides: GuideController;
   private readonly presenter: CanvasPresenter;
   private readonly toolHost: ToolHost;
   /** After this call, commits are no longer saved. */
@@ -67,6 +69,14 @@ export class CanvasController implements CanvasSession {
     this.viewport = this.frameState.viewport;
     this.presenter = new CanvasPresenter(app, editor, this.frameState, this.activeLayerId, () =>
       this.toolHost.getPreview(),
+    );
+    this.guides = new GuideController(
+      app,
+      editor,
+      this.store,
+      this.frameState.guides,
+      this.presenter,
+      this.toolHost,
     );
 
     this.stopAutosave = editor.subscribeToCommits(() => {
@@ -126,6 +136,7 @@ export class CanvasController implements CanvasSession {
     const { viewport, size: previousSize } = presenter;
     presenter.size = size;
     presenter.area = getFreeArea(size, insets);
+    this.guides.publish();
     if (previousSize.width === 0) {
       this.resetView();
     } else if (previousSize.width !== size.width) {
@@ -164,6 +175,8 @@ export class CanvasController implements CanvasSession {
       case 'stylusDetected':
         if (this.app.settingsStore.getState().hasUsedStylus) return;
         return this.app.settingsStore.setState({ hasUsedStylus: true });
+      default:
+        return this.guides.handleEvent(event);
     }
   };
 
@@ -210,6 +223,7 @@ export class CanvasController implements CanvasSession {
 
   private publishInputSettings(): void {
     this.frameState.inputSettings.set(this.getInputSettings());
+    this.guides.publish();
   }
 
   private publishReadout(): void {

@@ -8,6 +8,7 @@ import type { CanvasState } from '@/storage/canvas/canvasStore';
 import type { Bounds, Size, Viewport } from '@/types/geometry';
 
 import type { FrameState } from './frameState';
+import type { GuideController } from './guides/GuideController';
 import type { CanvasEvent } from './runTouchCommands';
 
 export interface EdgeInsets {
@@ -24,6 +25,7 @@ export interface CanvasSession {
   readonly editor: SheetEditor;
   readonly store: StoreApi<CanvasState>;
   readonly viewport: SharedValue<Viewport>;
+  readonly guides: GuideController;
   /** Returns to 0° and fits the content. */
   resetView(): void;
   /** Fits `bounds` at the current angle, within the screen less `insets`. */

@@ -9,6 +9,7 @@ import {
 } from '@/core/input/touchRouter';
 
 import type { FrameState } from './frameState';
+import { cancelGrab, endGrab, moveGrab, startGrab } from './guides/grabGuides';
 import { runTouchCommands, type CanvasEventHandler } from './runTouchCommands';
 
 /**
@@ -29,6 +30,7 @@ export function createCanvasGesture(state: FrameState, onEvent: CanvasEventHandl
       if (isStylus && canFingerDraw) scheduleOnRN(onEvent, { type: 'stylusDetected' });
       for (const touch of event.changedTouches) {
         const input = { isStylus, canFingerDraw, timeMs: Date.now() };
+        if (startGrab(state, touch, input)) continue;
         runTouchCommands(state, routeTouchDown(gesture.router, touch, input), onEvent);
       }
     })
@@ -42,18 +44,21 @@ export function createCanvasGesture(state: FrameState, onEvent: CanvasEventHandl
     .onTouchesMove((event) => {
       'worklet';
       const { router } = state.gesture.get();
+      moveGrab(state, event.changedTouches, onEvent);
       runTouchCommands(state, routeTouchMove(router, event.changedTouches), onEvent);
     })
     .onTouchesUp((event) => {
       'worklet';
       const { router } = state.gesture.get();
       for (const touch of event.changedTouches) {
+        endGrab(state, touch, onEvent);
         runTouchCommands(state, routeTouchUp(router, touch, Date.now()), onEvent);
       }
     })
     .onTouchesCancelled((event) => {
       'worklet';
       const { router } = state.gesture.get();
+      cancelGrab(state, event.changedTouches);
       runTouchCommands(state, routeTouchCancel(router, event.changedTouches), onEvent);
     });
 }

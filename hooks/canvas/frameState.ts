@@ -8,6 +8,10 @@ import type { Scene } from '@/rendering/frame/SceneBuilder';
 import type { PenStyle } from '@/types/elements';
 import type { Viewport } from '@/types/geometry';
 
+import type { Grab } from './guides/grabGuides';
+import { createGuideState, type GuideState } from './guides/guideState';
+import type { StrokeGuidance } from './guides/guideStroke';
+
 /** What the gesture worklets need to know about the interface. */
 export interface InputSettings {
   /** Null when a tool takes the gesture, or the active layer cannot be edited. */
@@ -21,9 +25,10 @@ export interface GestureState {
   readonly router: TouchRouter;
   /** The stylus's latest force, which arrives apart from its position. */
   force: number | null;
-  /** The stroke under the pointer. It is also in `liveStrokes`. */
-  stroke: LiveStroke | null;
+  /** Holds the stroke under the pointer, which is also in `liveStrokes`. */
+  guidance: StrokeGuidance | null;
   strokeCount: number;
+  grab: Grab | null;
 }
 
 /** The values that a frame is drawn from, shared between the JavaScript and UI threads. */
@@ -34,10 +39,17 @@ export interface FrameState {
   readonly liveStrokes: SharedValue<LiveStroke[]>;
   readonly inputSettings: SharedValue<InputSettings>;
   readonly gesture: SharedValue<GestureState>;
+  readonly guides: GuideState;
 }
 
 export function createFrameState(inputSettings: InputSettings): FrameState {
-  const gesture = { router: createTouchRouter(), force: null, stroke: null, strokeCount: 0 };
+  const gesture = {
+    router: createTouchRouter(),
+    force: null,
+    guidance: null,
+    strokeCount: 0,
+    grab: null,
+  };
   return {
     viewport: makeMutable(DEFAULT_VIEWPORT),
     scene: makeMutable<Scene | null>(null),
@@ -45,6 +57,7 @@ export function createFrameState(inputSettings: InputSettings): FrameState {
     liveStrokes: makeMutable<LiveStroke[]>([]),
     inputSettings: makeMutable(inputSettings),
     gesture: makeMutable<GestureState>(gesture),
+    guides: createGuideState(),
   };
 }
 

@@ -11,12 +11,15 @@ import type { PenStyle } from '@/types/elements';
 import type { ScreenPoint, SheetPoint } from '@/types/geometry';
 
 import { removeLiveStrokes, type FrameState } from './frameState';
+import { releaseReadout, type GuideEvent } from './guides/guideState';
+import { moveGuidance, startGuidance } from './guides/guideStroke';
 
 /** Leaves room for the points that one more sample can add. */
 const SPLIT_POINT_COUNT = MAX_STROKE_POINT_COUNT - 32;
 
 /** What the UI thread tells the JavaScript thread. */
 export type CanvasEvent =
+  | GuideEvent
   | { readonly type: 'pointerDown' | 'pointerMove' | 'pointerUp'; readonly point: SheetPoint }
   | { readonly type: 'pointerCancel' | 'undo' | 'redo' | 'stylusDetected' }
   | {
@@ -37,19 +40,22 @@ function startStroke(state: FrameState, style: PenStyle, sample: PointerSample):
   const gesture = state.gesture.get();
   gesture.strokeCount += 1;
   const input = startStrokeInput(style, state.viewport.get().scale, sample);
-  gesture.stroke = createLiveStroke(gesture.strokeCount, input);
-  state.liveStrokes.set([...state.liveStrokes.get(), gesture.stroke]);
+  const stroke = createLiveStroke(gesture.strokeCount, input);
+  gesture.guidance = startGuidance(state, stroke, sample);
+  state.liveStrokes.set([...state.liveStrokes.get(), stroke]);
 }
 
 function finishStroke(state: FrameState, stroke: LiveStroke, onEvent: CanvasEventHandler): void {
-  const { serial, input } = stroke;
-  state.gesture.get().stroke = null;
+  const { serial, input, exactValues } = stroke;
+  state.gesture.get().guidance = null;
   scheduleOnRN(onEvent, {
     type: 'stroke',
     serial,
     style: input.style,
-    values: getStrokeValues(input),
+    values: exactValues ?? getStrokeValues(input),
   });
+  const text = releaseReadout(state.guides);
+  if (text) scheduleOnRN(onEvent, { type: 'readout', text });
 }
 
 function startDrawing(state: FrameState, point: ScreenPoint, onEvent: CanvasEventHandler): void {
@@ -64,13 +70,15 @@ function continueDrawing(
   isEnd: boolean,
   onEvent: CanvasEventHandler,
 ): void {
-  const { stroke } = state.gesture.get();
-  if (!stroke) {
+  const { guidance } = state.gesture.get();
+  if (!guidance) {
     const type = isEnd ? 'pointerUp' : 'pointerMove';
     return scheduleOnRN(onEvent, { type, point: getSheetPoint(state.viewport.get(), point) });
   }
   const sample = getSample(state, point);
-  extendLiveStroke(stroke, sample);
+  const { stroke } = guidance;
+  if (!guidance.constrained) extendLiveStroke(stroke, sample);
+  moveGuidance(state, guidance, sample, onEvent);
   state.liveStrokes.modify();
   const isFull = stroke.input.values.length / POINT_STRIDE >= SPLIT_POINT_COUNT;
   if (isEnd || isFull) finishStroke(state, stroke, onEvent);
@@ -79,9 +87,11 @@ function continueDrawing(
 
 function cancelDrawing(state: FrameState, onEvent: CanvasEventHandler): void {
   const gesture = state.gesture.get();
-  if (!gesture.stroke) return scheduleOnRN(onEvent, { type: 'pointerCancel' });
-  removeLiveStrokes(state, (stroke) => stroke === gesture.stroke);
-  gesture.stroke = null;
+  const { guidance } = gesture;
+  if (!guidance) return scheduleOnRN(onEvent, { type: 'pointerCancel' });
+  removeLiveStrokes(state, (stroke) => stroke === guidance.stroke);
+  gesture.guidance = null;
+  state.guides.readout.set(null);
 }
 
 /** Freehand ink and the viewport change here on the UI thread; the rest goes to `onEvent`. */

@@ -7,10 +7,12 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { useApp, useSettings } from '@/hooks/app/useApp';
 import { drawFrame } from '@/rendering/frame/drawFrame';
+import { drawGuides } from '@/rendering/guides/drawGuides';
 import { recordPicture } from '@/rendering/skiaGeometry';
 
 import { useCanvasSession, type EdgeInsets } from './CanvasSession';
 import { createCanvasGesture } from './createCanvasGesture';
+import { getActiveGuides } from './guides/guideState';
 
 export interface CanvasSurfaceLayout {
   /** The edges that tool bars cover. */
@@ -26,7 +28,7 @@ interface CanvasSurfaceLogic {
 
 export function useCanvasSurface(layout: CanvasSurfaceLayout): CanvasSurfaceLogic {
   const { frameState, handleEvent, trackViewport, setLayout } = useCanvasSession();
-  const { viewport, scene, preview, liveStrokes } = frameState;
+  const { viewport, scene, preview, liveStrokes, guides } = frameState;
   const { grainShaders, fonts } = useApp().inkResources;
   const monoFont = fonts.mono;
   const isGridVisible = useSettings((settings) => settings.isGridVisible);
@@ -60,6 +62,13 @@ export function useCanvasSurface(layout: CanvasSurfaceLayout): CanvasSurfaceLogi
         scaleBarOrigin: { x: scaleBarX, y: scaleBarY },
         grainShaders,
         monoFont,
+      });
+      drawGuides(canvas, {
+        guides: getActiveGuides(guides),
+        readout: guides.readout.get(),
+        size,
+        viewport: viewport.get(),
+        fonts,
       });
     });
   });
