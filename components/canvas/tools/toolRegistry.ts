@@ -1,9 +1,11 @@
 import type { CanvasTool } from './CanvasTool';
 import { eraserTool } from './EraserTool';
+import { protractorTool, superRulerTool, triangleTool } from './InstrumentTools';
 import { lassoTool } from './LassoTool';
 import { noteTool } from './NoteTool';
 import { outlineFillTool } from './OutlineFillTool';
 import { penTool } from './PenTool';
+import { perspectiveTool } from './PerspectiveTool';
 import { roomTool } from './RoomTool';
 import { scalePenTool } from './ScalePenTool';
 import { scaleRulerTool } from './ScaleRulerTool';
@@ -21,6 +23,10 @@ export const CANVAS_TOOLS: readonly CanvasTool[] = [
   scalePenTool,
   scaleRulerTool,
   roomTool,
+  superRulerTool,
+  triangleTool,
+  protractorTool,
+  perspectiveTool,
   stencilTool,
   noteTool,
   ...SHAPE_TOOLS,
