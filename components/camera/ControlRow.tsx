@@ -3,28 +3,40 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
+/** A narrower screen has no room for the panel between the controls. */
+const MIN_WIDE_WIDTH = 600;
+
 interface ControlRowProps {
   start?: ReactNode;
+  panel?: ReactNode;
   shutter: ReactNode;
   end: ReactNode;
 }
 
-/** The shutter is centered on an upright screen, and under the right thumb on a wide one. */
-export function ControlRow({ start, shutter, end }: ControlRowProps): ReactElement {
-  const { width, height } = useWindowDimensions();
-  const isWide = width > height;
+/**
+ * On an upright phone the shutter is centered, below the panel. On a wide screen it is under the
+ * right thumb, beside the panel.
+ */
+export function ControlRow({ start, panel, shutter, end }: ControlRowProps): ReactElement {
+  const isWide = useWindowDimensions().width >= MIN_WIDE_WIDTH;
   return (
-    <View style={styles.row}>
-      <View style={styles.start}>{start}</View>
-      {shutter}
-      <View style={[styles.end, !isWide && styles.flexible]}>{end}</View>
+    <View style={styles.column}>
+      {!isWide && panel}
+      <View style={[styles.row, isWide && styles.wideRow]}>
+        <View style={!isWide && styles.side}>{start}</View>
+        {isWide && <View style={styles.panel}>{panel}</View>}
+        {shutter}
+        <View style={[styles.end, !isWide && styles.side]}>{end}</View>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.xs },
-  start: { flex: 1, alignItems: 'flex-start' },
-  end: { paddingLeft: SPACING.sm, alignItems: 'flex-end' },
-  flexible: { flex: 1, paddingLeft: 0 },
+  column: { flexShrink: 1, alignItems: 'center', gap: SPACING.sm },
+  row: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center' },
+  wideRow: { alignItems: 'flex-end', gap: SPACING.md },
+  side: { flex: 1 },
+  panel: { flex: 1, alignItems: 'center' },
+  end: { alignItems: 'flex-end' },
 });

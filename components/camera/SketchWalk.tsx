@@ -1,10 +1,9 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { FloatingBar } from '@/components/ui/FloatingBar';
 import { IconButton } from '@/components/ui/IconButton';
-import { SPACING } from '@/constants/theme';
 import type { CameraPose, Lens } from '@/core/camera/projection';
 import { recenterScene } from '@/core/camera/tracking';
 import type { CameraSession } from '@/hooks/camera/useCameraSession';
@@ -63,17 +62,17 @@ export function SketchWalk({
       corner={<PositionPlan session={session} scene={scene} />}
       draw={drawScene}
     >
-      <View style={styles.settingsArea}>
-        {areSettingsOpen && (
-          <WalkSettings
-            tracking={tracking}
-            units={units}
-            wallHeightMeters={wallHeightMeters}
-            onWallHeightChange={changeWallHeight}
-          />
-        )}
-      </View>
       <ControlRow
+        panel={
+          areSettingsOpen && (
+            <WalkSettings
+              tracking={tracking}
+              units={units}
+              wallHeightMeters={wallHeightMeters}
+              onWallHeightChange={changeWallHeight}
+            />
+          )
+        }
         start={<MovePad tracking={tracking} />}
         shutter={
           <ShutterButton
@@ -84,7 +83,7 @@ export function SketchWalk({
           />
         }
         end={
-          <FloatingBar isVertical>
+          <FloatingBar isVertical style={styles.buttons}>
             <IconButton
               icon="tune-variant"
               label="Walk settings"
@@ -111,10 +110,5 @@ export function SketchWalk({
 }
 
 const styles = StyleSheet.create({
-  settingsArea: {
-    flex: 1,
-    paddingVertical: SPACING.sm,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-  },
+  buttons: { gap: 2 },
 });

@@ -94,6 +94,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.lg,
     backgroundColor: COLORS.surface,
   },
-  content: { paddingVertical: SPACING.xs },
-  sliderRow: { paddingHorizontal: SPACING.lg, flexDirection: 'row', alignItems: 'center' },
+  content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  sliderRow: { flexDirection: 'row', alignItems: 'center' },
 });

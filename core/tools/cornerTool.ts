@@ -1,5 +1,6 @@
 import { COLORS } from '@/constants/theme';
 import { flattenPoints, getDistance } from '@/core/geometry/points';
+import { getCircleContour } from '@/core/geometry/polygon';
 import { applyHomography, createSquareHomography } from '@/core/rectification/homography';
 import {
   findCornerProblem,
@@ -18,6 +19,8 @@ import {
 import type { Tool } from './Tool';
 
 const GRID_FRACTIONS = [0.25, 0.5, 0.75];
+/** In screen points. */
+const DISC_RADIUS = 14;
 
 export type WallSide = 'width' | 'height';
 
@@ -57,6 +60,12 @@ function getWallPrimitives(
     },
     ...(side ? [createOverlayLine([sideLine], 5 / zoom, COLORS.warning)] : []),
   ];
+}
+
+/** The light disc keeps the handle visible on a dark photo. */
+function getCornerPrimitives(corner: SheetPoint, zoom: number): Primitive[] {
+  const disc = getCircleContour(corner, DISC_RADIUS / zoom);
+  return [createOverlayFill(disc, COLORS.paper, 0.45), ...getHandlePrimitives(corner, zoom)];
 }
 
 /** Four draggable corners. */
@@ -104,7 +113,7 @@ export function createCornerTool(options: CornerToolOptions): Tool {
           ]
         : getWallPrimitives(corners, options.highlightedSide, zoom);
       return {
-        overlay: [...outline, ...corners.flatMap((corner) => getHandlePrimitives(corner, zoom))],
+        overlay: [...outline, ...corners.flatMap((corner) => getCornerPrimitives(corner, zoom))],
         magnifierPoint: drag ? corners[drag.index] : undefined,
       };
     },

@@ -37,6 +37,6 @@ export function drawGravityGrid(canvas: SkCanvas, pose: CameraPose, lens: Lens):
     for (let z = 0; z <= BOX_HEIGHT; z += SIDE_SPACING) grid.push(projectLevelLine(z));
     horizon.push(projectLevelLine(pose.position[2]));
   }
-  drawPolylines(canvas, grid, { color: COLORS.onPrimary, opacity: 0.6, width: 0.75 });
+  drawPolylines(canvas, grid, { color: COLORS.onPrimary, opacity: 0.8, width: 1 });
   drawPolylines(canvas, horizon, { color: COLORS.measurement, opacity: 1, width: 2 });
 }

@@ -21,9 +21,15 @@ import type { WalkScene } from './createWalkScene';
 import { createLinePaint, createPath } from './drawPolylines';
 
 const GROUND_OPACITY = 0.8;
-const WALL_OPACITY = 0.62;
+const WALL_OPACITY = 0.7;
+const LINE_WIDTH_RADIANS = 0.002;
+const DISTANT_LINE_METERS = 6;
 /** For walls that run across the sheet, and for those that run up it. */
 const WALL_COLORS = [COLORS.paper, '#b9c6dc'];
+
+function getWallDistance({ position }: CameraPose, [start, end]: WallFoot): number {
+  return getDistance({ x: position[0], y: position[1] }, interpolatePoint(start, end, 0.5));
+}
 
 function drawGround(canvas: SkCanvas, pose: CameraPose, lens: Lens, scene: WalkScene): void {
   const { image, imageToGround } = scene;
@@ -52,6 +58,29 @@ function drawGround(canvas: SkCanvas, pose: CameraPose, lens: Lens, scene: WalkS
   path.dispose();
 }
 
+/** Far away, a line of the ground image is thinner than a pixel, and would flicker or vanish. */
+function drawDistantLines(
+  canvas: SkCanvas,
+  pose: CameraPose,
+  lens: Lens,
+  walls: readonly WallFoot[],
+): void {
+  const lines = walls
+    .filter((foot) => getWallDistance(pose, foot) > DISTANT_LINE_METERS)
+    .map((foot) =>
+      projectPolygon(
+        pose,
+        lens,
+        foot.map(({ x, y }): Vector3 => [x, y, 0]),
+      ),
+    );
+  const path = createPath(lines, false);
+  const paint = createLinePaint(COLORS.ink, 0.7, lens.focalLengthPx * LINE_WIDTH_RADIANS);
+  canvas.drawPath(path, paint);
+  path.dispose();
+  paint.dispose();
+}
+
 function drawWalls(
   canvas: SkCanvas,
   pose: CameraPose,
@@ -59,18 +88,13 @@ function drawWalls(
   walls: readonly WallFoot[],
   heightMeters: number,
 ): void {
-  const eye = { x: pose.position[0], y: pose.position[1] };
   const farthestFirst = walls
-    .map(([start, end]) => ({
-      start,
-      end,
-      distance: getDistance(eye, interpolatePoint(start, end, 0.5)),
-    }))
+    .map((foot) => ({ start: foot[0], end: foot[1], distance: getWallDistance(pose, foot) }))
     .sort((first, second) => second.distance - first.distance);
   const facePaints = WALL_COLORS.map((color) =>
     createInkPaint({ color, opacity: WALL_OPACITY, blend: 'normal' }),
   );
-  const edgePaint = createLinePaint(COLORS.ink, 0.85, lens.focalLengthPx / 500);
+  const edgePaint = createLinePaint(COLORS.ink, 0.85, lens.focalLengthPx * LINE_WIDTH_RADIANS);
   for (const { start, end } of farthestFirst) {
     const outline = projectPolygon(pose, lens, [
       [start.x, start.y, 0],
@@ -97,4 +121,5 @@ export function drawWalkScene(
 ): void {
   drawGround(canvas, pose, lens, scene);
   if (wallHeightMeters > 0) drawWalls(canvas, pose, lens, scene.walls, wallHeightMeters);
+  else drawDistantLines(canvas, pose, lens, scene.walls);
 }

@@ -1,7 +1,7 @@
 import { DeviceMotion } from 'expo-sensors';
 import { Dimensions, Platform } from 'react-native';
 
-import { createDeviceMotion } from './createDeviceMotion';
+import { createDeviceMotion, SKIPPED_EVENT_COUNT } from './createDeviceMotion';
 
 jest.mock('expo-sensors', () => ({
   DeviceMotion: {
@@ -18,7 +18,8 @@ function collectSamples(events) {
   const samples = [];
   createDeviceMotion().subscribe((sample) => samples.push(sample));
   const [emitEvent] = DeviceMotion.addListener.mock.lastCall;
-  events.forEach((event) => emitEvent(event));
+  const staleEvents = new Array(SKIPPED_EVENT_COUNT).fill({ rotation: ROTATION, orientation: 0 });
+  [...staleEvents, ...events].forEach((event) => emitEvent(event));
   return samples;
 }
 
@@ -27,6 +28,10 @@ beforeEach(() => jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 844, hei
 it.each([true, false])('reports sensors available: %s', async (expected) => {
   DeviceMotion.isAvailableAsync.mockResolvedValue(expected);
   expect(await createDeviceMotion().isAvailable()).toBe(expected);
+});
+
+it('skips the stale events at the start', () => {
+  expect(collectSamples([])).toEqual([]);
 });
 
 it('reports a lift of the device as positive', () => {

@@ -7,6 +7,8 @@ import type { Motion } from './Motion';
 
 /** Android sends an event on the first frame after this, so it must be less than a frame. */
 const UPDATE_INTERVAL_MS = 15;
+/** Android starts by repeating the last reading of an earlier subscription. */
+export const SKIPPED_EVENT_COUNT = 10;
 
 /** Neither system needs a permission for these sensors: expo-sensors' own is for the pedometer. */
 export function createDeviceMotion(): Motion {
@@ -15,8 +17,10 @@ export function createDeviceMotion(): Motion {
     isAvailable: () => DeviceMotion.isAvailableAsync(),
     subscribe(listener) {
       let previousAngleDegrees = 0;
+      let eventCount = 0;
       DeviceMotion.setUpdateInterval(UPDATE_INTERVAL_MS);
       const subscription = DeviceMotion.addListener((event) => {
+        if (eventCount++ < SKIPPED_EVENT_COUNT) return;
         // In Split View the window's shape says nothing about the interface's orientation.
         const { width, height } = Dimensions.get('screen');
         const context = {
