@@ -1,7 +1,6 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
-import { CameraMessage } from '@/components/camera/CameraMessage';
 import { CameraStage } from '@/components/camera/CameraStage';
 import { CameraUnavailable } from '@/components/camera/CameraUnavailable';
 import { ControlRow } from '@/components/camera/ControlRow';
@@ -24,13 +23,7 @@ export function PerspectiveFinderScreen({
   const { status, retry, tracking, canCapture } = session;
 
   if (status !== 'ready') {
-    return (
-      <CameraMessage title={TITLE}>
-        {status !== 'loading' && (
-          <CameraUnavailable featureName={TITLE} status={status} onRetry={retry} />
-        )}
-      </CameraMessage>
-    );
+    return <CameraUnavailable featureName={TITLE} status={status} onRetry={retry} />;
   }
   const caption = (
     <AppText variant="caption" color="textMuted">

@@ -23,13 +23,7 @@ export function SketchWalkScreen({
   const { status, retry } = session;
 
   if (status !== 'ready') {
-    return (
-      <CameraMessage title={TITLE}>
-        {status !== 'loading' && (
-          <CameraUnavailable featureName={TITLE} status={status} onRetry={retry} />
-        )}
-      </CameraMessage>
-    );
+    return <CameraUnavailable featureName={TITLE} status={status} onRetry={retry} />;
   }
   if (walk.status === 'loading') return <CameraMessage title={TITLE} />;
   if (walk.status === 'ready') {

@@ -5,19 +5,23 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { useApp } from '@/hooks/app/useApp';
 import type { CameraStatus } from '@/hooks/camera/useCameraSession';
 
+import { CameraMessage } from './CameraMessage';
+
 interface CameraUnavailableProps {
   featureName: string;
-  status: Exclude<CameraStatus, 'loading' | 'ready'>;
+  status: Exclude<CameraStatus, 'ready'>;
   onRetry: () => void;
 }
 
-export function CameraUnavailable({
+function CameraProblem({
   featureName,
   status,
   onRetry,
-}: CameraUnavailableProps): ReactElement {
+}: CameraUnavailableProps): ReactElement | null {
   const { permissions } = useApp().services;
   switch (status) {
+    case 'loading':
+      return null;
     case 'refused':
       return (
         <EmptyState
@@ -48,4 +52,13 @@ export function CameraUnavailable({
         </EmptyState>
       );
   }
+}
+
+/** The whole screen, until the camera and the sensors can run. */
+export function CameraUnavailable(props: CameraUnavailableProps): ReactElement {
+  return (
+    <CameraMessage title={props.featureName}>
+      {props.status !== 'loading' && <CameraProblem {...props} />}
+    </CameraMessage>
+  );
 }
