@@ -8,6 +8,14 @@ export function getNumberedName(prefix: string, items: readonly { name: string }
   return `${prefix} ${number}`;
 }
 
+/** Returns "Walk 2" for the second item whose name starts with "Walk", whatever the others are. */
+export function getSeriesName(prefix: string, items: readonly { name: string }[]): string {
+  return getNumberedName(
+    prefix,
+    items.filter(({ name }) => name.startsWith(prefix)),
+  );
+}
+
 /** Returns `fileName` without its extension, as a valid sheet name. */
 export function getNameFromFile(fileName: string): string {
   return truncateName('sheet', fileName.replace(/\.[a-z][a-z\d]{1,3}$/i, ''));

@@ -4,6 +4,7 @@ import { extname, join } from 'node:path';
 import { test } from '../support/fixtures';
 import { checkImage } from './checkImage';
 import { checkPrintedDimension } from './checkPrintedDimension';
+import { checkVanishingPoints } from './checkVanishingPoints';
 import type { SampleCheck } from './SampleCheck';
 
 const CHECKS_BY_EXTENSION: Record<string, SampleCheck | undefined> = {
@@ -35,6 +36,12 @@ for (const { file, expected } of entries) {
     test(`${file} prints true to scale`, async ({ page, touch, openApp }) => {
       await openApp();
       await checkPrintedDimension({ path: join(directory, file), expected }, { page, touch });
+    });
+  }
+  if (checkSample === checkImage && expected.vanishing_points) {
+    test(`${file} gives its vanishing points`, async ({ page, touch, openApp }) => {
+      await openApp({ tier: 'pro' });
+      await checkVanishingPoints({ path: join(directory, file), expected }, { page, touch });
     });
   }
 }

@@ -3,8 +3,8 @@ import { useEffect, useRef, useState } from 'react';
 export interface TaskContext {
   /** Aborted when the user cancels or leaves. */
   readonly signal: AbortSignal;
-  /** `fraction` is in 0..1. */
-  readonly onProgress: (fraction: number) => void;
+  /** `fraction` is in 0..1, or null if unknown. */
+  readonly onProgress: (fraction: number | null) => void;
 }
 
 export interface CancellableTask {

@@ -1,7 +1,7 @@
 import type { CameraPose } from '@/core/camera/projection';
 import { getPose } from '@/core/camera/tracking';
 import { createSheet } from '@/core/document/createSheet';
-import { getNumberedName } from '@/core/document/defaultNames';
+import { getSeriesName } from '@/core/document/defaultNames';
 import { createPerspectiveGuide } from '@/core/guides/perspectiveGuide';
 import { useApp } from '@/hooks/app/useApp';
 import {
@@ -46,7 +46,7 @@ export function useCapture(
     const pose = getPose(tracking.getState());
     if (!pose || !viewfinderRef.current) throw new Error('The camera is still starting.');
     const photo = await viewfinderRef.current.takePhoto();
-    const name = getNumberedName(namePrefix, library.store.getState().sheets[projectId]);
+    const name = getSeriesName(namePrefix, library.store.getState().sheets[projectId]);
     const { underlay, vanishingPoints } = await createView({ ...photo, name, pose }, context);
     throwIfAborted(context.signal);
     const units = settingsStore.getState().defaultUnits;

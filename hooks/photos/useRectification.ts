@@ -1,5 +1,5 @@
 import { createSheet } from '@/core/document/createSheet';
-import { getNumberedName } from '@/core/document/defaultNames';
+import { getSeriesName } from '@/core/document/defaultNames';
 import { createSheetUpdate } from '@/core/document/operations';
 import { planElevation, type Wall } from '@/core/rectification/planElevation';
 import { formatRatio } from '@/core/units/formatScale';
@@ -44,7 +44,7 @@ export function useRectification(photo: Underlay): Rectification {
     const { scaleRatio } = plan;
     const text = `True to scale at ${formatRatio(scaleRatio, wall.units)}, in the plane of the wall only.`;
     if (createsSheet) {
-      const name = getNumberedName('Elevation', library.store.getState().sheets[projectId]);
+      const name = getSeriesName('Elevation', library.store.getState().sheets[projectId]);
       await addSheets([createSheet({ name, underlay, scaleRatio, units: wall.units })]);
       feedback.showMessage({ text });
       return;

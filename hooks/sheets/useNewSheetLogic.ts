@@ -1,6 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useApp, useAppNavigation } from '@/hooks/app/useApp';
+import { useCancellableTask, type TaskContext } from '@/hooks/app/useCancellableTask';
 import { useFeatureGate } from '@/hooks/tiers/useFeatureGate';
 import { getErrorMessage } from '@/utils/UserFacingError';
 
@@ -19,30 +20,29 @@ export function useNewSheetLogic(projectId: string): NewSheetLogic {
   const navigation = useAppNavigation();
   const { isLocked, requireFeature } = useFeatureGate();
   const addSheets = useAddSheets(projectId);
-  const [progress, setProgress] = useState<NewSheetLogic['progress']>(null);
-  /** Set while a source runs. */
-  const controllerRef = useRef<AbortController | null>(null);
+  const { progress, runTask, cancelTask } = useCancellableTask();
+  /** Null until the running source shows its progress. */
+  const [title, setTitle] = useState<string | null>(null);
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
-
-  function cancelSource(): void {
-    controllerRef.current?.abort();
-    controllerRef.current = null;
-    setProgress(null);
+  async function runSource(
+    source: SheetSource,
+    { signal, onProgress }: TaskContext,
+  ): Promise<void> {
+    setTitle(null);
+    const showProgress = (nextTitle: string, fraction: number | null): void => {
+      if (signal.aborted) return;
+      setTitle(nextTitle);
+      onProgress(fraction);
+    };
+    const sheets = await source.start({ app, navigation, projectId, signal, showProgress });
+    if (sheets.length > 0 && !signal.aborted) await addSheets(sheets);
   }
 
   async function startSource(source: SheetSource): Promise<void> {
-    if (controllerRef.current || !requireFeature(source.feature)) return;
-    controllerRef.current = new AbortController();
-    const { signal } = controllerRef.current;
-    const showProgress = (title: string, fraction: number | null): void => {
-      if (!signal.aborted) setProgress({ title, fraction });
-    };
+    if (!requireFeature(source.feature)) return;
     try {
-      const sheets = await source.start({ app, navigation, projectId, signal, showProgress });
-      if (sheets.length > 0 && !signal.aborted) await addSheets(sheets);
+      await runTask((context) => runSource(source, context));
     } catch (error) {
-      if (signal.aborted) return;
       void app.feedback.requestConfirmation({
         title: "Couldn't add the sheet",
         message: getErrorMessage(error, 'Your project has not changed.'),
@@ -50,10 +50,12 @@ export function useNewSheetLogic(projectId: string): NewSheetLogic {
         cancelLabel: null,
       });
     }
-    if (signal.aborted) return;
-    controllerRef.current = null;
-    setProgress(null);
   }
 
-  return { progress, isLocked: (source) => isLocked(source.feature), startSource, cancelSource };
+  return {
+    progress: progress && title !== null ? { ...progress, title } : null,
+    isLocked: (source) => isLocked(source.feature),
+    startSource,
+    cancelSource: cancelTask,
+  };
 }
