@@ -9,6 +9,7 @@ const ES_MODULE_PACKAGES = [
   '@exodus',
   'reanimated-color-picker',
   'nanoid',
+  '@sentry',
   'firebase/',
   '@firebase/util',
   'rbush',
@@ -37,6 +38,8 @@ const createPlatformProject = (platform, directories) => ({
   ...common,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  // Added to the preset's transforms. Firebase ships an .mjs file.
+  transform: { '\\.mjs$': 'babel-jest' },
   testEnvironment: '<rootDir>/testing/skiaEnvironment.js',
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup'],

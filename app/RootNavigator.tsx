@@ -1,14 +1,17 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
 import { NAVIGATION_THEME } from '@/components/app/libraryThemes';
 import { IncomingPdfListener } from '@/components/pdf/IncomingPdfListener';
 import { useApp } from '@/hooks/app/useApp';
+import { useSessionRoutes } from '@/hooks/auth/useSessionRoutes';
 import type { RootStackParams } from '@/types/navigation';
 
 import { PerspectiveFinderScreen } from './camera/PerspectiveFinderScreen';
 import { SketchWalkScreen } from './camera/SketchWalkScreen';
+import { DeleteAccountScreen } from './auth/DeleteAccountScreen';
+import { SignInScreen } from './auth/SignInScreen';
 import { CanvasScreen } from './canvas/CanvasScreen';
 import { ExportScreen } from './export/ExportScreen';
 import { PdfManagerScreen } from './pdf/PdfManagerScreen';
@@ -27,8 +30,14 @@ const Stack = createStackNavigator<RootStackParams>();
 
 export function RootNavigator(): ReactElement {
   const { hasSeenWelcome } = useApp().settingsStore.getState();
+  const navigation = useNavigationContainerRef<RootStackParams>();
+  useSessionRoutes(navigation);
   return (
-    <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigation}
+      theme={NAVIGATION_THEME}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator
         initialRouteName={hasSeenWelcome ? 'Projects' : 'Welcome'}
         screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
@@ -44,12 +53,14 @@ export function RootNavigator(): ReactElement {
         {/* A stroke that starts at the edge of the screen must not leave the canvas. */}
         <Stack.Screen name="Canvas" component={CanvasScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
           <Stack.Screen name="NewSheet" component={NewSheetScreen} />
           <Stack.Screen name="PerspectiveFinder" component={PerspectiveFinderScreen} />
           <Stack.Screen name="SketchWalk" component={SketchWalkScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="Upgrade" component={UpgradeScreen} />
+          <Stack.Screen name="SignIn" component={SignInScreen} />
         </Stack.Group>
       </Stack.Navigator>
       <IncomingPdfListener />

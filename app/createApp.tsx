@@ -6,6 +6,7 @@ import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore, type StoreApi } from 'zustand';
 
+import { ErrorBoundary } from '@/components/app/ErrorBoundary';
 import { PAPER_THEME } from '@/components/app/libraryThemes';
 import { SaveErrorBanner } from '@/components/app/SaveErrorBanner';
 import { Button } from '@/components/ui/Button';
@@ -28,12 +29,14 @@ function LoadedApp({ appStore }: { appStore: StoreApi<App> }): ReactElement {
   // Paper renders dialogs and menus in its provider, so AppContext must be above it.
   return (
     <AppContext value={app}>
-      <PaperProvider theme={PAPER_THEME}>
-        <app.services.mediaWorker.HostView />
-        <RootNavigator />
-        <SaveErrorBanner />
-        <FeedbackHost />
-      </PaperProvider>
+      <ErrorBoundary app={app}>
+        <PaperProvider theme={PAPER_THEME}>
+          <app.services.mediaWorker.HostView />
+          <RootNavigator />
+          <SaveErrorBanner />
+          <FeedbackHost />
+        </PaperProvider>
+      </ErrorBoundary>
     </AppContext>
   );
 }

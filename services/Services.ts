@@ -2,6 +2,7 @@ import type { Authentication } from './auth/Authentication';
 import type { Billing } from './billing/Billing';
 import type { Camera } from './camera/Camera';
 import type { IncomingDocuments } from './documents/IncomingDocuments';
+import type { CrashReporter } from './crashReports/CrashReporter';
 import type { FileStore } from './files/FileStore';
 import type { Fonts } from './fonts/Fonts';
 import type { FunctionsClient } from './functions/FunctionsClient';
@@ -23,6 +24,7 @@ export interface Services {
   readonly auth: Authentication;
   readonly billing: Billing;
   readonly camera: Camera;
+  readonly crashReporter: CrashReporter;
   readonly files: FileStore;
   readonly fonts: Fonts;
   readonly functions: FunctionsClient;

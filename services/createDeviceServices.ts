@@ -1,5 +1,6 @@
 import { createDeviceCamera } from './camera/createDeviceCamera';
 import { createDeviceIncomingDocuments } from './documents/createDeviceIncomingDocuments';
+import { createSentryReporter } from './crashReports/createSentryReporter';
 import { createDeviceFileStore } from './files/createDeviceFileStore';
 import { createBundledFonts } from './fonts/createBundledFonts';
 import { createDeviceHaptics } from './haptics/createDeviceHaptics';
@@ -22,6 +23,7 @@ export function createDeviceServices(server: ServerServices = createServerServic
   const hashing = createDeviceHashing();
   return {
     ...server,
+    crashReporter: createSentryReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
     camera: createDeviceCamera(),
     files,
     fonts: createBundledFonts(files),

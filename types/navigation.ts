@@ -1,5 +1,8 @@
 import type { TemplateKind } from './templates';
 
+/** What follows a correct e-mailed code. */
+export type CodePurpose = 'signIn' | 'confirmEmail' | 'setPassword';
+
 export type RootStackParams = {
   Welcome: undefined;
   Projects: undefined;
@@ -20,4 +23,7 @@ export type RootStackParams = {
   /** `reason` is a key of FEATURES, or "projectLimit". */
   Upgrade: { reason?: string };
   Settings: undefined;
+  /** With `purpose`, a signed-in user goes straight to an e-mailed code. */
+  SignIn: { purpose: CodePurpose } | undefined;
+  DeleteAccount: undefined;
 };

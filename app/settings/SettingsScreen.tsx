@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { AccountCard } from '@/components/settings/AccountCard';
+import { AccountSection } from '@/components/settings/AccountSection';
 import { PlanRow } from '@/components/settings/PlanRow';
 import { UnitsControl } from '@/components/sheets/UnitsControl';
 import { SyncSection } from '@/components/sync/SyncSection';
@@ -34,6 +36,7 @@ export function SettingsScreen(): ReactElement {
     <Screen>
       <ScreenHeader title="Settings" />
       <FormScrollView>
+        <AccountCard />
         <SyncSection />
         <FormSection title="Default units for new sheets">
           <UnitsControl
@@ -67,6 +70,7 @@ export function SettingsScreen(): ReactElement {
           />
           <ListRow label="Version" value={Constants.expoConfig?.version} />
         </View>
+        <AccountSection />
       </FormScrollView>
     </Screen>
   );

@@ -10,7 +10,7 @@ import { createFeedback } from '@/storage/feedback/feedbackStore';
 
 import { UpgradeScreen } from './UpgradeScreen';
 
-const mockNavigation = { goBack: jest.fn(), isFocused: () => true };
+const mockNavigation = { goBack: jest.fn(), isFocused: () => true, addListener: jest.fn() };
 jest.mock('@react-navigation/native', () => ({ useNavigation: () => mockNavigation }));
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => () => null);
 

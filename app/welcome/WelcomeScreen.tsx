@@ -10,7 +10,7 @@ import { COLORS, RADIUS, SPACING } from '@/constants/theme';
 import { useWelcomeLogic } from '@/hooks/app/useWelcomeLogic';
 
 export function WelcomeScreen(): ReactElement {
-  const { continueOffline } = useWelcomeLogic();
+  const { isSignInAvailable, openSignIn, continueOffline } = useWelcomeLogic();
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   return (
@@ -30,9 +30,16 @@ export function WelcomeScreen(): ReactElement {
           <AppText color="textMuted" style={styles.tagline}>
             Sketch freely. Measure exactly.{'\n'}Draw to scale over any plan or photo.
           </AppText>
-          <Button label="Continue offline" onPress={continueOffline} />
+          {isSignInAvailable && <Button label="Sign in" onPress={openSignIn} />}
+          <Button
+            variant={isSignInAvailable ? 'secondary' : 'primary'}
+            label="Continue offline"
+            onPress={continueOffline}
+          />
           <AppText variant="caption" color="textMuted" style={styles.note}>
-            Your drawings are saved on this device.
+            {isSignInAvailable
+              ? 'Sign in to keep your phone and tablet in sync.'
+              : 'Your drawings are saved on this device.'}
           </AppText>
         </ScrollView>
       </SafeAreaView>

@@ -8,7 +8,7 @@ import { TIER_LABELS } from '@/core/tiers/tiers';
 import type { UpgradeLogic } from '@/hooks/tiers/useUpgradeLogic';
 
 export function OfferPicker({ logic }: { logic: UpgradeLogic }): ReactElement {
-  const { offers, offersStatus, currentTier, selectedTier, selectTier } = logic;
+  const { offers, offersStatus, paidTier, selectedTier, selectTier } = logic;
   if (offersStatus === 'loading') {
     return <ActivityIndicator aria-label="Loading prices" color={COLORS.link} />;
   }
@@ -23,8 +23,8 @@ export function OfferPicker({ logic }: { logic: UpgradeLogic }): ReactElement {
           onPress={() => selectTier(tier)}
         >
           <AppText variant="label">{TIER_LABELS[tier]}</AppText>
-          <AppText variant="caption" color={tier === currentTier ? 'measurement' : 'textMuted'}>
-            {tier === currentTier ? 'Your plan' : (price ?? 'Not on sale yet')}
+          <AppText variant="caption" color={tier === paidTier ? 'measurement' : 'textMuted'}>
+            {tier === paidTier ? 'Your plan' : (price ?? 'Not on sale yet')}
           </AppText>
         </Touchable>
       ))}

@@ -10,13 +10,14 @@ import type { Offer } from '@/services/billing/Billing';
 
 function getTrialTerms({ trialDayCount, price }: Offer): string {
   const duration = `${trialDayCount} days free`;
-  return price === null ? `${duration}.` : `${duration}, then ${price}.`;
+  return price === null
+    ? `${duration}, with no payment details.`
+    : `${duration}. To keep it afterwards, subscribe for ${price}.`;
 }
 
 export function PurchaseFooter({ logic }: { logic: UpgradeLogic }): ReactElement {
-  const { problem, offersStatus, selectedOffer, currentTier, pendingRequest } = logic;
-  const isOwned = currentTier === 'pro' || currentTier === selectedOffer?.tier;
-  const offer = isOwned ? undefined : selectedOffer;
+  const { problem, offersStatus, selectedOffer, canPurchase, pendingRequest } = logic;
+  const offer = canPurchase ? selectedOffer : undefined;
   const hasTrial = offer !== undefined && offer.trialDayCount > 0;
   return (
     <>

@@ -36,6 +36,10 @@ export const FEATURES = {
 
 export type Feature = keyof typeof FEATURES;
 
+export function includesTier(tier: Tier, requiredTier: Tier): boolean {
+  return TIER_RANKS[tier] >= TIER_RANKS[requiredTier];
+}
+
 export function hasFeature(tier: Tier, feature: Feature): boolean {
-  return TIER_RANKS[tier] >= TIER_RANKS[FEATURES[feature].tier];
+  return includesTier(tier, FEATURES[feature].tier);
 }

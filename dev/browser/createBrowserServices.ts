@@ -34,6 +34,10 @@ export function createBrowserServices(): Services {
   const hashing: Hashing = { computeSha256: async (bytes) => hashBytes(bytes) };
   return {
     ...server,
+    crashReporter: {
+      // Rethrowing makes a browser test fail on an error that the error boundary caught.
+      reportError: (error) => window.reportError(error),
+    },
     camera: createBrowserCamera(motion, controls),
     files,
     fonts: createBundledFonts(files),

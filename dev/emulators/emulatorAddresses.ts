@@ -1,6 +1,9 @@
 /** The emulators never contact Google for a project id that starts with "demo-". */
 export const PROJECT_ID = 'demo-plumbleaf';
 
+/** Lets a test issue a sign-in code that the emulated functions accept. */
+export const CODE_SECRET = 'development';
+
 const PORT_OFFSETS = {
   auth: 1,
   firestore: 2,

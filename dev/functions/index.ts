@@ -2,7 +2,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { getEmulatorPorts, getPreviewPort } from '@/dev/emulators/emulatorAddresses';
+import { CODE_SECRET, getEmulatorPorts, getPreviewPort } from '@/dev/emulators/emulatorAddresses';
 import { verifyFakeReceipt } from '@/dev/fakes/fakeReceipts';
 import { createFunctions } from '@/functions/createFunctions';
 import { createSmtpMailer } from '@/functions/mail/createSmtpMailer';
@@ -17,6 +17,6 @@ export = createFunctions({
     from: 'Plumbleaf <codes@plumbleaf.test>',
   })),
   receiptVerifier: { verifyReceipt: verifyFakeReceipt },
-  getCodeSecret: () => 'development',
+  getCodeSecret: () => CODE_SECRET,
   now: Date.now,
 });

@@ -70,11 +70,9 @@ test('settings and upgrade', async ({ page, openApp }) => {
   await saveScreenshots(page, 'settings', ['phone', 'tablet']);
   await tapButton(page, 'Plan');
   await saveScreenshots(page, 'upgrade-offline', ['phone']);
-  await setPreviewControls(page, { isReachable: true, nextOutcome: 'refused' });
+  await setPreviewControls(page, { isReachable: true });
   await tapButton(page, 'Try again');
   await saveScreenshots(page, 'upgrade');
-  await tapButton(page, 'Start free trial');
-  await saveScreenshots(page, 'upgrade-refused', ['phone']);
 });
 
 test('failed save', async ({ page, openApp, touch }) => {

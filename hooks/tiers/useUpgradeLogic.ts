@@ -1,50 +1,56 @@
+import { format } from 'date-fns/format';
 import { useCallback, useState } from 'react';
+import { useStore } from 'zustand';
 
 import type { PaidTier } from '@/core/tiers/entitlement';
-import { PROJECT_LIMITS, TIER_LABELS, type Tier } from '@/core/tiers/tiers';
+import { includesTier, PROJECT_LIMITS, TIER_LABELS, type Tier } from '@/core/tiers/tiers';
 import { getUpgradePrompt } from '@/core/tiers/upgradePrompt';
 import { useApp, useAppNavigation, useLibraryState } from '@/hooks/app/useApp';
 import { useAsyncValue } from '@/hooks/app/useAsyncValue';
+import { useSignInGate } from '@/hooks/auth/useSignInGate';
 import type { BillingOutcome, Offer } from '@/services/billing/Billing';
-
-import { useTier } from './useFeatureGate';
 
 const FAILURE_MESSAGES: Readonly<Record<Exclude<BillingOutcome, 'success'>, string>> = {
   cancelled: 'Cancelled. You have not been charged.',
   unreachable: "Couldn't reach the store. Check your connection and try again.",
   refused: 'The store declined this. Check your payment method and try again.',
-  unavailable: "Subscriptions aren't available in this version of Plumbleaf.",
+  unavailable: "Purchases aren't available in this version of Plumbleaf.",
 };
 
-type BillingRequest = 'purchase' | 'restore';
+type BillingRequest = Offer | 'restore';
 
 export interface UpgradeLogic {
   readonly title: string;
   readonly subtitle: string;
-  readonly currentTier: Tier;
+  /** The current tier, unless that is a trial. */
+  readonly paidTier: Tier;
   readonly selectedTier: PaidTier;
   readonly offersStatus: 'loading' | 'failed' | 'ready';
   readonly offers: readonly Offer[];
   readonly selectedOffer: Offer | undefined;
-  readonly pendingRequest: BillingRequest | null;
+  /** False when the user already pays for the selected tier or a higher one. */
+  readonly canPurchase: boolean;
+  readonly pendingRequest: 'purchase' | 'restore' | null;
   readonly problem: string | null;
   selectTier(tier: PaidTier): void;
   reloadOffers(): void;
-  purchaseOffer(offer: Offer): Promise<void>;
-  restorePurchase(): Promise<void>;
+  purchaseOffer(offer: Offer): void;
+  restorePurchase(): void;
 }
 
 export function useUpgradeLogic(reason: string | undefined): UpgradeLogic {
   const { services, entitlementStore, refreshEntitlement, feedback } = useApp();
   const { billing } = services;
   const navigation = useAppNavigation();
-  const currentTier = useTier();
+  const entitlement = useStore(entitlementStore);
+  const currentTier = entitlement.tier;
+  const paidTier = entitlement.source === 'trial' ? 'free' : currentTier;
   const projectCount = useLibraryState(
     (state) => Object.values(state.projects).filter(({ deletedAt }) => deletedAt === null).length,
   );
   const { title, suggestedTier } = getUpgradePrompt(reason, currentTier, projectCount);
   const [selectedTier, selectTier] = useState(suggestedTier);
-  const [pendingRequest, setPendingRequest] = useState<BillingRequest | null>(null);
+  const [pendingRequest, setPendingRequest] = useState<UpgradeLogic['pendingRequest']>(null);
   const [problem, setProblem] = useState<string | null>(null);
   const offersState = useAsyncValue(useCallback(() => billing.getOffers(), [billing]));
   const offers = offersState.status === 'ready' ? offersState.value : [];
@@ -62,27 +68,58 @@ export function useUpgradeLogic(reason: string | undefined): UpgradeLogic {
     return null;
   }
 
-  async function sendRequest(
-    request: BillingRequest,
-    send: () => Promise<BillingOutcome>,
-  ): Promise<void> {
-    setPendingRequest(request);
+  function sendRequest(request: BillingRequest): Promise<string | null> {
+    const outcome =
+      request === 'restore'
+        ? billing.restore()
+        : billing.purchase(request.tier, request.trialDayCount > 0);
+    return outcome.then(applyOutcome);
+  }
+
+  /** The offer was chosen while signed out, and the account may own it or have used its trial. */
+  async function resumeRequest(request: BillingRequest): Promise<string | null> {
+    offersState.retry();
+    if (request === 'restore') return sendRequest(request);
+    const { tier } = await billing.currentEntitlement();
+    if (includesTier(tier, request.tier)) return applyOutcome('success');
+    const offer = (await billing.getOffers()).find((each) => each.tier === request.tier);
+    const isSameOffer = offer?.trialDayCount === request.trialDayCount;
+    return isSameOffer ? sendRequest(request) : 'This account has no free trial left.';
+  }
+
+  async function runRequest(request: BillingRequest, send = sendRequest): Promise<void> {
+    setPendingRequest(request === 'restore' ? 'restore' : 'purchase');
     setProblem(null);
-    setProblem(await send().then(applyOutcome, () => FAILURE_MESSAGES.unreachable));
+    setProblem(await send(request).catch(() => FAILURE_MESSAGES.unreachable));
     setPendingRequest(null);
+  }
+
+  const requireUser = useSignInGate<BillingRequest>((request) =>
+    runRequest(request, resumeRequest),
+  );
+
+  function startRequest(request: BillingRequest): void {
+    if (requireUser(request)) void runRequest(request);
+  }
+
+  function getSubtitle(): string {
+    if (reason === 'projectLimit' && currentTier !== 'pro') {
+      return `You have ${projectCount} of ${PROJECT_LIMITS[currentTier]} projects. Upgrade, or delete some you no longer need.`;
+    }
+    return entitlement.source === 'trial' && entitlement.expiresAt !== null
+      ? `Your free trial ends on ${format(entitlement.expiresAt, 'd MMMM')}.`
+      : 'One subscription for your phone and tablet.';
   }
 
   return {
     title,
-    subtitle:
-      reason === 'projectLimit' && currentTier !== 'pro'
-        ? `You have ${projectCount} of ${PROJECT_LIMITS[currentTier]} projects. Upgrade, or delete some you no longer need.`
-        : 'One subscription for your phone and tablet.',
-    currentTier,
+    subtitle: getSubtitle(),
+    paidTier,
     selectedTier,
     offersStatus: offersState.status,
     offers,
     selectedOffer: offers.find((offer) => offer.tier === selectedTier),
+    canPurchase: !includesTier(paidTier, selectedTier),
     pendingRequest,
     problem: problem ?? (offersState.status === 'failed' ? FAILURE_MESSAGES.unreachable : null),
     selectTier,
@@ -90,8 +127,7 @@ export function useUpgradeLogic(reason: string | undefined): UpgradeLogic {
       setProblem(null);
       offersState.retry();
     },
-    purchaseOffer: ({ tier, trialDayCount }) =>
-      sendRequest('purchase', () => billing.purchase(tier, trialDayCount > 0)),
-    restorePurchase: () => sendRequest('restore', () => billing.restore()),
+    purchaseOffer: startRequest,
+    restorePurchase: () => startRequest('restore'),
   };
 }

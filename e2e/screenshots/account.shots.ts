@@ -1,0 +1,58 @@
+import { createEmail, createLogin } from '@/testing/server/logins';
+
+import { enterEmailedCode, fillField, signIn, submitPassword } from '../support/account';
+import { expect, setPreviewControls, test } from '../support/fixtures';
+import { tapButton } from '../support/projects';
+import { saveScreenshots } from '../support/screenshots';
+
+test('sign-in', async ({ page, openApp }) => {
+  const email = await createLogin();
+  await openApp();
+  await tapButton(page, 'Sign in');
+  await saveScreenshots(page, 'sign-in');
+  await submitPassword(page, email, 'wrong password');
+  await expect(page.getByText("don't match")).toBeVisible();
+  await saveScreenshots(page, 'sign-in-refused', ['phone']);
+  await tapButton(page, 'Forgot password?');
+  await saveScreenshots(page, 'reset-password', ['phone']);
+  await tapButton(page, 'Send code');
+  await fillField(page, 'Six-digit code', '408');
+  await saveScreenshots(page, 'code-entry', ['phone', 'small-phone']);
+  await enterEmailedCode(page, email);
+  await saveScreenshots(page, 'new-password', ['phone']);
+});
+
+test('new account', async ({ page, openApp }) => {
+  await openApp();
+  await tapButton(page, 'Sign in');
+  await tapButton(page, 'Create account');
+  await tapButton(page, 'Create account');
+  await saveScreenshots(page, 'create-account-invalid', ['phone']);
+  await fillField(page, 'E-mail address', `anastasia.konstantinopoulou.${createEmail()}`);
+  await fillField(page, 'New password', 'long enough');
+  await tapButton(page, 'Create account');
+  await page.getByLabel('Six-digit code').waitFor();
+  await tapButton(page, 'Not now');
+  await tapButton(page, 'Settings');
+  await saveScreenshots(page, 'settings-unconfirmed', ['small-phone']);
+});
+
+test('trial and account deletion', async ({ page, openApp }) => {
+  await openApp();
+  await signIn(page, await createLogin());
+  await tapButton(page, 'Settings');
+  await tapButton(page, 'Plan');
+  await page.getByRole('radio', { name: 'Pro' }).tap();
+  await setPreviewControls(page, { nextOutcome: 'refused' });
+  await tapButton(page, 'Start free trial');
+  await saveScreenshots(page, 'upgrade-refused', ['phone']);
+  await tapButton(page, 'Start free trial');
+  await tapButton(page, 'Plan');
+  await expect(page.getByText('You now have')).toBeHidden();
+  await saveScreenshots(page, 'upgrade-trial', ['phone']);
+  await tapButton(page, 'Close');
+  await page.getByRole('button', { name: 'Delete account' }).scrollIntoViewIfNeeded();
+  await saveScreenshots(page, 'settings-signed-in', ['phone']);
+  await tapButton(page, 'Delete account');
+  await saveScreenshots(page, 'delete-account', ['phone']);
+});

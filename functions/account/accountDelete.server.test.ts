@@ -1,0 +1,29 @@
+import { admin, createSignedInClient, signInClient } from '@/testing/server/emulatorClients';
+
+import { getUserDocument } from './getUserDocument';
+
+async function createAccountWithData() {
+  const client = await createSignedInClient('pro');
+  const document = getUserDocument(admin.firestore, client.user.id);
+  await document.collection('anyCollection').doc('a').collection('nested').doc('b').set({ x: 1 });
+  return { ...client, document };
+}
+
+it('removes the user document and every collection below it', async () => {
+  const { functions, document } = await createAccountWithData();
+  await functions.callFunction('accountDelete', {});
+  expect((await document.get()).exists).toBe(false);
+  expect(await document.listCollections()).toEqual([]);
+});
+
+it('removes the login', async () => {
+  const { functions, user } = await createSignedInClient();
+  await functions.callFunction('accountDelete', {});
+  await expect(signInClient(user.email)).rejects.toThrow("don't match");
+});
+
+it("keeps another account's data", async () => {
+  const { document } = await createAccountWithData();
+  await (await createSignedInClient()).functions.callFunction('accountDelete', {});
+  expect(await document.listCollections()).toHaveLength(1);
+});

@@ -1,0 +1,99 @@
+import { ApiError } from '@/core/api/ApiError';
+import { createFakeBilling } from '@/dev/fakes/createFakeBilling';
+import { createMemoryFileStore } from '@/dev/fakes/createMemoryFileStore';
+import { createMemoryKeyValueStore } from '@/dev/fakes/createMemoryKeyValueStore';
+
+import { SessionManager } from './SessionManager';
+
+const ANA = { id: 'ana', email: 'ana@example.com', isEmailVerified: true };
+const BEN = { id: 'ben', email: 'ben@example.com', isEmailVerified: true };
+
+const getLibrary = (manager) => manager.store.getState().session.library;
+const getProjectNames = (manager) =>
+  Object.values(getLibrary(manager).store.getState().projects).map(({ name }) => name);
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+/** A device without a network, on which Ana is signed in and has one project. */
+async function createDevice() {
+  const services = {
+    billing: createFakeBilling({ isReachable: false }),
+    functions: { callFunction: () => Promise.reject(new ApiError('unreachable')) },
+    createMediaStore: () => ({}),
+    files: createMemoryFileStore(),
+    keyValue: createMemoryKeyValueStore(),
+  };
+  const manager = await SessionManager.open(services);
+  await manager.switchUser(ANA);
+  await getLibrary(manager).createProject('Villa');
+  return { services, manager };
+}
+
+async function getKeysOfAna({ keyValue }) {
+  return (await keyValue.getAllKeys()).filter((key) => key.startsWith('ana/'));
+}
+
+it("opens the last user's library at launch", async () => {
+  const { services } = await createDevice();
+  const manager = await SessionManager.open(services);
+  expect(manager.store.getState().user).toEqual(ANA);
+  expect(getProjectNames(manager)).toEqual(['Villa']);
+});
+
+it.each([null, BEN])("hides an account's projects from the user %o", async (user) => {
+  const { manager } = await createDevice();
+  await manager.switchUser(user);
+  expect(getProjectNames(manager)).toEqual([]);
+});
+
+it('returns to the same library after overlapping switches', async () => {
+  const { manager } = await createDevice();
+  const expected = getLibrary(manager);
+  await Promise.all([null, ANA, BEN, ANA].map((user) => manager.switchUser(user)));
+  expect(getLibrary(manager)).toBe(expected);
+});
+
+it('flushes pending saves while their library is still the current one', async () => {
+  const { manager } = await createDevice();
+  const usersAtFlush = [];
+  jest.spyOn(getLibrary(manager), 'flushPendingSaves').mockImplementation(async () => {
+    usersAtFlush.push(manager.store.getState().user);
+    return true;
+  });
+  await manager.switchUser(null);
+  expect(usersAtFlush).toContainEqual(ANA);
+});
+
+it('signs out when storage is full', async () => {
+  const { services, manager } = await createDevice();
+  jest.spyOn(services.keyValue, 'setMany').mockRejectedValue(new Error('ENOSPC'));
+  await manager.switchUser(null);
+  expect(manager.store.getState().user).toBeNull();
+});
+
+it("erases a deleted account's records and files", async () => {
+  const { services, manager } = await createDevice();
+  const library = getLibrary(manager);
+  const assetPath = library.getAssetPath(await library.addAsset(new Uint8Array([1])));
+  await manager.removeAccount(ANA.id);
+  expect(await getKeysOfAna(services)).toEqual([]);
+  expect(await services.files.exists(assetPath)).toBe(false);
+});
+
+it("keeps another account's projects when one is deleted", async () => {
+  const { services, manager } = await createDevice();
+  await manager.switchUser(BEN);
+  await manager.removeAccount(BEN.id);
+  const relaunchedManager = await SessionManager.open(services);
+  await relaunchedManager.switchUser(ANA);
+  expect(getProjectNames(relaunchedManager)).toEqual(['Villa']);
+});
+
+it('finishes an interrupted erasure at the next launch', async () => {
+  const { services, manager } = await createDevice();
+  jest.spyOn(services.keyValue, 'removeMany').mockRejectedValueOnce(new Error('interrupted'));
+  await expect(manager.removeAccount(ANA.id)).rejects.toThrow();
+  await (await SessionManager.open(services)).switchUser(null);
+  expect(await getKeysOfAna(services)).toEqual([]);
+});
