@@ -19,7 +19,7 @@ function getStampPrimitives(stamp: Stamp): Primitive[] {
   const matrix = getPlacementMatrix({ ...center, scale: emPx, angleRadians });
   const lines = [
     { text: stamp.title, font: 'bold', sizePx: 1, baseline: -0.05 },
-    { text: stamp.date, font: 'mono', sizePx: 0.6, baseline: 0.85 },
+    { text: stamp.date, font: 'regular', sizePx: 0.65, baseline: 0.85 },
   ] as const;
   const halfWidth = Math.max(...lines.map(estimateTextWidth)) / 2 + 0.4;
   const innerFrame = { minX: -halfWidth, maxX: halfWidth, minY: -1.2, maxY: 1.25 };

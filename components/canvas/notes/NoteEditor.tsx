@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -32,7 +32,8 @@ export function NoteEditor({ original }: { original: Note }): ReactElement {
   const { closePanel } = useCanvasControls();
   const { note, smallerSizeMm, largerSizeMm, ...editor } = useNoteEditor(original);
   const { form, margins, barInsets } = useCanvasLayout();
-  const screenWidth = useWindowDimensions().width;
+  // Measured, so that the note is positioned after the canvas has followed a turn of the device.
+  const [screenWidth, setScreenWidth] = useState(useWindowDimensions().width);
   const isShort = form === 'landscape';
 
   const width = Math.min(MAX_FIELD_WIDTH, screenWidth - 2 * SPACING.xl);
@@ -53,7 +54,7 @@ export function NoteEditor({ original }: { original: Note }): ReactElement {
     fontFamily: FONT_FAMILIES[note.font],
   };
   return (
-    <View role="dialog" aria-label="Edit note" aria-modal style={StyleSheet.absoluteFill}>
+    <View role="dialog" aria-label="Edit note" aria-modal onLayout={({ nativeEvent }) => setScreenWidth(nativeEvent.layout.width)} style={StyleSheet.absoluteFill}>
       <Pressable accessible={false} onPress={closePanel} style={StyleSheet.absoluteFill} />
       <FloatingBar
         style={[styles.bar, { top: margins.top, left: margins.left, right: margins.right }]}

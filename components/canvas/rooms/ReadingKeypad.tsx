@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { EntryDisplay } from '@/components/canvas/EntryDisplay';
 import { LengthKeys } from '@/components/canvas/LengthKeys';
@@ -16,15 +16,11 @@ import type { Point } from '@/types/geometry';
 import { DirectionKeys } from './DirectionKeys';
 import { TurnKeypad } from './TurnKeypad';
 
-/** On a shorter screen, the keypad gives up its padding to leave the drawing visible. */
-const MIN_ROOMY_HEIGHT = 700;
-
 /** A length and then its direction, which saves the reading. A correction may keep either one. */
 export function ReadingKeypad({ editor }: { editor: RoomEditor }): ReactElement {
-  const { room, wallIndex, units, pxPerUnit } = editor;
+  const { room, wallIndex, units, pxPerUnit, isCompact } = editor;
   const { entry, error, setEntry, submitLength } = useLengthEntry(units);
   const [turnedLength, setTurnedLength] = useState<number | null>(null);
-  const isCompact = useWindowDimensions().height < MIN_ROOMY_HEIGHT;
   const wall = room.walls.at(wallIndex);
   const currentLength = wall && getVectorLength(wall.vector) / pxPerUnit;
 

@@ -14,6 +14,7 @@ import { formatSheetLength } from '@/core/units/formatLength';
 import type { RoomEditor } from '@/hooks/canvas/rooms/useRoomEditor';
 
 import { DirectionIcon } from './DirectionIcon';
+import { PaperNotice } from './PaperNotice';
 
 function ReadingRow({ editor, index }: { editor: RoomEditor; index: number }): ReactElement {
   const { vector } = editor.room.walls[index];
@@ -51,6 +52,8 @@ function ReadingRow({ editor, index }: { editor: RoomEditor; index: number }): R
 export function ReadingList({ editor }: { editor: RoomEditor }): ReactElement {
   const { room, outline, scaleRatio, units } = editor;
   const formatPx = (lengthPx: number): string => formatSheetLength(lengthPx, scaleRatio, units);
+  // Half a row shows that the list scrolls, and the drawing keeps its share of the screen.
+  const visibleRowCount = editor.isCompact ? 3.5 : 4.5;
   const closingError = outline.gapPx > 0 ? formatGap(outline.gapPx, scaleRatio, units) : 'none';
   const summary =
     outline.state === 'closed'
@@ -58,14 +61,17 @@ export function ReadingList({ editor }: { editor: RoomEditor }): ReactElement {
       : 'Tap a reading to correct it. The walls after it move.';
   return (
     <View>
+      <PaperNotice editor={editor} />
       <AppText variant="caption" color="textMuted" style={styles.summary}>
         {room.walls.length > 0 ? summary : 'Each wall that you measure is listed here.'}
       </AppText>
-      <ScrollView nestedScrollEnabled style={styles.list}>
-        {room.walls.map((_, index) => (
-          <ReadingRow key={index} editor={editor} index={index} />
-        ))}
-      </ScrollView>
+      <View style={styles.list}>
+        <ScrollView nestedScrollEnabled style={{ maxHeight: visibleRowCount * TOUCH_TARGET_SIZE }}>
+          {room.walls.map((_, index) => (
+            <ReadingRow key={index} editor={editor} index={index} />
+          ))}
+        </ScrollView>
+      </View>
       {outline.state === 'open' && room.walls.length >= 2 && (
         <Button
           variant="link"
@@ -85,10 +91,7 @@ export function ReadingList({ editor }: { editor: RoomEditor }): ReactElement {
 
 const styles = StyleSheet.create({
   summary: { marginBottom: SPACING.sm },
-  // Half a row shows that the list scrolls, and the drawing keeps its share of the screen.
-  list: {
-    maxHeight: 4.5 * TOUCH_TARGET_SIZE,
-    borderRadius: RADIUS.md,
+  list: { borderRadius: RADIUS.md,
     backgroundColor: COLORS.inset,
   },
   row: { flexDirection: 'row', alignItems: 'center' },

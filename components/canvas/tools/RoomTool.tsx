@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { RoomPanel } from '@/components/canvas/rooms/RoomPanel';
 import { createRoomTool } from '@/core/tools/roomTool';
 import { useSettings } from '@/hooks/app/useApp';
+import { useControlsState } from '@/hooks/canvas/CanvasControls';
 import { useCanvasTool } from '@/hooks/canvas/useCanvasTool';
 import { useToolPanel } from '@/hooks/canvas/useToolPanel';
 import type { Room } from '@/types/drafting';
@@ -10,7 +11,7 @@ import type { Room } from '@/types/drafting';
 import type { CanvasTool } from './CanvasTool';
 import { ToolHint } from './ToolOptions';
 
-function RoomOptions(): ReactElement {
+function RoomOptions(): ReactElement | null {
   const openPanel = useToolPanel();
   const wallThicknessMm = useSettings((settings) => settings.wallThicknessMm);
   const tool = useMemo(() => {
@@ -18,7 +19,8 @@ function RoomOptions(): ReactElement {
     return createRoomTool({ wallThicknessMm, onOpen });
   }, [wallThicknessMm, openPanel]);
   useCanvasTool(tool);
-  return <ToolHint text="Tap where the first corner goes, or tap a room to change its readings." />;
+  const isMeasuring = useControlsState((state) => state.panel?.type === RoomPanel);
+  return isMeasuring ? null : <ToolHint text="Tap the first corner, or a room to edit it." />;
 }
 
 export const roomTool: CanvasTool = {

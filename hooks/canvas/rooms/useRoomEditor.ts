@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { parseName } from '@/core/document/names';
 import { getRoomOutline, type RoomOutline } from '@/core/rooms/outline';
@@ -10,10 +11,13 @@ import { useCanvasTool } from '@/hooks/canvas/useCanvasTool';
 import { useLayerElement } from '@/hooks/canvas/useLayerElement';
 import { useUndoOffer } from '@/hooks/canvas/useUndoOffer';
 import type { Room } from '@/types/drafting';
-import type { Point } from '@/types/geometry';
+import type { Point, SheetPoint } from '@/types/geometry';
 import type { Units } from '@/types/units';
 
 import { useFollowRoom } from './useFollowRoom';
+
+/** On a shorter screen, the panel gives up its padding to leave the drawing visible. */
+const MIN_ROOMY_HEIGHT = 700;
 
 /** "nextWall" shows the readings once the room is closed. A number is the reading to correct. */
 type RoomView = 'nextWall' | 'readings' | 'thickness' | number;
@@ -31,7 +35,9 @@ export interface RoomEditor extends RoomScale {
   readonly view: 'reading' | 'readings' | 'thickness';
   /** The reading being corrected, or the number of walls while one is being added. */
   readonly wallIndex: number;
+  readonly isCompact: boolean;
   setView(view: RoomView): void;
+  moveRoom(start: SheetPoint): void;
   saveReading(direction: Point, length: number): void;
   removeReading(index: number): void;
   /** Accepts a closing error, or else adds the wall that leads back to the start. */
@@ -68,6 +74,7 @@ export function useRoomEditor(
     ),
   );
   useFollowRoom(room);
+  const isCompact = useWindowDimensions().height < MIN_ROOMY_HEIGHT;
 
   function saveRoom(nextRoom: Room): boolean {
     setEmptyRoom({ ...nextRoom, walls: [] });
@@ -82,7 +89,9 @@ export function useRoomEditor(
     pxPerUnit,
     view: view === 'readings' || view === 'thickness' ? view : readingView,
     wallIndex,
+    isCompact,
     setView,
+    moveRoom: (start) => void saveRoom({ ...room, start }),
     saveReading(direction, length) {
       if (!saveRoom(setReading(room, wallIndex, direction, length * pxPerUnit))) return;
       services.haptics.play('snap');
