@@ -47,7 +47,11 @@ test('continues a half-measured room after a restart', async ({ page, touch, ope
   await openApp();
   await openBlankCanvas(page);
   await startRoom(page, touch, FIRST_CORNER);
-  await enterReadings(page, [['4', 'Right'], ['3', 'Down'], ['5', 'Left']]);
+  await enterReadings(page, [
+    ['4', 'Right'],
+    ['3', 'Down'],
+    ['5', 'Left'],
+  ]);
   await leaveCanvasAndRestart(page);
   await openSheet(page, 'Studio', 'Sheet 1');
   await waitForCanvas(page);

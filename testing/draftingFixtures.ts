@@ -13,7 +13,14 @@ export const METRIC_SCALE = { scaleRatio: 100, units: 'm' } as const;
 export const toPoints = (pairs) => pairs.map(([x, y]) => ({ x, y }));
 
 /** 5 × 4 m less a 2 × 2 m corner, measured clockwise. */
-export const L_READINGS = [[500, 0], [0, 200], [-200, 0], [0, 200], [-300, 0], [0, -400]];
+export const L_READINGS = [
+  [500, 0],
+  [0, 200],
+  [-200, 0],
+  [0, 200],
+  [-300, 0],
+  [0, -400],
+];
 
 export function createTestRoom(readings, properties = {}): Room {
   return {

@@ -24,7 +24,10 @@ it('stays readable, and on the mirrored side, when flipped left to right', () =>
 it('keeps its lines in order, in the mirrored area, when flipped top to bottom', () => {
   const flipped = noteDefinition.transform(createTestNote('Oak\nfloor'), [1, 0, 0, -1, 0, 0]);
   const actual = getTextPrimitives(flipped).map(({ text, y }) => [text, Math.round(y)]);
-  expect(actual).toEqual([['Oak', -135], ['floor', -87]]);
+  expect(actual).toEqual([
+    ['Oak', -135],
+    ['floor', -87],
+  ]);
 });
 
 it('keeps its size on paper when the drawing is resized', () => {

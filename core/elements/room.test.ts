@@ -12,8 +12,24 @@ const createDot = (x, y, radius = 0.01) => ({ start: { x, y }, end: { x, y }, ra
 const isInWall = (room, x, y) => isPrimitiveTouched(getWalls(room), createDot(x, y));
 
 describe.each([
-  ['clockwise', [[400, 0], [0, 300], [-400, 0], [0, -300]]],
-  ['counterclockwise', [[0, 300], [400, 0], [0, -300], [-400, 0]]],
+  [
+    'clockwise',
+    [
+      [400, 0],
+      [0, 300],
+      [-400, 0],
+      [0, -300],
+    ],
+  ],
+  [
+    'counterclockwise',
+    [
+      [0, 300],
+      [400, 0],
+      [0, -300],
+      [-400, 0],
+    ],
+  ],
 ])('measured %s', (_, readings) => {
   const room = createTestRoom(readings);
 
@@ -28,9 +44,23 @@ describe.each([
 });
 
 it('keeps a partition that is thinner than the walls out of the room', () => {
-  const readings = [[200, 0], [0, 100], [10, 0], [0, -100], [190, 0], [0, 300], [-400, 0], [0, -300]];
+  const readings = [
+    [200, 0],
+    [0, 100],
+    [10, 0],
+    [0, -100],
+    [190, 0],
+    [0, 300],
+    [-400, 0],
+    [0, -300],
+  ];
   const room = createTestRoom(readings);
-  expect([195, 202, 208, 215].map((x) => isInWall(room, x, 50))).toEqual([false, true, true, false]);
+  expect([195, 202, 208, 215].map((x) => isInWall(room, x, 50))).toEqual([
+    false,
+    true,
+    true,
+    false,
+  ]);
 });
 
 it('labels each wall, and the room with its area', () => {
@@ -44,7 +74,15 @@ it('keeps every label clear of the walls', () => {
 });
 
 it('prints the readings as typed, with an accepted closing error', () => {
-  const room = createTestRoom([[400, 0], [0, 300], [-396, 0], [0, -300]], { isErrorAccepted: true });
+  const room = createTestRoom(
+    [
+      [400, 0],
+      [0, 300],
+      [-396, 0],
+      [0, -300],
+    ],
+    { isErrorAccepted: true },
+  );
   const lengths = ['4.00 m', '3.00 m', '3.96 m', '3.00 m'];
   expect(getTexts(room)).toEqual([...lengths, 'Room 1', '11.94 m²', 'Closing error 40 mm']);
 });

@@ -5,16 +5,33 @@ import { getRoomOutline } from './outline';
 import { addClosingWall, deleteReading, getTurnedDirection, setReading } from './roomEdits';
 
 const RIGHT = { x: 1, y: 0 };
-const THREE_WALLS = createTestRoom([[400, 0], [0, 300], [-100, 0]]);
+const THREE_WALLS = createTestRoom([
+  [400, 0],
+  [0, 300],
+  [-100, 0],
+]);
 
 it('moves the walls that follow a corrected reading', () => {
   const { corners } = getRoomOutline(setReading(THREE_WALLS, 0, RIGHT, 450));
-  expect(corners).toEqual(toPoints([[0, 0], [450, 0], [450, 300], [350, 300]]));
+  expect(corners).toEqual(
+    toPoints([
+      [0, 0],
+      [450, 0],
+      [450, 300],
+      [350, 300],
+    ]),
+  );
 });
 
 it('moves the walls that follow a deleted reading', () => {
   const { corners } = getRoomOutline(deleteReading(THREE_WALLS, 0));
-  expect(corners).toEqual(toPoints([[0, 0], [0, 300], [-100, 300]]));
+  expect(corners).toEqual(
+    toPoints([
+      [0, 0],
+      [0, 300],
+      [-100, 300],
+    ]),
+  );
 });
 
 it('asks again about the closing error after a correction', () => {
@@ -40,6 +57,11 @@ it.each(['', '.', '1.2.3', '180'])('refuses the turn “%s”', (text) => {
 });
 
 it('closes a room with the wall that was not measured', () => {
-  const room = addClosingWall(createTestRoom([[400, 0], [0, 300]]));
+  const room = addClosingWall(
+    createTestRoom([
+      [400, 0],
+      [0, 300],
+    ]),
+  );
   expect(getRoomOutline(room).areaPx).toBeCloseTo(60_000, 6);
 });

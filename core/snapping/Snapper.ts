@@ -34,7 +34,7 @@ export class Snapper {
     return snap?.point ?? point;
   }
 
-  /** The overlay that marks the last target. */
+  /** Marks the last target, for a tool's preview. */
   getMarker(): Primitive[] {
     return this.snap ? getSnapMarker(this.snap, this.context.zoom) : [];
   }

@@ -8,7 +8,12 @@ import { findSnap } from './findSnap';
 
 const INK = [
   createStroke(TEST_PEN_STYLE, [0, 100, 0.5, 0, 500, 100, 0.5, 9], 0),
-  createTestShape('rectangle', [[200, 0], [300, 0], [300, 300], [200, 300]]),
+  createTestShape('rectangle', [
+    [200, 0],
+    [300, 0],
+    [300, 300],
+    [200, 300],
+  ]),
 ];
 const UNDERLAY = { type: 'image', visible: true };
 const ANCHOR = { x: 1000, y: 1000 };
@@ -36,7 +41,9 @@ it('ignores a hidden layer', () => {
 });
 
 it('does nothing while snapping is off', () => {
-  expect(findSnap({ x: 495, y: 104 }, { ...createDriver().context, snapping: undefined })).toBeNull();
+  expect(
+    findSnap({ x: 495, y: 104 }, { ...createDriver().context, snapping: undefined }),
+  ).toBeNull();
 });
 
 it('does not collapse a short line onto its own start', () => {
@@ -86,5 +93,5 @@ it('marks the target while the finger is down', () => {
   const { pointerDown, getPreview } = createDriver();
   pointerDown(296, 4);
   const square = [293, -7, 307, -7, 307, 7, 293, 7, 293, -7];
-  expect(getPreview().overlay.at(-1).polylines).toEqual([square]);
+  expect(getPreview().marker.at(-1).polylines).toEqual([square]);
 });

@@ -30,6 +30,8 @@ export interface ToolPreview {
   readonly ink?: readonly Primitive[];
   /** Drawn above all layers: handles, markers and cursors. */
   readonly overlay?: readonly Primitive[];
+  /** Drawn above the overlay, and in the magnifier too, since the finger covers it. */
+  readonly marker?: readonly Primitive[];
   /** Shown in a pill of constant screen size above `point`, and announced when the drag ends. */
   readonly readout?: { readonly text: string; readonly point: SheetPoint };
   /** The exact point that the finger is positioning. */

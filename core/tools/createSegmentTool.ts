@@ -36,11 +36,11 @@ export function createSegmentTool(options: SegmentToolOptions): Tool {
     getPreview(context) {
       const shown = drag?.hasMoved ? drag.segment : segment;
       const magnifierPoint = drag?.movingPoint;
-      const marker = drag?.getSnapMarker() ?? [];
-      if (!shown) return { overlay: marker, magnifierPoint };
+      const marker = drag?.getSnapMarker();
+      if (!shown) return { marker, magnifierPoint };
       const preview = options.getPreview(shown, context);
       const overlay = [...(preview.overlay ?? []), ...getSegmentHandles(shown, context.zoom)];
-      return { ...preview, overlay: [...overlay, ...marker], magnifierPoint };
+      return { ...preview, overlay, marker, magnifierPoint };
     },
   };
 }

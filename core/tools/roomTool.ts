@@ -115,7 +115,8 @@ export function createRoomTool(options: RoomToolOptions): Tool {
       gesture = null;
     },
     getPreview: ({ zoom }) => ({
-      overlay: [...getActiveOverlay(options, zoom), ...(gesture?.snapper.getMarker() ?? [])],
+      overlay: getActiveOverlay(options, zoom),
+      marker: gesture?.snapper.getMarker(),
       magnifierPoint: gesture?.corner,
     }),
   };

@@ -87,12 +87,13 @@ export function createScalePenTool(options: { onLabelTap: (line: ScaleLine) => v
       const line = gesture
         ? { ...gesture.line, ...gesture.drag.segment }
         : findSelectedLine(context);
-      const marker = gesture?.drag.getSnapMarker() ?? [];
-      if (!line || getSegmentLength(line) === 0) return { overlay: marker, magnifierPoint };
+      const marker = gesture?.drag.getSnapMarker();
+      if (!line || getSegmentLength(line) === 0) return { marker, magnifierPoint };
       const label = getDimensionLabel(line, sheet);
       return {
         ink: gesture ? getDimensionPrimitives(line, sheet) : [],
-        overlay: [...getSegmentHandles(line, context.zoom), ...marker],
+        overlay: getSegmentHandles(line, context.zoom),
+        marker,
         readout: label ? { text: label.text, point: label } : undefined,
         magnifierPoint,
       };

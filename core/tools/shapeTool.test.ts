@@ -15,14 +15,22 @@ function drawShape(form, start = [0, 0], end = [400, 300], sheet = createTestShe
 
 it('draws a line at full precision, in the color and width of the pen', () => {
   expect(drawShape('line', [0.123, 0], [400.456, 300]).shape).toMatchObject({
-    points: toPoints([[0.123, 0], [expect.closeTo(400.456, 9), 300]]),
+    points: toPoints([
+      [0.123, 0],
+      [expect.closeTo(400.456, 9), 300],
+    ]),
     color: '#000000',
     widthMm: 0.35,
   });
 });
 
 it('draws a rectangle between opposite corners', () => {
-  const expected = toPoints([[0, 0], [400, 0], [400, 300], [0, 300]]);
+  const expected = toPoints([
+    [0, 0],
+    [400, 0],
+    [400, 300],
+    [0, 300],
+  ]);
   expect(drawShape('rectangle').shape.points).toEqual(expected);
 });
 
@@ -37,8 +45,14 @@ it('puts the head of an arrow where the drag ends', () => {
 });
 
 it.each([
-  [[0, 0], [400, 300]],
-  [[400, 0], [0, 300]],
+  [
+    [0, 0],
+    [400, 300],
+  ],
+  [
+    [400, 0],
+    [0, 300],
+  ],
 ])('keeps the arcs of a cloud outside the area from %j to %j', (start, end) => {
   const [path] = getShapePaths(drawShape('cloud', start, end).shape);
   expect(path.filter(({ x, y }) => x > 1 && x < 399 && y > 1 && y < 299)).toEqual([]);
@@ -56,21 +70,36 @@ it.each([
 });
 
 it('shows no number on a sheet that is not to scale', () => {
-  const { getPreview } = drawShape('line', [0, 0], [400, 300], createTestSheet({ scaleRatio: null }));
+  const { getPreview } = drawShape(
+    'line',
+    [0, 0],
+    [400, 300],
+    createTestSheet({ scaleRatio: null }),
+  );
   expect(getPreview().readout).toBeUndefined();
 });
 
 it('starts the next line exactly at the end of the last', () => {
   const { drag, getElements } = drawShape('line');
   drag([404, 297], [700, 303]);
-  expect(getElements()[1].points).toEqual(toPoints([[400, 300], [700, 300]]));
+  expect(getElements()[1].points).toEqual(
+    toPoints([
+      [400, 300],
+      [700, 300],
+    ]),
+  );
 });
 
 it('drags the corner of a rectangle that was tapped', () => {
   const { drag, getElements } = drawShape('rectangle');
   drag([200, 0]);
   drag([400, 300], [500, 350]);
-  const expected = toPoints([[0, 0], [500, 0], [500, 350], [0, 350]]);
+  const expected = toPoints([
+    [0, 0],
+    [500, 0],
+    [500, 350],
+    [0, 350],
+  ]);
   expect(getElements().map(({ points }) => points)).toEqual([expected]);
 });
 
@@ -90,7 +119,10 @@ it.each([
 
 it('erases part of a line', () => {
   const { editor } = drawShape('line', [0, 0], [400, 0]);
-  const eraser = createToolDriver(createEraserTool({ mode: 'partial', diameter: 20 }), editor.sheet);
+  const eraser = createToolDriver(
+    createEraserTool({ mode: 'partial', diameter: 20 }),
+    editor.sheet,
+  );
   eraser.drag([200, -50], [200, 50]);
   const spans = eraser.getElements().map((piece) => getElementBounds(piece, METRIC_SCALE));
   const actual = spans.flatMap(({ minX, maxX }) => [minX, maxX]).sort((a, b) => a - b);

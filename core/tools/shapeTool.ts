@@ -101,7 +101,7 @@ export function createShapeTool({ form, onSelect }: ShapeToolOptions): Tool {
         };
       }
       const { drag } = gesture;
-      const aim = { overlay: drag.getSnapMarker(), magnifierPoint: drag.movingPoint };
+      const aim = { marker: drag.getSnapMarker(), magnifierPoint: drag.movingPoint };
       if (drag.isNewSegment && !drag.hasMoved) return aim;
       const shape = setShapeHandles(gesture.shape, drag.segment);
       const ink = getElementPrimitives(shape, context.editor.sheet);

@@ -49,7 +49,7 @@ function drawSharpSheet(canvas: SkCanvas, view: SheetView, options: PreviewOptio
 
 export function recordPreview(preview: ToolPreview, options: PreviewOptions): PreviewPictures {
   const { editor, sceneBuilder, floatingImage, resources, viewport, area, pixelRatio } = options;
-  const { ink = [], overlay = [], floating, readout, magnifierPoint } = preview;
+  const { ink = [], overlay = [], marker = [], floating, readout, magnifierPoint } = preview;
   const view = magnifierPoint && getMagnifiedView(magnifierPoint, viewport.scale, pixelRatio);
   sceneBuilder.setMagnifiedView(view ?? null);
   return {
@@ -59,13 +59,16 @@ export function recordPreview(preview: ToolPreview, options: PreviewOptions): Pr
       if (floating)
         floatingImage.draw(canvas, floating, { resources, scale: editor.sheet, pixelScale });
       else floatingImage.clear();
-      drawPrimitives(canvas, overlay, resources);
+      drawPrimitives(canvas, [...overlay, ...marker], resources);
       concatMatrix(canvas, invertMatrix(getPlacementMatrix(viewport)));
       if (readout) {
         drawReadout(canvas, readout.text, getScreenPoint(viewport, readout.point), area, resources);
       }
       if (magnifierPoint && view) {
-        drawMagnifier(canvas, magnifierPoint, options, () => drawSharpSheet(canvas, view, options));
+        drawMagnifier(canvas, magnifierPoint, options, () => {
+          drawSharpSheet(canvas, view, options);
+          drawPrimitives(canvas, marker, resources);
+        });
       }
     }),
   };

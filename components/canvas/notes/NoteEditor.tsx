@@ -54,7 +54,13 @@ export function NoteEditor({ original }: { original: Note }): ReactElement {
     fontFamily: FONT_FAMILIES[note.font],
   };
   return (
-    <View role="dialog" aria-label="Edit note" aria-modal onLayout={({ nativeEvent }) => setScreenWidth(nativeEvent.layout.width)} style={StyleSheet.absoluteFill}>
+    <View
+      role="dialog"
+      aria-label="Edit note"
+      aria-modal
+      onLayout={({ nativeEvent }) => setScreenWidth(nativeEvent.layout.width)}
+      style={StyleSheet.absoluteFill}
+    >
       <Pressable accessible={false} onPress={closePanel} style={StyleSheet.absoluteFill} />
       <FloatingBar
         style={[styles.bar, { top: margins.top, left: margins.left, right: margins.right }]}

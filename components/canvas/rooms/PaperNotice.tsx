@@ -20,7 +20,11 @@ export function PaperNotice({ editor }: { editor: RoomEditor }): ReactElement | 
           : 'This room is larger than the paper. Tap the scale above and choose a smaller one.'}
       </AppText>
       {fit.state === 'outside' && (
-        <Button variant="link" label="Center it" onPress={() => editor.moveRoom(fit.centeredStart)} />
+        <Button
+          variant="link"
+          label="Center it"
+          onPress={() => editor.moveRoom(fit.centeredStart)}
+        />
       )}
     </View>
   );

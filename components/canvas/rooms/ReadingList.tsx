@@ -91,9 +91,7 @@ export function ReadingList({ editor }: { editor: RoomEditor }): ReactElement {
 
 const styles = StyleSheet.create({
   summary: { marginBottom: SPACING.sm },
-  list: { borderRadius: RADIUS.md,
-    backgroundColor: COLORS.inset,
-  },
+  list: { borderRadius: RADIUS.md, backgroundColor: COLORS.inset },
   row: { flexDirection: 'row', alignItems: 'center' },
   reading: {
     flex: 1,
