@@ -1,5 +1,7 @@
 import { parse } from 'papaparse';
 
+import { runWithPhoneGlobals } from '@/testing/phoneGlobals';
+
 import { writeScheduleCsv } from './writeScheduleCsv';
 
 const SCALE = { scaleRatio: 100, units: 'm' };
@@ -34,4 +36,13 @@ it('writes no area while the sheet is not to scale', () => {
     '',
     'Not to scale',
   ]);
+});
+
+it("loads and runs with only a phone's globals", async () => {
+  const bytes = await runWithPhoneGlobals(async () => {
+    jest.resetModules();
+    const module = jest.requireActual('./writeScheduleCsv');
+    return module.writeScheduleCsv({ areas: [], items: [], totalAreaPx: 0 }, SCALE);
+  });
+  expect(Buffer.from(bytes).toString()).toBe('\ufeffType,Name,Count,Area,Unit\r\n');
 });
