@@ -3,6 +3,7 @@ import { extname, join } from 'node:path';
 
 import { test } from '../support/fixtures';
 import { checkImage } from './checkImage';
+import { checkPdf } from './checkPdf';
 import { checkPrintedDimension } from './checkPrintedDimension';
 import { checkVanishingPoints } from './checkVanishingPoints';
 import type { SampleCheck } from './SampleCheck';
@@ -10,6 +11,7 @@ import type { SampleCheck } from './SampleCheck';
 const CHECKS_BY_EXTENSION: Record<string, SampleCheck | undefined> = {
   '.jpeg': checkImage,
   '.jpg': checkImage,
+  '.pdf': checkPdf,
   '.png': checkImage,
   '.webp': checkImage,
 };

@@ -30,7 +30,8 @@ const FIT_AREA = { centerX: 195, centerY: 392, width: 342, height: 600 };
 const METERS_PER_POINT = 0.0254 / 72;
 const MAX_ERROR_PERCENT = 0.5;
 
-function getScreenPoint([x, y]: ImagePoint, [width, height]: Plan['sizePx']) {
+/** Where a point of a sheet is on the screen after "Reset view". Both arguments are in one unit. */
+export function getScreenPoint([x, y]: number[], [width, height]: number[]) {
   const zoom = Math.min(FIT_AREA.width / width, FIT_AREA.height / height);
   return {
     x: FIT_AREA.centerX + (x - width / 2) * zoom,

@@ -1,3 +1,5 @@
+import '@/testing/installPhoneTextDecoder';
+
 import { decodePDFRawStream, PDFDocument, PDFName, PDFRawStream, PDFString } from '@cantoo/pdf-lib';
 import { randomBytes } from 'node:crypto';
 

@@ -1,0 +1,40 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { Linking } from 'react-native';
+
+import { createDeviceIncomingDocuments } from './createDeviceIncomingDocuments';
+
+function createFile(directory, name) {
+  directory.create({ idempotent: true, intermediates: true });
+  const file = new File(directory, name);
+  file.write('plan');
+  return file;
+}
+
+function receiveLaunchUrl(url) {
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url);
+  return new Promise((onDocument, onError) => createDeviceIncomingDocuments().subscribe({ onDocument, onError }));
+}
+
+it('hands over a copy of the file that launched the app, with its name', async () => {
+  const file = await receiveLaunchUrl(createFile(new Directory(Paths.document, 'shared'), 'Tender.pdf').uri);
+  expect(file.name).toBe('Tender.pdf');
+  expect(await new File(file.uri).text()).toBe('plan');
+});
+
+it('empties the inbox that iOS copies the file into', async () => {
+  const inboxFile = createFile(new Directory(Paths.document, 'Documents', 'Inbox'), 'Tender.pdf');
+  await receiveLaunchUrl(inboxFile.uri);
+  expect(inboxFile.exists).toBe(false);
+});
+
+it('discards a copy in the cache', async () => {
+  const file = createFile(new Directory(Paths.cache, 'picked'), 'Tender.pdf');
+  await createDeviceIncomingDocuments().discard(file);
+  expect(file.exists).toBe(false);
+});
+
+it('never discards a file outside the cache', async () => {
+  const file = createFile(new Directory(Paths.document, 'kept'), 'Tender.pdf');
+  await createDeviceIncomingDocuments().discard(file);
+  expect(file.exists).toBe(true);
+});
