@@ -21,10 +21,12 @@ import { continueOffline, getButton, tapButton } from './support/projects';
 
 /** In widths of the square on each page of `createDrawingSet`. */
 const PAGE_SIZE = [10, 7.063];
-const getSquareCenter = (pageNumber: number) => getScreenPoint([pageNumber - 0.5, PAGE_SIZE[1] / 2], PAGE_SIZE);
+const getSquareCenter = (pageNumber: number) =>
+  getScreenPoint([pageNumber - 0.5, PAGE_SIZE[1] / 2], PAGE_SIZE);
 
 async function expectPageOnCanvas(page: Page, pageNumber: number) {
-  const isShown = async () => isDark((await readScreenPixels(page)).getPixel(getSquareCenter(pageNumber)));
+  const isShown = async () =>
+    isDark((await readScreenPixels(page)).getPixel(getSquareCenter(pageNumber)));
   await waitForCanvas(page);
   await expect.poll(isShown).toBe(true);
 }
@@ -33,11 +35,17 @@ const getSheetRows = (page: Page) => page.getByRole('button', { name: /^Open Pag
 const readSheetLabels = (page: Page) =>
   getSheetRows(page).evaluateAll((rows) => rows.map((row) => row.getAttribute('aria-label')));
 
-test('a set of three pages is imported in order, scaled, marked and sent back', async ({ page, touch, openApp }) => {
+test('a set of three pages is imported in order, scaled, marked and sent back', async ({
+  page,
+  touch,
+  openApp,
+}) => {
   await openApp({ tier: 'plus' });
   await openPdfManager(page, createPdfFile(await createDrawingSet(3)));
   await importAllPages(page, 3);
-  await expect.poll(() => readSheetLabels(page)).toEqual([1, 2, 3].map((number) => `Open Page ${number} · Tender`));
+  await expect
+    .poll(() => readSheetLabels(page))
+    .toEqual([1, 2, 3].map((number) => `Open Page ${number} · Tender`));
 
   await test.step('the printed scale is offered, and applies to all pages', async () => {
     await tapButton(page, 'Open Page 1 · Tender');
@@ -68,7 +76,10 @@ test('a set of three pages is imported in order, scaled, marked and sent back', 
   });
 });
 
-test('pages 2 and 6 of a PDF opened from another app become a new project', async ({ page, openApp }) => {
+test('pages 2 and 6 of a PDF opened from another app become a new project', async ({
+  page,
+  openApp,
+}) => {
   await openApp({ tier: 'plus' });
   await continueOffline(page);
   await dropFile(page, createPdfFile(await createDrawingSet(6)));
@@ -83,9 +94,15 @@ test('pages 2 and 6 of a PDF opened from another app become a new project', asyn
   await expectPageOnCanvas(page, 6);
 });
 
-test('a PDF opens with its password only, and is exported without one', async ({ page, openApp }) => {
+test('a PDF opens with its password only, and is exported without one', async ({
+  page,
+  openApp,
+}) => {
   await openApp({ tier: 'plus' });
-  await openPdfManager(page, createPdfFile(await createEncryptedPdf({ userPassword: 'lintel', ownerPassword: 'owner' })));
+  await openPdfManager(
+    page,
+    createPdfFile(await createEncryptedPdf({ userPassword: 'lintel', ownerPassword: 'owner' })),
+  );
   await submitPassword(page, 'wrong');
   await expect(page.getByText("That password doesn't open this PDF.")).toBeVisible();
   await submitPassword(page, 'lintel');
@@ -95,7 +112,10 @@ test('a PDF opens with its password only, and is exported without one', async ({
   expect(readPdfText(bytes)).toContain('Confidential plan');
 });
 
-test('200 A1 pages are imported, and only those near the screen are decoded', async ({ page, openApp }) => {
+test('200 A1 pages are imported, and only those near the screen are decoded', async ({
+  page,
+  openApp,
+}) => {
   await openApp({ tier: 'plus' });
   await openPdfManager(page, createPdfFile(await createDrawingSet(200)));
   await page.getByRole('img', { name: 'Preview of Page 1', exact: true }).waitFor();

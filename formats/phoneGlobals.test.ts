@@ -1,6 +1,8 @@
 import { createExportJob, createLayerWith, createLine } from '@/testing/createExportFixture';
+import { createPdfSheet } from '@/testing/createPdfExport';
 import { createTestSheet } from '@/testing/createToolDriver';
 import { runWithPhoneGlobals } from '@/testing/phoneGlobals';
+import { readPdfText } from '@/testing/poppler';
 
 import { EXPORT_FORMATS } from './export/exportFormats';
 
@@ -37,4 +39,20 @@ it.each(EXPORT_FORMATS)('loads and runs the $label exporter', async ({ loadExpor
   });
 
   expect(byteCount).toBeGreaterThan(500);
+});
+
+it('copies a page of an imported PDF', async () => {
+  let pdf;
+
+  await runAfterEntry(async () => {
+    const { createPdfBytes } = await import('@/testing/pdfFixtures');
+    const asset = await createPdfBytes([{ text: 'Ground floor', content: ['q', 'Q'] }, {}]);
+    const exportFile = await EXPORT_FORMATS[0].loadExporter();
+    await exportFile(
+      createExportJob([createPdfSheet()], { asset }),
+      async (bytes) => void (pdf = bytes),
+    );
+  });
+
+  expect(readPdfText(pdf)).toContain('Ground floor');
 });

@@ -1,6 +1,5 @@
 import { PX_PER_MM } from '@/constants/sheet';
 import { createPdfSheets } from '@/core/pdf/pdfSheets';
-import { exportPdf } from '@/formats/pdf/exportPdf';
 
 import { createExportJob, createLayerWith, createLine, runExporter } from './createExportFixture';
 
@@ -28,6 +27,7 @@ export function createMark(xPt, yPt) {
   return createLine({ color: '#ff0000', widthMm: 2 }, [x - 1, y, x + 1, y]);
 }
 
-export function exportMarkup(asset, sheets, pageOptions = {}) {
+export async function exportMarkup(asset, sheets, pageOptions = {}) {
+  const { exportPdf } = await import('@/formats/pdf/exportPdf');
   return runExporter(exportPdf, createExportJob(sheets, { asset, pageOptions }));
 }

@@ -7,7 +7,7 @@ export const A1_PT = [2383.94, 1683.78];
  * raw operators (an array makes several streams), and any other key as an entry of the page.
  * `edit` receives the document before it is saved.
  */
-export async function createPdf(pages, edit = async (_document) => {}) {
+export async function createPdfBytes(pages, edit = async (_document) => {}) {
   const document = await PDFDocument.create();
   const { context } = document;
   const font = context.register(
@@ -23,7 +23,11 @@ export async function createPdf(pages, edit = async (_document) => {}) {
       node.set(PDFName.of(key), context.obj(value));
   }
   await edit(document);
-  return Buffer.from(await document.save({ addDefaultPage: false }));
+  return document.save({ addDefaultPage: false });
+}
+
+export async function createPdf(...args: Parameters<typeof createPdfBytes>) {
+  return Buffer.from(await createPdfBytes(...args));
 }
 
 export function addAnnotation(document, pageIndex, entries) {

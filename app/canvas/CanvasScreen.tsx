@@ -19,14 +19,26 @@ export function CanvasScreen({ route }: StackScreenProps<RootStackParams, 'Canva
   const openSheet = useOpenSheet(projectId, sheetId);
   // Outlives the sheet, so that the next one opens with the same tool.
   const [controls] = useState(createCanvasControls);
+  const [hasShownSheet, setHasShownSheet] = useState(false);
   const isFocused = useIsFocused();
 
   if (openSheet.status === 'ready') {
+    if (!hasShownSheet) setHasShownSheet(true);
     return (
       <CanvasSessionContext value={openSheet.session}>
         {isFocused && <StatusBar style="dark" />}
         <CanvasWorkspace key={openSheet.session.editor.sheet.id} controls={controls} />
       </CanvasSessionContext>
+    );
+  }
+  // Between two sheets, the dark screen below would flash.
+  if (openSheet.status === 'loading' && hasShownSheet) {
+    return (
+      <ActivityIndicator
+        aria-label="Opening sheet"
+        color={COLORS.primary}
+        style={styles.pasteboard}
+      />
     );
   }
   return (
@@ -52,4 +64,7 @@ export function CanvasScreen({ route }: StackScreenProps<RootStackParams, 'Canva
   );
 }
 
-const styles = StyleSheet.create({ spinner: { flex: 1 } });
+const styles = StyleSheet.create({
+  spinner: { flex: 1 },
+  pasteboard: { flex: 1, backgroundColor: COLORS.pasteboard },
+});

@@ -35,15 +35,25 @@ const readWords = (pdf: Buffer, password = '') =>
   runPoppler('pdftotext', pdf, ['-q', '-raw', '-upw', password], ['-']).toString().split(/\s+/);
 
 /** Uses the printed scale where there is one, and otherwise calibrates on the dimension. */
-async function expectTrueLength(page: Page, touch: TouchDriver, expected: ExpectedPdf, words: string[]) {
+async function expectTrueLength(
+  page: Page,
+  touch: TouchDriver,
+  expected: ExpectedPdf,
+  words: string[],
+) {
   const dimension = expected.printed_dimension;
   const sizePt = expected.pages[dimension.page_number - 1].displayed_size_pt;
-  const [start, end] = [dimension.start_pt, dimension.end_pt].map((point) => getScreenPoint(point, sizePt));
+  const [start, end] = [dimension.start_pt, dimension.end_pt].map((point) =>
+    getScreenPoint(point, sizePt),
+  );
   const ratio = dimension.measured_scale_denominator;
   if (!expected.printed_scale) {
     await calibrate(page, touch, start, end, `${dimension.length_m} m`);
-    const chipRatio = async () => Number(/1:([\d.]+)/.exec(await getScaleChip(page).innerText())?.[1]);
-    await expect.poll(async () => Math.abs((await chipRatio()) / ratio - 1)).toBeLessThan(MAX_LENGTH_ERROR);
+    const chipRatio = async () =>
+      Number(/1:([\d.]+)/.exec(await getScaleChip(page).innerText())?.[1]);
+    await expect
+      .poll(async () => Math.abs((await chipRatio()) / ratio - 1))
+      .toBeLessThan(MAX_LENGTH_ERROR);
     return;
   }
   await getScaleChip(page).tap();
@@ -93,7 +103,9 @@ export const checkPdf: SampleCheck<ExpectedPdf> = async ({ path, expected }, { p
   );
   expect(readWords(bytes)).toEqual(words);
   expect(await countAnnotations(bytes)).toEqual(
-    pages.map(({ annotation_counts }) => Object.values(annotation_counts).reduce((sum, count) => sum + count, 0)),
+    pages.map(({ annotation_counts }) =>
+      Object.values(annotation_counts).reduce((sum, count) => sum + count, 0),
+    ),
   );
   const region = [markX - 10, markY - 10, 20, 20];
   const pixels = renderPdfRegion(await removeOriginal(bytes, pageNumber), region, 10, pageNumber);

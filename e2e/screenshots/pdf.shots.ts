@@ -4,7 +4,14 @@ import { getScaleChip, openLayers, closePanel } from '../support/canvas';
 import { getPreviewImage } from '../support/export';
 import { pickFile } from '../support/files';
 import { test } from '../support/fixtures';
-import { createPdfFile, dropFile, getPageCard, importAllPages, openPdfManager, submitPassword } from '../support/pdf';
+import {
+  createPdfFile,
+  dropFile,
+  getPageCard,
+  importAllPages,
+  openPdfManager,
+  submitPassword,
+} from '../support/pdf';
 import { continueOffline, tapButton } from '../support/projects';
 import { saveScreenshots } from '../support/screenshots';
 
@@ -13,7 +20,11 @@ function createPlanSet() {
     const size = index % 5 === 3 ? [842, 1191] : [1191, 842];
     const rooms = `10 w 120 200 600 460 re S 4 w 120 200 ${160 + index * 30} 460 re S 120 200 600 ${120 + index * 20} re S`;
     const border = `1 w 10 10 ${size[0] - 20} ${size[1] - 20} re S 10 10 ${size[0] - 20} 50 re S`;
-    return { size, text: `A-${101 + index}   Plan 1:50   Detail 1:5`, content: `${border} ${rooms}` };
+    return {
+      size,
+      text: `A-${101 + index}   Plan 1:50   Detail 1:5`,
+      content: `${border} ${rooms}`,
+    };
   });
   return createPdf(pages);
 }
@@ -21,7 +32,10 @@ function createPlanSet() {
 test('a drawing set', async ({ page, touch, openApp }) => {
   await openApp({ tier: 'plus' });
   await continueOffline(page);
-  await dropFile(page, createPdfFile(await createPlanSet(), 'Harbour Road tender drawings rev C.pdf'));
+  await dropFile(
+    page,
+    createPdfFile(await createPlanSet(), 'Harbour Road tender drawings rev C.pdf'),
+  );
   await getPageCard(page, 2).tap();
   await page.getByRole('img', { name: 'Preview of Page 6' }).waitFor();
   await saveScreenshots(page, 'pdf-manager');

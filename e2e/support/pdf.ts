@@ -26,7 +26,10 @@ export async function submitPassword(page: Page, password: string) {
 /** From the PDF manager to Project, or to the canvas for a single page. */
 export async function importAllPages(page: Page, pageCount: number) {
   if (pageCount > 1) await tapButton(page, 'Select all');
-  const importButton = getButton(page, pageCount > 1 ? `Import ${pageCount} pages` : 'Import 1 page');
+  const importButton = getButton(
+    page,
+    pageCount > 1 ? `Import ${pageCount} pages` : 'Import 1 page',
+  );
   await importButton.tap();
   await importButton.waitFor({ state: 'hidden', timeout: 90_000 });
 }

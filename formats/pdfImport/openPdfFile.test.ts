@@ -3,7 +3,10 @@ import { createMemoryFileStore } from '@/dev/fakes/createMemoryFileStore';
 import { openPdfFile } from './openPdfFile';
 
 const FILE = { uri: 'picked.pdf', name: 'Tender.pdf', byteCount: 1 };
-const DECRYPTED = { result: { status: 'ready', pages: [], isRewritten: true }, bytes: Uint8Array.of(7) };
+const DECRYPTED = {
+  result: { status: 'ready', pages: [], isRewritten: true },
+  bytes: Uint8Array.of(7),
+};
 
 /** `contents` lists every stored file and every input of the worker. */
 function createFixture(request) {
@@ -22,7 +25,9 @@ function createFixture(request) {
 
 it('refuses a file above 100 MB before the worker reads it', async () => {
   const request = jest.fn();
-  await expect(createFixture(request).open({ ...FILE, byteCount: 2 ** 28 })).rejects.toThrow('256 MB');
+  await expect(createFixture(request).open({ ...FILE, byteCount: 2 ** 28 })).rejects.toThrow(
+    '256 MB',
+  );
   expect(request).not.toHaveBeenCalled();
 });
 

@@ -10,15 +10,23 @@ const A4 = { paper: { widthMm: 297, heightMm: 210 }, label: '' };
 
 function createFixture({ hasAsset = true } = {}) {
   const assetId = createId();
-  const files = createMemoryFileStore(new Map(hasAsset ? [[`documents/${assetId}`, Uint8Array.of(1)]] : []));
-  const request = jest.fn(async () => ({ bytes: new Uint8Array(PNG.sync.write(new PNG({ width: 1, height: 1 }))) }));
+  const files = createMemoryFileStore(
+    new Map(hasAsset ? [[`documents/${assetId}`, Uint8Array.of(1)]] : []),
+  );
+  const request = jest.fn(async () => ({
+    bytes: new Uint8Array(PNG.sync.write(new PNG({ width: 1, height: 1 }))),
+  }));
   const access = {
     files,
     library: { cacheDirectory: 'cache/local', getAssetPath: (id) => `documents/${id}` },
     mediaWorker: { request, addInput: async (url) => ({ url, remove: async () => {} }) },
   };
   const sheets = createPdfSheets({ assetId, name: 'Tender', pages: [A4, A4] }, [1, 2], 'm');
-  return { files, request, sources: sheets.map(({ underlay }) => createPdfUnderlaySource(underlay, access)) };
+  return {
+    files,
+    request,
+    sources: sheets.map(({ underlay }) => createPdfUnderlaySource(underlay, access)),
+  };
 }
 
 it('renders a zoomed tile from the original, cut at the edge of the page', async () => {
@@ -42,5 +50,7 @@ it('shows a page when storage is full', async () => {
 
 it('names a PDF that is not on the device', async () => {
   const { sources } = createFixture({ hasAsset: false });
-  await expect(sources[0].loadTile(0, 0, 0)).rejects.toThrow("The PDF “Tender” isn't on this device.");
+  await expect(sources[0].loadTile(0, 0, 0)).rejects.toThrow(
+    "The PDF “Tender” isn't on this device.",
+  );
 });

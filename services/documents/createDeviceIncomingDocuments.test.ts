@@ -12,11 +12,15 @@ function createFile(directory, name) {
 
 function receiveLaunchUrl(url) {
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url);
-  return new Promise((onDocument, onError) => createDeviceIncomingDocuments().subscribe({ onDocument, onError }));
+  return new Promise((onDocument, onError) =>
+    createDeviceIncomingDocuments().subscribe({ onDocument, onError }),
+  );
 }
 
 it('hands over a copy of the file that launched the app, with its name', async () => {
-  const file = await receiveLaunchUrl(createFile(new Directory(Paths.document, 'shared'), 'Tender.pdf').uri);
+  const file = await receiveLaunchUrl(
+    createFile(new Directory(Paths.document, 'shared'), 'Tender.pdf').uri,
+  );
   expect(file.name).toBe('Tender.pdf');
   expect(await new File(file.uri).text()).toBe('plan');
 });

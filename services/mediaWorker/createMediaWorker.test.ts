@@ -7,7 +7,12 @@ import { createRoute } from '@/media-worker/Handler';
 
 import { createMediaWorker } from './createMediaWorker';
 
-const REQUEST = { type: 'test', paramsSchema: Joi.number(), resultSchema: Joi.number(), timeoutMs: 1000 };
+const REQUEST = {
+  type: 'test',
+  paramsSchema: Joi.number(),
+  resultSchema: Joi.number(),
+  timeoutMs: 1000,
+};
 const waitForever = () => new Promise(() => {});
 
 /** Connects the client to the page's real dispatcher, with `handler` behind REQUEST. */
@@ -16,7 +21,11 @@ function createWorker(handler) {
   const worker = createMediaWorker({
     startPage(listener) {
       const routes = [createRoute(REQUEST, async () => ({ default: handler }))];
-      const page = { listener, send: createDispatcher(routes, listener.onMessage), stop: jest.fn() };
+      const page = {
+        listener,
+        send: createDispatcher(routes, listener.onMessage),
+        stop: jest.fn(),
+      };
       pages.push(page);
       listener.onLoad();
       return page;
@@ -49,9 +58,13 @@ it('runs one of 40 requests at a time', async () => {
 });
 
 it('returns a large output in parts of at most 512 KB', async () => {
-  const { worker } = createWorker((_, { writeOutput }) => writeOutput(new Uint8Array(600 * 1024)).then(() => 0));
+  const { worker } = createWorker((_, { writeOutput }) =>
+    writeOutput(new Uint8Array(600 * 1024)).then(() => 0),
+  );
   const sizesKb = [];
-  await worker.request(REQUEST, 0, { onPart: async (part) => void sizesKb.push(part.length / 1024) });
+  await worker.request(REQUEST, 0, {
+    onPart: async (part) => void sizesKb.push(part.length / 1024),
+  });
   expect(sizesKb).toEqual([512, 88]);
 });
 

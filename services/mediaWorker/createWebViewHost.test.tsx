@@ -60,11 +60,14 @@ it('passes messages both ways', async () => {
   expect(listener.onMessage).toHaveBeenCalledWith('result');
 });
 
-it.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])('reports %s as an exit', async (name) => {
-  const { listener, props } = await startHost();
-  props[name]();
-  expect(listener.onExit).toHaveBeenCalled();
-});
+it.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])(
+  'reports %s as an exit',
+  async (name) => {
+    const { listener, props } = await startHost();
+    props[name]();
+    expect(listener.onExit).toHaveBeenCalled();
+  },
+);
 
 it('unmounts the web view when the page is stopped', async () => {
   const { connection } = await startHost();

@@ -1,4 +1,9 @@
-import { addStrokes, createDrawnSheet, createLibraryFixture, getElements } from '@/testing/createLibraryFixture';
+import {
+  addStrokes,
+  createDrawnSheet,
+  createLibraryFixture,
+  getElements,
+} from '@/testing/createLibraryFixture';
 
 it('adds none of the sheets when the import is cancelled midway', async () => {
   const { library, projectId } = await createLibraryFixture();

@@ -23,6 +23,8 @@ interface LayerCardProps {
   /** Makes the row selectable and draggable. The underlay is neither. */
   onSelect?: () => void;
   isSelected?: boolean;
+  /** The row can never be unlocked. */
+  isFixed?: boolean;
   /** Shown below the row. */
   children?: ReactNode;
 }
@@ -82,6 +84,7 @@ export function LayerCard(props: LayerCardProps): ReactElement {
           icon={locked ? 'lock' : 'lock-open-variant-outline'}
           color={locked ? 'text' : 'textMuted'}
           label={`${locked ? 'Unlock' : 'Lock'} ${name}`}
+          isDisabled={props.isFixed}
           onPress={() => onChange({ locked: !locked })}
         />
         <IconButton

@@ -34,12 +34,13 @@ export function UnderlayRow({ underlay }: { underlay: Underlay }): ReactElement 
     closePanel();
   }
 
+  // A PDF page is the paper, so it stays fixed.
+  const isFixed = underlay.type === 'pdfPage';
   const actions: MenuAction[] = [
-    // A PDF page is the paper, so it stays fixed.
     {
       label: underlayTool.label,
       icon: underlayTool.icon,
-      isDisabled: underlay.type === 'pdfPage',
+      isDisabled: isFixed,
       onPress: adjustPosition,
     },
     { label: 'Set scale', icon: 'ruler', onPress: () => openPanel(<ScalePanel />) },
@@ -51,6 +52,7 @@ export function UnderlayRow({ underlay }: { underlay: Underlay }): ReactElement 
       description={UNDERLAY_LABELS[underlay.type] + (underlay.visible ? '' : ' · Hidden')}
       renderThumbnail={renderThumbnail}
       actions={actions}
+      isFixed={isFixed}
       onChange={updateUnderlay}
     >
       {underlay.visible && (

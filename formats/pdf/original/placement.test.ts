@@ -39,11 +39,27 @@ it('puts a mark at displayed (100, 50) of a page with /Rotate 90 at (50, 100)', 
 
 it('writes a note upright on a page with /Rotate 90', async () => {
   const position = { x: 100 * PX_PER_POINT, y: 50 * PX_PER_POINT };
-  const note = { kind: 'note', id: 'note', order: 0, color: '#000000', text: 'Upright', position, angleRadians: 0, align: 'left', font: 'regular', textSizeMm: 4 };
+  const note = {
+    kind: 'note',
+    id: 'note',
+    order: 0,
+    color: '#000000',
+    text: 'Upright',
+    position,
+    angleRadians: 0,
+    align: 'left',
+    font: 'regular',
+    textSizeMm: 4,
+  };
   const asset = await createPdf([{ size: [1684, 2384], Rotate: 90 }]);
-  const pdf = await exportMarkup(asset, [createPdfSheet({ sizePt: [2384, 1684], elements: [note] })]);
+  const pdf = await exportMarkup(asset, [
+    createPdfSheet({ sizePt: [2384, 1684], elements: [note] }),
+  ]);
   const words = runPoppler('pdftotext', pdf, ['-bbox'], ['-']).toString();
-  const [minX, minY, maxX, maxY] = /xMin="(.+)" yMin="(.+)" xMax="(.+)" yMax="(.+)">Upright</.exec(words).slice(1).map(Number);
+  const [minX, minY, maxX, maxY] = /xMin="(.+)" yMin="(.+)" xMax="(.+)" yMax="(.+)">Upright</
+    .exec(words)
+    .slice(1)
+    .map(Number);
   expect([minX, (minY + maxY) / 2]).toEqual([expect.closeTo(100, 0), expect.closeTo(50, -0.5)]);
   expect(maxX - minX).toBeGreaterThan(2 * (maxY - minY));
 });
