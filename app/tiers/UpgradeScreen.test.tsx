@@ -2,42 +2,55 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { createFakeBilling } from '@/dev/fakes/createFakeBilling';
-import { createMemoryFileStore } from '@/dev/fakes/createMemoryFileStore';
-import { createMemoryKeyValueStore } from '@/dev/fakes/createMemoryKeyValueStore';
 import { AppContext } from '@/hooks/app/useApp';
-import { openSession } from '@/storage/account/Session';
 import { createFeedback } from '@/storage/feedback/feedbackStore';
+import { createEntitlementStore } from '@/storage/tiers/entitlementStore';
+import { createLibraryFixture } from '@/testing/createLibraryFixture';
 
 import { UpgradeScreen } from './UpgradeScreen';
 
-const mockNavigation = { goBack: jest.fn(), isFocused: () => true, addListener: jest.fn() };
+const mockNavigation = {
+  goBack: jest.fn(),
+  navigate: jest.fn(),
+  isFocused: () => true,
+  addListener: jest.fn(),
+};
 jest.mock('@react-navigation/native', () => ({ useNavigation: () => mockNavigation }));
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => () => null);
 
-let deactivateSession;
-afterEach(() => act(deactivateSession));
+const USER = { id: 'ana' };
 
-async function renderUpgrade(billingState) {
+async function renderUpgrade(billingState, initialUser = USER) {
   const billing = createFakeBilling(billingState);
-  const services = {
-    billing,
-    keyValue: createMemoryKeyValueStore(),
-    files: createMemoryFileStore(),
+  const entitlementStore = createEntitlementStore();
+  const { library } = await createLibraryFixture();
+  const app = {
+    services: { billing, auth: { isAvailable: true } },
+    library,
+    entitlementStore,
+    feedback: createFeedback(),
+    async refreshEntitlement() {
+      entitlementStore.setState(await billing.currentEntitlement());
+      return true;
+    },
   };
-  const session = await openSession(services, 'ana');
-  session.activate();
-  deactivateSession = session.deactivate;
-  const { entitlementStore } = session;
-  const app = { ...session, services, user: { id: 'ana' }, feedback: createFeedback() };
-  render(
-    <AppContext value={app}>
+  const createTree = (user) => (
+    <AppContext value={{ ...app, user }}>
       <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
         <UpgradeScreen route={{ params: { reason: 'smartFill' } }} />
       </SafeAreaInsetsContext>
-    </AppContext>,
+    </AppContext>
   );
+  render(createTree(initialUser));
   await act(async () => {});
-  return { billing, entitlementStore };
+
+  async function returnFromSignIn(user) {
+    screen.rerender(createTree(user));
+    const [, onFocus] = mockNavigation.addListener.mock.lastCall;
+    await act(async () => onFocus());
+  }
+
+  return { billing, entitlementStore, returnFromSignIn };
 }
 
 function pressButton(name) {
@@ -85,4 +98,52 @@ it('loads the offers again after a failure', async () => {
   billing.state.isReachable = true;
   await pressButton('Try again');
   expect(screen.getByText('$9.99 / month')).toBeTruthy();
+});
+
+it('sells a subscription during the trial', async () => {
+  const { entitlementStore } = await renderUpgrade({ tier: 'pro', trialEndsAt: Infinity });
+  act(() => entitlementStore.setState({ tier: 'pro', source: 'trial', expiresAt: 4e12 }));
+  await pressButton('Subscribe to Pro');
+  expect(entitlementStore.getState().source).toBe('purchase');
+});
+
+describe('a trial chosen while signed out', () => {
+  async function chooseTrial() {
+    const fixture = await renderUpgrade({}, null);
+    await pressButton('Start free trial');
+    return fixture;
+  }
+
+  it('opens Sign-in', async () => {
+    await chooseTrial();
+    expect(mockNavigation.navigate).toHaveBeenCalledWith('SignIn');
+  });
+
+  it('starts after signing in', async () => {
+    const { entitlementStore, returnFromSignIn } = await chooseTrial();
+    await returnFromSignIn(USER);
+    expect(entitlementStore.getState()).toMatchObject({ tier: 'pro', source: 'trial' });
+  });
+
+  it('is dropped when Sign-in is closed', async () => {
+    const { billing, returnFromSignIn } = await chooseTrial();
+    await returnFromSignIn(null);
+    await returnFromSignIn(USER);
+    expect(billing.state.tier).toBe('free');
+  });
+
+  it('does not become a purchase for an account that has used its trial', async () => {
+    const { billing, returnFromSignIn } = await chooseTrial();
+    billing.state.trialEndsAt = 1;
+    await returnFromSignIn(USER);
+    expect(screen.getByText('This account has no free trial left.')).toBeTruthy();
+    expect(billing.state.tier).toBe('free');
+  });
+
+  it('is not started for an account that already has the tier', async () => {
+    const { billing, returnFromSignIn } = await chooseTrial();
+    Object.assign(billing.state, { tier: 'pro', isPurchased: true });
+    await returnFromSignIn(USER);
+    expect(billing.state.trialEndsAt).toBeNull();
+  });
 });
