@@ -61,8 +61,11 @@ export class SelectionEditor {
     this.select(copies);
   }
 
-  transform(matrix: Matrix): void {
-    this.replaceElements((element) => transformElement(element, matrix));
+  replaceElements(replace: (element: SheetElement) => SheetElement): void {
+    const selection = this.getSelection();
+    if (!selection) return;
+    const { layer, elements } = selection;
+    this.editor.apply([createElementEdit(layer.id, elements, elements.map(replace))]);
   }
 
   rotate(angleRadians: number): void {
@@ -111,11 +114,8 @@ export class SelectionEditor {
     return elements.map((element, index) => ({ ...element, order: firstOrder + index }));
   }
 
-  private replaceElements(replace: (element: SheetElement) => SheetElement): void {
-    const selection = this.getSelection();
-    if (!selection) return;
-    const { layer, elements } = selection;
-    this.editor.apply([createElementEdit(layer.id, elements, elements.map(replace))]);
+  private transform(matrix: Matrix): void {
+    this.replaceElements((element) => transformElement(element, matrix));
   }
 
   private refresh(): void {

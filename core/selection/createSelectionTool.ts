@@ -36,7 +36,7 @@ export function createSelectionTool(
       downPoint,
       canResize,
       onSnap,
-      onTransform: (matrix) => selectionEditor.transform(matrix),
+      onDrop: (replace) => selectionEditor.replaceElements(replace),
       onTap() {
         const element = findElementAt(downPoint, context);
         if (element) selectionEditor.select([element]);

@@ -1,13 +1,16 @@
 import { createElementEdit } from '@/core/document/operations';
+import { transformElement } from '@/core/elements/elements';
 import { getAngle, getDistance } from '@/core/geometry/points';
-import { getDotProduct, getVector } from '@/core/geometry/vectors';
+import { addVector, getDotProduct, getVector } from '@/core/geometry/vectors';
+import { movePlacement } from '@/core/stencils/movePlacement';
 import { TAP_DISTANCE } from '@/core/tools/overlays';
-import type { ToolPreview } from '@/core/tools/Tool';
+import type { ToolContext, ToolPreview } from '@/core/tools/Tool';
+import type { SheetElement } from '@/types/elements';
 import type { Matrix, SheetPoint } from '@/types/geometry';
 import type { SheetScale } from '@/types/units';
 import { clamp } from '@/utils/clamp';
 
-import { getMoveMatrix, getRotationMatrix } from './matrices';
+import { getMoveMatrix, getPoseMatrix, getRotationMatrix } from './matrices';
 import type { FramedSelection } from './SelectionEditor';
 import { formatSheetSize, type SelectionFrame } from './selectionFrame';
 import type { SelectionGesture } from './SelectionGesture';
@@ -26,7 +29,7 @@ interface TransformOptions {
   readonly canResize: boolean;
   readonly onSnap: () => void;
   readonly onTap: () => void;
-  readonly onTransform: (matrix: Matrix) => void;
+  readonly onDrop: (replace: (element: SheetElement) => SheetElement) => void;
 }
 
 /** A whole degree, or the multiple of 15° that is near. */
@@ -47,7 +50,16 @@ export function createTransformGesture(options: TransformOptions): SelectionGest
   const { selection, handle, downPoint, canResize } = options;
   const { layer, elements, frame } = selection;
   let matrix: Matrix | null = null;
+  /** A single stencil after a move, which may also have fitted it to a wall. */
+  let movedStencil: SheetElement | null = null;
   let degrees = snapDegrees(frame.angleRadians);
+
+  function translateTo(point: SheetPoint, context: ToolContext): Matrix {
+    const [first] = elements;
+    if (elements.length > 1 || first.kind !== 'stencil') return getMoveMatrix(downPoint, point);
+    movedStencil = movePlacement(first, addVector(first, getVector(downPoint, point)), context);
+    return getPoseMatrix(first, movedStencil);
+  }
 
   function rotateTo(point: SheetPoint): Matrix {
     const turn = getAngle(frame.center, point) - getAngle(frame.center, downPoint);
@@ -66,17 +78,20 @@ export function createTransformGesture(options: TransformOptions): SelectionGest
   }
 
   return {
-    moveTo(point, { editor, zoom }) {
+    moveTo(point, context) {
+      const { editor, zoom } = context;
       if (!matrix) {
         if (getDistance(point, downPoint) * zoom < TAP_DISTANCE) return;
         editor.applyDraft([createElementEdit(layer.id, elements, [])]);
       }
       if (handle.mode === 'resize') matrix = getResizeMatrix(handle.anchor, downPoint, point);
-      else matrix = handle.mode === 'move' ? getMoveMatrix(downPoint, point) : rotateTo(point);
+      else matrix = handle.mode === 'move' ? translateTo(point, context) : rotateTo(point);
     },
     finish({ editor }) {
       editor.cancelDraft();
-      if (matrix) options.onTransform(matrix);
+      const finalMatrix = matrix;
+      if (finalMatrix)
+        options.onDrop((element) => movedStencil ?? transformElement(element, finalMatrix));
       else if (handle.mode === 'move') options.onTap();
     },
     getPreview({ editor, zoom }) {

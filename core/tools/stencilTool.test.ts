@@ -1,3 +1,5 @@
+import { getElementPrimitives } from '@/core/elements/elements';
+import { getPrimitivesBounds } from '@/core/elements/primitiveBounds';
 import { createSelectionDriver, getStencil } from '@/testing/createSelectionDriver';
 
 import { createStencilTool } from './stencilTool';
@@ -56,4 +58,64 @@ it('places nothing when a second finger cancels', () => {
   driver.pointerDown(300, 200);
   driver.cancel();
   expect(driver.getElements()).toEqual([]);
+});
+
+describe('a door near a measured room', () => {
+  // The room is 4 × 3 m inside, from (0, 0) to (400, 300), with walls of 300 mm.
+  const vectors = [
+    { x: 400, y: 0 },
+    { x: 0, y: 300 },
+    { x: -400, y: 0 },
+    { x: 0, y: -300 },
+  ];
+  const room = {
+    kind: 'room',
+    id: 'room',
+    order: 0,
+    color: '#000000',
+    opacity: 1,
+    blend: 'normal',
+    name: 'Study',
+    start: { x: 0, y: 0 },
+    walls: vectors.map((vector) => ({ vector, openings: [] })),
+    wallThicknessPx: 30,
+    textSizeMm: 2.5,
+    isErrorAccepted: false,
+  };
+  const createDoorDriver = () =>
+    createSelectionDriver(createStencilTool, [room], { stencil: getStencil('Single door') });
+
+  function getMaskBounds(driver) {
+    const [mask] = getElementPrimitives(driver.getSelected()[0], driver.editor.sheet);
+    return Object.values(getPrimitivesBounds([mask])).map((value) => Number(value.toFixed(3)));
+  }
+
+  it('opens the whole thickness of the wall', () => {
+    const driver = createDoorDriver();
+    driver.drag([405, 150]);
+    expect(getMaskBounds(driver)).toEqual([397.5, 105, 432.5, 195]);
+  });
+
+  it.each([
+    ['into the room', 380, 364],
+    ['outward', 450, 466],
+  ])('swings %s when it is held on that side', (_name, x, expectedX) => {
+    const driver = createDoorDriver();
+    driver.drag([x, 150]);
+    expect(driver.getSelected()).toMatchObject([{ x: expect.closeTo(expectedX, 6), y: 150 }]);
+  });
+
+  it('turns when it is dragged to another wall', () => {
+    const driver = createDoorDriver();
+    driver.drag([405, 150]);
+    driver.drag([364, 150], [200, 280]);
+    expect(getMaskBounds(driver)).toEqual([155, 297.5, 245, 332.5]);
+  });
+
+  it('stays where it is dropped while snapping is off', () => {
+    const driver = createDoorDriver();
+    driver.context.snapping = undefined;
+    driver.drag([405, 150]);
+    expect(driver.getSelected()).toMatchObject([{ x: 405, y: 150, angleRadians: 0 }]);
+  });
 });

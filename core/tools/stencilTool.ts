@@ -3,9 +3,10 @@ import {
   type SelectionToolOptions,
 } from '@/core/selection/createSelectionTool';
 import { createLoopGesture } from '@/core/selection/loopGesture';
-import { getMoveMatrix } from '@/core/selection/matrices';
+import { getPoseMatrix } from '@/core/selection/matrices';
 import type { SelectionGesture } from '@/core/selection/SelectionGesture';
 import { createPlacement } from '@/core/stencils/createPlacement';
+import { movePlacement } from '@/core/stencils/movePlacement';
 import type { SheetPoint } from '@/types/geometry';
 import type { Stencil } from '@/types/stencils';
 
@@ -30,15 +31,14 @@ export function createStencilTool(options: StencilToolOptions): Tool {
     const { color } = context.penStyle;
     const placement = createPlacement(chosen, { center, color, scaleRatio });
     const elements = [placement];
-    let position = center;
+    let moved = movePlacement(placement, center, context);
     return {
       moveTo(point) {
-        position = point;
+        moved = movePlacement(placement, point, context);
       },
-      finish: ({ activeLayerId }) =>
-        selectionEditor.insert([{ ...placement, x: position.x, y: position.y }], activeLayerId),
+      finish: ({ activeLayerId }) => selectionEditor.insert([moved], activeLayerId),
       getPreview: () => ({
-        floating: { elements, matrix: getMoveMatrix(center, position), opacity: 1 },
+        floating: { elements, matrix: getPoseMatrix(placement, moved), opacity: 1 },
       }),
     };
   }

@@ -5,8 +5,8 @@ import {
   joinDrawings,
   mirrorPath,
   moveDrawing,
-} from '../shapes';
-import type { Drawing, SymbolDefinition } from '../SymbolDefinition';
+} from '@/core/stencils/shapes';
+import type { Drawing, SymbolDefinition } from '@/core/stencils/SymbolDefinition';
 
 /** The pan of a toilet or a bidet, with its back at y = 0. */
 const PAN_OUTLINE =

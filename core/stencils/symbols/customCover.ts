@@ -1,5 +1,5 @@
-import { drawLine, drawRect, radiatePath } from '../shapes';
-import type { SymbolDefinition } from '../SymbolDefinition';
+import { drawLine, drawRect, radiatePath } from '@/core/stencils/shapes';
+import type { SymbolDefinition } from '@/core/stencils/SymbolDefinition';
 
 /** The picture of "My stencils" in the library: a star in a selection frame. */
 export const CUSTOM_CATEGORY_COVER: SymbolDefinition = {

@@ -1,5 +1,5 @@
-import { drawArrow, drawCircle, drawRect, mirrorPath, radiatePath } from '../shapes';
-import type { SymbolDefinition } from '../SymbolDefinition';
+import { drawArrow, drawCircle, drawRect, mirrorPath, radiatePath } from '@/core/stencils/shapes';
+import type { SymbolDefinition } from '@/core/stencils/SymbolDefinition';
 
 // Sizes are in sheet pixels. Bubbles and tags are blank, for a text note to fill in.
 

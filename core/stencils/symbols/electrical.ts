@@ -1,5 +1,5 @@
-import { drawCircle, drawRect, mirrorPath, radiatePath, repeatPath } from '../shapes';
-import type { SymbolDefinition } from '../SymbolDefinition';
+import { drawCircle, drawRect, mirrorPath, radiatePath, repeatPath } from '@/core/stencils/shapes';
+import type { SymbolDefinition } from '@/core/stencils/SymbolDefinition';
 
 // Luminaires have their real size. Outlets and switches are too small for that, and keep a size on paper.
 

@@ -1,5 +1,5 @@
-import { drawCircle, drawRect, joinDrawings, mirrorPath, moveDrawing, repeatPath } from '../shapes';
-import type { Drawing, SymbolDefinition } from '../SymbolDefinition';
+import { drawCircle, drawRect, joinDrawings, mirrorPath, moveDrawing, repeatPath } from '@/core/stencils/shapes';
+import type { Drawing, SymbolDefinition } from '@/core/stencils/SymbolDefinition';
 
 function drawSofa(width: number, seatCount: number): Drawing {
   const seatWidth = (width - 320) / seatCount;

@@ -7,8 +7,8 @@ import {
   movePath,
   radiatePath,
   repeatPath,
-} from '../shapes';
-import type { Drawing, SymbolDefinition } from '../SymbolDefinition';
+} from '@/core/stencils/shapes';
+import type { Drawing, SymbolDefinition } from '@/core/stencils/SymbolDefinition';
 
 function drawBowl(x: number, width: number): Drawing {
   const centerX = x + width / 2;

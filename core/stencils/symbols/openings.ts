@@ -7,18 +7,19 @@ import {
   mirrorDrawing,
   mirrorPath,
   repeatPath,
-} from '../shapes';
-import type { Drawing, SymbolDefinition } from '../SymbolDefinition';
+} from '@/core/stencils/shapes';
+import type { Drawing, SymbolDefinition } from '@/core/stencils/SymbolDefinition';
+import { drawWallMask } from '@/core/stencils/wallMask';
 
-/** In plan, the wall's inside face is at y = 0, and the mask opens a wall up to this thickness. */
+/** In plan, the wall's face is at y = 0. It has this thickness until it joins a measured wall. */
 const WALL_THICKNESS = 200;
 
-function drawWallMask(width: number): string {
-  return drawRect(0, -25, width, WALL_THICKNESS + 50);
+function drawMask(width: number): string {
+  return drawWallMask({ x: 0, width, faceY: 0 }, WALL_THICKNESS);
 }
 
 function drawDoorway(width: number): Drawing {
-  return { mask: [drawWallMask(width)], outline: [mirrorPath(drawRect(0, 0, 40, 100), width / 2)] };
+  return { mask: [drawMask(width)], outline: [mirrorPath(drawRect(0, 0, 40, 100), width / 2)] };
 }
 
 function drawLeaf(length: number): Drawing {
@@ -40,7 +41,7 @@ function defineSingleDoor(name: string, width: number): SymbolDefinition {
 function drawWindow(width: number, paneCount: number): Drawing {
   const pitch = (width - 50) / paneCount;
   return {
-    mask: [drawWallMask(width)],
+    mask: [drawMask(width)],
     outline: [
       repeatPath(drawRect(0, 60, 50, 80), paneCount + 1, pitch),
       mirrorPath('M0 0V200', width / 2),

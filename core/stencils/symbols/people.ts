@@ -7,8 +7,8 @@ import {
   mirrorPath,
   radiatePath,
   movePath,
-} from '../shapes';
-import type { Drawing, SymbolDefinition } from '../SymbolDefinition';
+} from '@/core/stencils/shapes';
+import type { Drawing, SymbolDefinition } from '@/core/stencils/SymbolDefinition';
 
 /** A figure in elevation is a toned silhouette, with a few lines for its clothes. */
 function defineFigure(

@@ -8,9 +8,9 @@ import {
   drawScallops,
   getJitter,
   getRingPoints,
-} from '../foliage';
-import { drawCircle, drawLine, fitDrawing, mirrorPath, movePath, radiatePath } from '../shapes';
-import type { Drawing, SymbolDefinition } from '../SymbolDefinition';
+} from '@/core/stencils/foliage';
+import { drawCircle, drawLine, fitDrawing, mirrorPath, movePath, radiatePath } from '@/core/stencils/shapes';
+import type { Drawing, SymbolDefinition } from '@/core/stencils/SymbolDefinition';
 
 type Random = () => number;
 

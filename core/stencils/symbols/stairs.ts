@@ -1,5 +1,5 @@
-import { drawArrow, drawCircle, drawRect, mirrorPath, movePath, repeatPath } from '../shapes';
-import type { SymbolDefinition } from '../SymbolDefinition';
+import { drawArrow, drawCircle, drawRect, mirrorPath, movePath, repeatPath } from '@/core/stencils/shapes';
+import type { SymbolDefinition } from '@/core/stencils/SymbolDefinition';
 
 // An arrow starts at a dot on the lowest riser, and points up the flight.
 

@@ -7,8 +7,8 @@ import {
   mirrorPath,
   movePath,
   radiatePath,
-} from '../shapes';
-import type { Drawing, SymbolDefinition } from '../SymbolDefinition';
+} from '@/core/stencils/shapes';
+import type { Drawing, SymbolDefinition } from '@/core/stencils/SymbolDefinition';
 
 // In plan a vehicle faces up, and its width includes the mirrors. In elevation it faces left.
 
