@@ -19,7 +19,7 @@ export function createLineStroke(fromX, fromY, toX, toY, order = 0) {
   return createStroke(TEST_PEN_STYLE, [fromX, fromY, 0.5, 0, toX, toY, 0.5, 16], order);
 }
 
-export const getStrokeEnds = ({ points }: any) => [points[0], points[1], points[4], points[5]];
+export const getStrokeEnds = (stroke) => [0, 1, 4, 5].map((index) => stroke.points[index]);
 
 /** Drives the tool that `createTool` returns, on a 1:100 sheet that starts with `elements`. */
 export function createSelectionDriver(createTool, elements = [], options = {}) {

@@ -20,8 +20,10 @@ const SCALE = { scaleRatio: 100, units: 'm' } as const;
 const ORIGIN = { x: 0, y: 0 };
 
 const getCoordinates = (element, scale): number[] =>
-  getElementPrimitives(element, scale).flatMap((primitive: any) =>
-    (primitive.polylines ?? primitive.contours).flat(),
+  getElementPrimitives(element, scale).flatMap((primitive) =>
+    primitive.type === 'text'
+      ? []
+      : (primitive.type === 'fill' ? primitive.contours : primitive.polylines).flat(),
   );
 
 function getDrawnWidth(element, scale) {

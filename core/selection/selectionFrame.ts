@@ -1,5 +1,6 @@
 import { POINT_STRIDE } from '@/constants/sheet';
-import { getElementBounds } from '@/core/elements/elements';
+import { getElementPrimitives } from '@/core/elements/elements';
+import { getPrimitivesBounds } from '@/core/elements/primitiveBounds';
 import { getPlacedSize } from '@/core/elements/stencil';
 import { getBoundsCorners, getCoordinateBounds, uniteBounds } from '@/core/geometry/bounds';
 import { getPlacementMatrix, transformPoint } from '@/core/geometry/matrix';
@@ -16,11 +17,14 @@ export interface SelectionFrame extends Size {
   readonly angleRadians: number;
 }
 
-/** A stroke is measured along its center line, so that its pen does not add to its size. */
+/** Lines are measured along their centers, so that the pen does not add to the real size. */
 function getMeasuredBounds(element: SheetElement, scale: SheetScale): Bounds {
-  return element.kind === 'stroke'
-    ? getCoordinateBounds(element.points, POINT_STRIDE)
-    : getElementBounds(element, scale);
+  if (element.kind === 'stroke') return getCoordinateBounds(element.points, POINT_STRIDE);
+  return getPrimitivesBounds(
+    getElementPrimitives(element, scale).map((primitive) =>
+      primitive.type === 'line' ? { ...primitive, widthPx: 0 } : primitive,
+    ),
+  );
 }
 
 /** A single stencil's frame turns with it. `elements` must not be empty. */

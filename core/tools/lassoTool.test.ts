@@ -77,6 +77,22 @@ describe('selecting', () => {
     expect(driver.getSelected()).toHaveLength(1);
   });
 
+  it("leaves a template's background", () => {
+    const background = {
+      kind: 'templateBackground',
+      id: 'grid',
+      order: 0,
+      template: 'grid',
+      paper: { widthMm: 100, heightMm: 100 },
+      color: '#000000',
+      opacity: 1,
+      blend: 'normal',
+    };
+    const driver = createSelectionDriver(createLassoTool, [background]);
+    driver.drag([-50, -50], [1050, -50], [1050, 1050], [-50, 1050]);
+    expect(driver.getSelected()).toEqual([]);
+  });
+
   it('reports a miss on a locked layer', () => {
     const driver = createDriver();
     driver.editor.apply([createLayerUpdate(driver.editor.sheet.layers[0], { locked: true })]);

@@ -14,7 +14,7 @@ test('stencils and the lasso', async ({ page, openApp, touch }) => {
   await placeStencil(page, touch, 'Double bed', { x: 110, y: 330 });
   await tapButton(page, 'Library');
   await placeStencil(page, touch, 'Single door', { x: 230, y: 330 });
-  await saveScreenshots(page, 'stencil-placed', ['phone', 'phone-landscape']);
+  await saveScreenshots(page, 'stencil-placed', ['phone']);
 
   await selectTool(page, 'Magic lasso');
   await touch.dragThrough([
@@ -23,12 +23,12 @@ test('stencils and the lasso', async ({ page, openApp, touch }) => {
     { x: 310, y: 460 },
     { x: 20, y: 460 },
   ]);
-  await saveScreenshots(page, 'lasso-selection', ['small-phone']);
   await touch.pointerDown({ x: 150, y: 330 });
   await touch.pointerMove({ x: 160, y: 360 });
   await touch.pointerMove({ x: 170, y: 400 });
   await saveScreenshots(page, 'lasso-drag', ['phone']);
   await touch.pointerUp();
+  await saveScreenshots(page, 'lasso-selection', ['small-phone']);
   await chooseMenuItem(page, 'Selection actions', 'Move to layer');
   await saveScreenshots(page, 'lasso-layers', ['phone']);
   await tapButton(page, 'Cancel');

@@ -6,7 +6,7 @@ import { createClip, placeClip } from '@/core/selection/clip';
 import type { SelectionEditor } from '@/core/selection/SelectionEditor';
 import { useApp } from '@/hooks/app/useApp';
 import { useCanvasSession } from '@/hooks/canvas/CanvasSession';
-import { clipboardStore } from '@/storage/canvas/clipboardStore';
+import { getClipboardStore } from '@/storage/canvas/clipboardStore';
 
 interface Clipboard {
   readonly canPaste: boolean;
@@ -16,7 +16,8 @@ interface Clipboard {
 }
 
 export function useClipboard(selectionEditor: SelectionEditor): Clipboard {
-  const { feedback } = useApp();
+  const { feedback, library } = useApp();
+  const clipboardStore = getClipboardStore(library);
   const { editor, store, getVisibleBounds, requireEditableLayer } = useCanvasSession();
   const clip = useStore(clipboardStore, (state) => state.clip);
   return {

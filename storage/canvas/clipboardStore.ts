@@ -1,6 +1,15 @@
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Clip } from '@/core/selection/clip';
+import type { Library } from '@/storage/projects/Library';
 
-/** What the lasso copied last. Like the system's clipboard, it is shared by every sheet. */
-export const clipboardStore = createStore<{ readonly clip: Clip | null }>(() => ({ clip: null }));
+type ClipboardStore = StoreApi<{ readonly clip: Clip | null }>;
+
+const stores = new WeakMap<Library, ClipboardStore>();
+
+/** What the lasso copied last. Every sheet of `library` shares it, and no other account sees it. */
+export function getClipboardStore(library: Library): ClipboardStore {
+  const store: ClipboardStore = stores.get(library) ?? createStore(() => ({ clip: null }));
+  stores.set(library, store);
+  return store;
+}

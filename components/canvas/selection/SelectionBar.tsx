@@ -106,7 +106,8 @@ const styles = StyleSheet.create({
   bar: { flex: 1 },
   summary: {
     paddingHorizontal: SPACING.md,
-    paddingTop: SPACING.xs,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

@@ -1,5 +1,6 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { Panel } from '@/components/canvas/Panel';
 import { AppText } from '@/components/ui/AppText';
@@ -24,15 +25,25 @@ import { StencilTile } from './StencilTile';
 /** A constant height keeps the search field above the keyboard while the results change. */
 const MIN_BODY_HEIGHT = 520;
 
+/** One letter matches most of the library. */
+const MIN_QUERY_LENGTH = 2;
+
+interface StencilPanelProps {
+  /** Null for the list of categories. */
+  initialCategoryLabel: string | null;
+  onChoose: (stencil: Stencil, categoryLabel: string | null) => void;
+}
+
 /** The library: its categories, the stencils of one, or the results of a search. */
-export function StencilPanel({ onChoose }: { onChoose: (stencil: Stencil) => void }): ReactElement {
+export function StencilPanel({ initialCategoryLabel, onChoose }: StencilPanelProps): ReactElement {
   const { closePanel } = useCanvasControls();
   const { form } = useCanvasLayout();
   const units = useCanvasState((state) => state.sheet.units);
   const allRecords = useAccountRecords('stencil');
-  const [categoryLabel, setCategoryLabel] = useState<string | null>(null);
+  const [categoryLabel, setCategoryLabel] = useState(initialCategoryLabel);
   const [searchText, setSearchText] = useState('');
-  const query = useDeferredValue(searchText.trim());
+  const query = useDeferredValue(searchText.trim().length < MIN_QUERY_LENGTH ? '' : searchText);
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
 
   const category = SYMBOL_CATEGORIES.find(({ label }) => label === categoryLabel);
   const symbols = query ? findSymbols(query) : (category?.symbols ?? []);
@@ -43,19 +54,20 @@ export function StencilPanel({ onChoose }: { onChoose: (stencil: Stencil) => voi
 
   function chooseStencil(stencil: Stencil): void {
     Keyboard.dismiss();
-    onChoose(stencil);
+    onChoose(stencil, categoryLabel);
     // A tablet has room to keep the library beside the drawing.
     if (form !== 'tablet') closePanel();
   }
 
-  function showOverview(): void {
-    setCategoryLabel(null);
+  function showCategory(label: string | null): void {
+    setCategoryLabel(label);
     setSearchText('');
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
 
   const header = (
     <View style={styles.header}>
-      <IconButton icon="chevron-left" label="All categories" onPress={showOverview} />
+      <IconButton icon="chevron-left" label="All categories" onPress={() => showCategory(null)} />
       <AppText role="heading" variant="heading" numberOfLines={1} style={styles.title}>
         {query ? 'Results' : categoryLabel}
       </AppText>
@@ -63,7 +75,7 @@ export function StencilPanel({ onChoose }: { onChoose: (stencil: Stencil) => voi
   );
 
   return (
-    <Panel title="Stencils" header={isOverview ? undefined : header}>
+    <Panel title="Stencils" scrollRef={scrollRef} header={isOverview ? undefined : header}>
       <View style={styles.body}>
         <TextField
           label="Search stencils"
@@ -74,7 +86,7 @@ export function StencilPanel({ onChoose }: { onChoose: (stencil: Stencil) => voi
           onChangeText={setSearchText}
         />
         <View style={styles.grid}>
-          {isOverview && <CategoryGrid customCount={allRecords.length} onOpen={setCategoryLabel} />}
+          {isOverview && <CategoryGrid customCount={allRecords.length} onOpen={showCategory} />}
           {records.map((record) => (
             <CustomStencilTile key={record.id} record={record} onPress={chooseStencil} />
           ))}

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 
 import { ScalePanel } from '@/components/canvas/scale/ScalePanel';
 import { SelectionBar } from '@/components/canvas/selection/SelectionBar';
@@ -24,13 +24,17 @@ function StencilOptions(): ReactElement {
   const { selectionEditor } = options;
   const selection = useSelection(selectionEditor);
   const [stencil, setStencil] = useState<Stencil | null>(null);
+  const lastCategoryLabel = useRef<string | null>(null);
 
   const openLibrary = useCallback(() => {
-    function chooseStencil(chosen: Stencil): void {
+    function chooseStencil(chosen: Stencil, categoryLabel: string | null): void {
+      lastCategoryLabel.current = categoryLabel;
       selectionEditor.select([]);
       setStencil(chosen);
     }
-    openPanel(<StencilPanel onChoose={chooseStencil} />);
+    openPanel(
+      <StencilPanel initialCategoryLabel={lastCategoryLabel.current} onChoose={chooseStencil} />,
+    );
   }, [openPanel, selectionEditor]);
 
   useEffect(() => {
