@@ -1,12 +1,17 @@
 import type { DocumentData, DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { gunzipSync, gzipSync } from 'node:zlib';
 
+import { ApiError } from '@/core/api/ApiError';
+import { MAX_BLOB_BYTE_COUNT } from '@/core/sync/limits';
+
 import type { Collection, Documents, SyncDatabase, SyncReader } from './SyncDatabase';
 
 /** Firestore rejects nested arrays, and the largest project fits one document only compressed. */
 function encodeDocument(collection: Collection, document: DocumentData): DocumentData {
   if (collection !== 'records') return document;
-  return { ...document, value: gzipSync(JSON.stringify(document.value)) };
+  const value = gzipSync(JSON.stringify(document.value));
+  if (value.length > MAX_BLOB_BYTE_COUNT) throw new ApiError('tooLarge');
+  return { ...document, value };
 }
 
 function decodeDocument<Name extends Collection>(
