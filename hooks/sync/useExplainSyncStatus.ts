@@ -5,7 +5,7 @@ import { SYNC_STATUS_TEXT } from './syncStatusText';
 
 /** Returns a function that explains a status in a dialog, with the action that resolves it. */
 export function useExplainSyncStatus(): (status: SyncStatus) => Promise<void> {
-  const { feedback, sync } = useApp();
+  const { feedback, sync, services } = useApp();
   const navigation = useAppNavigation();
 
   async function syncNow(): Promise<void> {
@@ -14,7 +14,9 @@ export function useExplainSyncStatus(): (status: SyncStatus) => Promise<void> {
     if (failure) feedback.showMessage({ text: failure });
   }
 
+  const signIn = { label: 'Sign in', run: () => navigation.navigate('SignIn') };
   const actions: Partial<Record<SyncStatus, { label: string; run(): void }>> = {
+    local: services.auth.isAvailable ? signIn : undefined,
     projectLimit: {
       label: 'Upgrade',
       run: () => navigation.navigate('Upgrade', { reason: 'projectLimit' }),
