@@ -1,5 +1,11 @@
 import { expect, test } from './support/fixtures';
-import { chooseMenuItem, continueOffline, createProject, getButton, tapButton } from './support/projects';
+import {
+  chooseMenuItem,
+  continueOffline,
+  createProject,
+  getButton,
+  tapButton,
+} from './support/projects';
 import { submitFolderName } from './support/sync';
 
 async function fileProject(page, openApp) {
@@ -25,7 +31,10 @@ test('deleting a renamed folder keeps its project', async ({ page, openApp }) =>
   await expect(getButton(page, 'Open Barn')).toBeVisible();
 });
 
-test('after a downgrade a folder opens, and its project can move out', async ({ page, openApp }) => {
+test('after a downgrade a folder opens, and its project can move out', async ({
+  page,
+  openApp,
+}) => {
   await fileProject(page, openApp);
   await openApp({ tier: 'free' });
   await expect(getButton(page, 'New folder').getByLabel('Locked')).toBeVisible();

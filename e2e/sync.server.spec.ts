@@ -7,7 +7,13 @@ import { openImageCanvas, waitForCanvas } from './support/canvas';
 import { expect, setPreviewControls, test } from './support/fixtures';
 import { readScreenPixels } from './support/pixels';
 import { createPlanImage } from './support/planImage';
-import { createBlankSheet, createProject, getButton, openSheet, tapButton } from './support/projects';
+import {
+  createBlankSheet,
+  createProject,
+  getButton,
+  openSheet,
+  tapButton,
+} from './support/projects';
 import { leaveCanvasAndRestart } from './support/restart';
 import { reportConnection, waitForSyncStatus } from './support/sync';
 
@@ -21,7 +27,11 @@ async function countLines(page: Page, top: number, bottom: number) {
   return rows.filter((y) => isInk(y) && !isInk(y - 1)).length;
 }
 
-test('acceptance check 7: ten strokes drawn offline wait to sync after a restart', async ({ page, openApp, touch }) => {
+test('acceptance check 7: ten strokes drawn offline wait to sync after a restart', async ({
+  page,
+  openApp,
+  touch,
+}) => {
   await openApp();
   await signIn(page, await createLogin());
   await createProject(page, 'Barn');
@@ -45,7 +55,12 @@ test('acceptance check 7: ten strokes drawn offline wait to sync after a restart
   await waitForSyncStatus(page, 'Synced');
 });
 
-test('a second device shows the same drawing, underlay and tier', async ({ page: phone, browser, openApp, touch }) => {
+test('a second device shows the same drawing, underlay and tier', async ({
+  page: phone,
+  browser,
+  openApp,
+  touch,
+}) => {
   const email = await createLogin('plus');
   const countPlanLines = (page: Page) => countLines(page, 330, 480);
   async function isUnderlayShown(page: Page) {

@@ -3,7 +3,14 @@ import { createLogin, EMULATOR_URLS } from '@/testing/server/logins';
 import { signIn } from '../support/account';
 import { expect, test } from '../support/fixtures';
 import { createPlanImage } from '../support/planImage';
-import { chooseMenuItem, continueOffline, createImageSheet, createProject, getButton, tapButton } from '../support/projects';
+import {
+  chooseMenuItem,
+  continueOffline,
+  createImageSheet,
+  createProject,
+  getButton,
+  tapButton,
+} from '../support/projects';
 import { saveScreenshots } from '../support/screenshots';
 import { submitFolderName } from '../support/sync';
 

@@ -72,7 +72,10 @@ it.each(['push', 'sweep'])('loses nothing when a race lets the %s commit first',
   const { server, phone, undoDeletion, expectRestoredSheet } = await createGarbage();
   advanceClock(GRACE_PERIOD_MS);
   await undoDeletion();
-  const [runFirst, runSecond] = winner === 'push' ? [() => phone.sync(), server.collectGarbage] : [server.collectGarbage, () => phone.sync()];
+  const [runFirst, runSecond] =
+    winner === 'push'
+      ? [() => phone.sync(), server.collectGarbage]
+      : [server.collectGarbage, () => phone.sync()];
   const { runTransaction } = server.database;
   // The loser has read what it needs when the winner runs.
   jest.spyOn(server.database, 'runTransaction').mockImplementationOnce(async (task) => {

@@ -19,7 +19,10 @@ describe('the project limit', () => {
 
   it('keeps a sixth project of a Free account on the device', async () => {
     const { phone, projectIds } = await exceedFreeLimit();
-    expect(projectIds.map((id) => phone.getStatus(id))).toEqual([...Array(5).fill('synced'), 'projectLimit']);
+    expect(projectIds.map((id) => phone.getStatus(id))).toEqual([
+      ...Array(5).fill('synced'),
+      'projectLimit',
+    ]);
   });
 
   it('syncs that project once another is deleted', async () => {
@@ -79,7 +82,10 @@ describe('folders without Pro', () => {
     await phone.library.moveProject(projectId, folder.id);
     const strokeId = await phone.drawStroke(projectId);
     await syncInOrder(phone, tablet);
-    expect([phone, tablet].map((device) => device.getProject(projectId).folderId)).toEqual([null, null]);
+    expect([phone, tablet].map((device) => device.getProject(projectId).folderId)).toEqual([
+      null,
+      null,
+    ]);
     expect(await tablet.getStrokeIds(projectId)).toContain(strokeId);
   });
 });

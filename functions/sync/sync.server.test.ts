@@ -9,7 +9,13 @@ import { createDrawnSheet, createImageUnderlay, getElements } from '@/testing/cr
 import { admin, createClient } from '@/testing/server/emulatorClients';
 import { createEmulatorServer } from '@/testing/sync/createEmulatorServer';
 import { expectConvergence, simulateDevices } from '@/testing/sync/simulateDevices';
-import { createSyncedDevices, NODE_HASHING, SyncDevice, syncInOrder, type SyncServer } from '@/testing/sync/SyncDevice';
+import {
+  createSyncedDevices,
+  NODE_HASHING,
+  SyncDevice,
+  syncInOrder,
+  type SyncServer,
+} from '@/testing/sync/SyncDevice';
 
 import { collectDueAccounts } from './createSyncFunctions';
 import { GRACE_PERIOD_MS } from './SyncAccount';
@@ -19,15 +25,27 @@ jest.setTimeout(600_000);
 
 const BYTES = new Uint8Array([1, 2, 3]);
 const BLOB = { hash: hashText('text'), encoding: 'utf8', data: 'text' };
-const PUSH = { kind: 'project', id: 'a', value: null, pushId: 'push', base: null, updatedAt: 0, sentAt: 0 };
+const PUSH = {
+  kind: 'project',
+  id: 'a',
+  value: null,
+  pushId: 'push',
+  base: null,
+  updatedAt: 0,
+  sentAt: 0,
+};
 
-const createMediaStore = (server: SyncServer) => createBlobMediaStore(createSyncClient(server, server.userId), NODE_HASHING);
+const createMediaStore = (server: SyncServer) =>
+  createBlobMediaStore(createSyncClient(server, server.userId), NODE_HASHING);
 
-const getCollection = ({ userId }: SyncServer, name: string) => getUserDocument(admin.firestore, userId).collection(name);
+const getCollection = ({ userId }: SyncServer, name: string) =>
+  getUserDocument(admin.firestore, userId).collection(name);
 
 describe('access', () => {
   it.each(Object.keys(SYNC_HANDLERS))('refuses %s without a user', async (name) => {
-    await expect(createClient().functions.callFunction(name, {})).rejects.toMatchObject({ code: 'unauthenticated' });
+    await expect(createClient().functions.callFunction(name, {})).rejects.toMatchObject({
+      code: 'unauthenticated',
+    });
   });
 
   async function createTwoAccounts() {
@@ -41,8 +59,13 @@ describe('access', () => {
   it("gives another user none of an account's records, blobs or assets", async () => {
     const { owner, other, assetId } = await createTwoAccounts();
     const hashes = (await getCollection(owner, 'blobs').listDocuments()).map(({ id }) => id);
-    expect(await other.callFunction('syncPull', { lastSyncAt: 0 })).toEqual({ records: [], hasMore: false });
-    expect(await other.callFunction('blobDownload', { hashes, encoding: 'utf8' })).toEqual({ blobs: [] });
+    expect(await other.callFunction('syncPull', { lastSyncAt: 0 })).toEqual({
+      records: [],
+      hasMore: false,
+    });
+    expect(await other.callFunction('blobDownload', { hashes, encoding: 'utf8' })).toEqual({
+      blobs: [],
+    });
     expect(await other.callFunction('assetGet', { assetId })).toEqual({ index: null });
   });
 
@@ -61,8 +84,18 @@ it.each([
   ['a record id with a slash', 'syncPush', { ...PUSH, id: 'a/b' }, 'invalidRequest'],
   ['an unknown kind', 'syncPush', { ...PUSH, kind: 'tier' }, 'invalidRequest'],
   ['an invalid project', 'syncPush', { ...PUSH, value: { id: 'a' } }, 'invalidRequest'],
-  ['a blob with the wrong hash', 'blobUpload', { blobs: [{ ...BLOB, data: 'other' }] }, 'invalidRequest'],
-  ['an oversized request', 'blobUpload', { blobs: [{ ...BLOB, data: 'x'.repeat(MAX_REQUEST_BYTE_COUNT) }] }, 'tooLarge'],
+  [
+    'a blob with the wrong hash',
+    'blobUpload',
+    { blobs: [{ ...BLOB, data: 'other' }] },
+    'invalidRequest',
+  ],
+  [
+    'an oversized request',
+    'blobUpload',
+    { blobs: [{ ...BLOB, data: 'x'.repeat(MAX_REQUEST_BYTE_COUNT) }] },
+    'tooLarge',
+  ],
 ])('refuses %s', async (_description, name, body, code) => {
   const server = await createEmulatorServer();
   await expect(server.callFunction(name, body)).rejects.toMatchObject({ code });
@@ -77,7 +110,11 @@ it("refuses a folder by the account's tier on the server", async () => {
 
 it('no longer returns an asset that its owner removed', async () => {
   const mediaStore = createMediaStore(await createEmulatorServer());
-  const remoteKey = await mediaStore.put(await NODE_HASHING.computeSha256(BYTES), BYTES, 'image/png');
+  const remoteKey = await mediaStore.put(
+    await NODE_HASHING.computeSha256(BYTES),
+    BYTES,
+    'image/png',
+  );
   await mediaStore.remove(remoteKey);
   await expect(mediaStore.get(remoteKey)).rejects.toMatchObject({ code: 'notFound' });
 });
@@ -92,7 +129,9 @@ it('keeps both edits when two devices push at the same moment', async () => {
 });
 
 it('converges with three devices', async () => {
-  expectConvergence(await simulateDevices(await createEmulatorServer(), { seed: 1, stepCount: 60 }));
+  expectConvergence(
+    await simulateDevices(await createEmulatorServer(), { seed: 1, stepCount: 60 }),
+  );
 });
 
 it('collects the unreferenced blobs of an account that is due', async () => {
@@ -118,7 +157,10 @@ it('syncs an asset of 100 MB', async () => {
   const [phone, tablet] = [await SyncDevice.create(server), await SyncDevice.create(server)];
   const bytes = randomBytes(100 * 1024 ** 2);
   const assetId = await phone.library.addAsset(bytes);
-  await phone.createProject('Survey', { ...createDrawnSheet(1), underlay: createImageUnderlay(assetId) });
+  await phone.createProject('Survey', {
+    ...createDrawnSheet(1),
+    underlay: createImageUnderlay(assetId),
+  });
   await syncInOrder(phone, tablet);
   expect(bytes.equals(tablet.fileContents.get(tablet.library.getAssetPath(assetId))!)).toBe(true);
 });

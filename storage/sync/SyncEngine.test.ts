@@ -86,7 +86,9 @@ describe('assets', () => {
   async function addUnderlay() {
     const devices = await createSyncedDevices(createMemoryServer());
     const assetId = await devices.phone.library.addAsset(BYTES);
-    await devices.phone.library.addSheets(devices.projectId, [{ ...createDrawnSheet(0), underlay: createImageUnderlay(assetId) }]);
+    await devices.phone.library.addSheets(devices.projectId, [
+      { ...createDrawnSheet(0), underlay: createImageUnderlay(assetId) },
+    ]);
     return { ...devices, assetId };
   }
 
@@ -135,7 +137,8 @@ describe('assets', () => {
     const { phone } = await addUnderlay();
     // The manifest and two parts.
     let uploadCount = 0;
-    phone.getNetworkFault = (name) => (name === 'blobUpload' && ++uploadCount > 3 ? 'request' : null);
+    phone.getNetworkFault = (name) =>
+      name === 'blobUpload' && ++uploadCount > 3 ? 'request' : null;
     expect(await phone.sync()).toBe(false);
     Object.assign(phone, { getNetworkFault: () => null, sentByteCount: 0 });
     await syncInOrder(phone);

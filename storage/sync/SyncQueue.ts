@@ -1,4 +1,4 @@
-import Joi from 'joi';
+import type Joi from 'joi';
 
 import { hashSchema } from '@/core/records/hashes';
 import { timeSchema } from '@/core/records/projectSnapshot';

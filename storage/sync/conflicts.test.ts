@@ -69,7 +69,12 @@ it('makes one copy when the reply to a conflicting push is lost', async () => {
 
 it('makes one copy however long two devices keep drawing at once', async () => {
   const { phone, tablet, projectId } = await createSyncedDevices(createMemoryServer());
-  const busyEditor = { projectId, sheetId: phone.getProject(projectId).sheetIds[0], isIdle: () => false, reload() {} };
+  const busyEditor = {
+    projectId,
+    sheetId: phone.getProject(projectId).sheetIds[0],
+    isIdle: () => false,
+    reload() {},
+  };
   [phone, tablet].forEach((device) => device.library.registerEditor(busyEditor));
   for (const device of [phone, tablet, phone, tablet, phone, tablet]) {
     advanceClock();
@@ -123,7 +128,9 @@ describe('deletions', () => {
     advanceClock();
     const strokeId = await tablet.drawStroke(projectId);
     await syncInOrder(phone, tablet, phone);
-    expect(phone.getProjects().filter(({ deletedAt }) => deletedAt === null)).toMatchObject([{ id: projectId }]);
+    expect(phone.getProjects().filter(({ deletedAt }) => deletedAt === null)).toMatchObject([
+      { id: projectId },
+    ]);
     expect(await phone.getStrokeIds(projectId)).toContain(strokeId);
   });
 
@@ -134,7 +141,10 @@ describe('deletions', () => {
     await phone.library.deleteProject(projectId);
     await syncInOrder(phone, tablet);
     const [copy] = tablet.getConflictCopies();
-    expect([tablet.getProject(projectId).deletedAt, copy.deletedAt]).toEqual([expect.any(Number), null]);
+    expect([tablet.getProject(projectId).deletedAt, copy.deletedAt]).toEqual([
+      expect.any(Number),
+      null,
+    ]);
     expect(await tablet.getStrokeIds(copy.id)).toContain(strokeId);
   });
 

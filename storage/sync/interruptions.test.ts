@@ -3,7 +3,11 @@ import { createMemoryKeyValueStore } from '@/dev/fakes/createMemoryKeyValueStore
 import type { KeyValueStore } from '@/services/keyValue/KeyValueStore';
 import { createLibrary } from '@/storage/projects/createLibrary';
 import { createFailingKeyValueStore, WRITE_FAULTS } from '@/testing/createFailingKeyValueStore';
-import { createDrawnSheet, createImageUnderlay, createLibraryFixture } from '@/testing/createLibraryFixture';
+import {
+  createDrawnSheet,
+  createImageUnderlay,
+  createLibraryFixture,
+} from '@/testing/createLibraryFixture';
 import { createMemoryServer } from '@/testing/sync/createMemoryServer';
 import { createSyncedDevices, syncInOrder } from '@/testing/sync/SyncDevice';
 
@@ -29,13 +33,18 @@ describe('first sign-in', () => {
     await library.putRecord('folder', { name: 'Clients' });
     const files = createMemoryFileStore(fileContents);
     const openLibraries = (keyValue: KeyValueStore = createMemoryKeyValueStore(values)) =>
-      Promise.all(['local', 'user'].map((namespace) => createLibrary({ keyValue, files, namespace, getTier: () => 'pro' })));
+      Promise.all(
+        ['local', 'user'].map((namespace) =>
+          createLibrary({ keyValue, files, namespace, getTier: () => 'pro' }),
+        ),
+      );
     return { projectId, sheets, assetId, values, fileContents, openLibraries };
   }
 
   it.each(WRITE_FAULTS)('moves all work exactly once after %s', (fault) =>
     interruptEveryWrite(async (failureIndex) => {
-      const { projectId, sheets, assetId, values, fileContents, openLibraries } = await createSignedOutWork();
+      const { projectId, sheets, assetId, values, fileContents, openLibraries } =
+        await createSignedOutWork();
       const keyValue = createFailingKeyValueStore(values, failureIndex, fault);
       const [firstSource, firstTarget] = await openLibraries(keyValue);
       await moveWork(firstSource.context, firstTarget.context).catch(() => undefined);
@@ -48,7 +57,9 @@ describe('first sign-in', () => {
       expect(signedOut.store.getState().projects).toEqual({});
       expect(Object.keys(account.store.getState().projects)).toEqual([projectId]);
       expect(account.recordStore.getState().folder).toHaveLength(1);
-      expect(await Promise.all(sheets.map(({ id }) => account.loadSheet(projectId, id)))).toEqual(sheets);
+      expect(await Promise.all(sheets.map(({ id }) => account.loadSheet(projectId, id)))).toEqual(
+        sheets,
+      );
       expect([...fileContents]).toEqual([[account.getAssetPath(assetId), BYTES]]);
       return keyValue.hasFailed();
     }),
@@ -57,13 +68,19 @@ describe('first sign-in', () => {
   it('keeps both versions of a project that was edited after an interrupted move', async () => {
     const { projectId, values, openLibraries } = await createSignedOutWork();
     const removeMany = () => Promise.reject(new Error('Interrupted'));
-    const [firstSource, firstTarget] = await openLibraries({ ...createMemoryKeyValueStore(values), removeMany });
+    const [firstSource, firstTarget] = await openLibraries({
+      ...createMemoryKeyValueStore(values),
+      removeMany,
+    });
     await expect(moveWork(firstSource.context, firstTarget.context)).rejects.toThrow('Interrupted');
 
     const [source, target] = await openLibraries();
     await source.renameProject(projectId, 'Barn');
     await moveWork(source.context, target.context);
-    expect(Object.values(target.store.getState().projects).map(({ name }) => name)).toEqual(['House', 'Barn']);
+    expect(Object.values(target.store.getState().projects).map(({ name }) => name)).toEqual([
+      'House',
+      'Barn',
+    ]);
   });
 });
 
@@ -72,7 +89,9 @@ it.each(WRITE_FAULTS)('completes a sync with a conflict and an asset after %s', 
     const { phone, tablet, projectId } = await createSyncedDevices(createMemoryServer());
     const olderStrokeId = await tablet.drawStroke(projectId);
     const assetId = await tablet.library.addAsset(BYTES);
-    await tablet.library.addSheets(projectId, [{ ...createDrawnSheet(0), underlay: createImageUnderlay(assetId) }]);
+    await tablet.library.addSheets(projectId, [
+      { ...createDrawnSheet(0), underlay: createImageUnderlay(assetId) },
+    ]);
     jest.setSystemTime(Date.now() + 60_000);
     const newerStrokeId = await phone.drawStroke(projectId);
     await syncInOrder(phone);

@@ -11,7 +11,11 @@ async function createPendingPull() {
   const { phone, tablet, projectId } = devices;
   const pulledStrokeId = await phone.drawStroke(projectId);
   await syncInOrder(phone);
-  const editor = { projectId, sheetId: tablet.getProject(projectId).sheetIds[0], reload: jest.fn() };
+  const editor = {
+    projectId,
+    sheetId: tablet.getProject(projectId).sheetIds[0],
+    reload: jest.fn(),
+  };
   return { ...devices, server, pulledStrokeId, editor };
 }
 
@@ -50,14 +54,21 @@ it('keeps both an unsaved stroke and the pulled one', async () => {
   await tablet.library.flushPendingSaves();
   await syncInOrder(tablet);
   const actual = await Promise.all(tablet.getProjects().map(({ id }) => tablet.getStrokeIds(id)));
-  expect(actual.flat()).toEqual(expect.arrayContaining([pulledStrokeId, getElements(sheet).at(-1)!.id]));
+  expect(actual.flat()).toEqual(
+    expect.arrayContaining([pulledStrokeId, getElements(sheet).at(-1)!.id]),
+  );
 });
 
 it('holds back only the record that a newer version of the app wrote', async () => {
   const { server, tablet, projectId, pulledStrokeId } = await createPendingPull();
   const [stored] = await server.database.listRecords(0, 1);
   await server.database.runTransaction(async (transaction) =>
-    transaction.set('records', 'brush.a', { ...stored, kind: 'brush' as never, id: 'a', revision: stored.revision + 1 }),
+    transaction.set('records', 'brush.a', {
+      ...stored,
+      kind: 'brush' as never,
+      id: 'a',
+      revision: stored.revision + 1,
+    }),
   );
   await syncInOrder(tablet);
   expect(await tablet.getStrokeIds(projectId)).toContain(pulledStrokeId);
