@@ -1,6 +1,7 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import type Animated from 'react-native-reanimated';
+import { useAnimatedRef } from 'react-native-reanimated';
 
 import { Panel } from '@/components/canvas/Panel';
 import { AppText } from '@/components/ui/AppText';
