@@ -58,8 +58,12 @@ test('renders a cropped, rotated page as Poppler does', async ({ sendPdf }) => {
 
 test('decrypts a PDF that has an owner password only, without a prompt', async ({ sendPdf }) => {
   const { bytes } = await sendPdf(await createEncryptedPdf({ ownerPassword: 'owner' }));
-  expect(Buffer.from(bytes).includes('/Encrypt')).toBe(false);
   expect(readPdfText(bytes)).toContain('Confidential plan');
+});
+
+test('keeps no hash of a password in the decrypted copy', async ({ sendPdf }) => {
+  const { bytes } = await sendPdf(await createEncryptedPdf({ ownerPassword: 'owner' }));
+  expect(Buffer.from(bytes).toString('latin1')).not.toMatch(/\/Encrypt|\/Standard/);
 });
 
 test('refuses 201 pages', async ({ sendPdf }) => {

@@ -10,9 +10,9 @@ import { UserFacingError } from '@/utils/UserFacingError';
 
 import { closeCachedDocument, PdfDocument, PdfLoadError } from './PdfDocument';
 import { loadPdfium, readUtf16, withMemory } from './pdfium';
+import { rewriteDocument } from './rewriteDocument';
 
 const MM_PER_POINT = MM_PER_UNIT.in / 72;
-const SAVE_WITHOUT_SECURITY = 3;
 const DAMAGED_MESSAGE = "This file is damaged, or isn't a PDF.";
 
 /**
@@ -30,22 +30,6 @@ async function readUserUnits(bytes: Uint8Array, pageCount: number): Promise<numb
     });
   } catch {
     return null;
-  }
-}
-
-function rewriteDocument({ pdfium, handle }: PdfDocument): Uint8Array {
-  const writer = pdfium.PDFiumExt_OpenFileWriter();
-  try {
-    if (!pdfium.FPDF_SaveAsCopy(handle, writer, SAVE_WITHOUT_SECURITY)) {
-      throw new UserFacingError(DAMAGED_MESSAGE);
-    }
-    const byteCount = pdfium.PDFiumExt_GetFileWriterSize(writer);
-    return withMemory(pdfium, byteCount, (pointer) => {
-      pdfium.PDFiumExt_GetFileWriterData(writer, pointer, byteCount);
-      return pdfium.pdfium.HEAPU8.slice(pointer, pointer + byteCount);
-    });
-  } finally {
-    pdfium.PDFiumExt_CloseFileWriter(writer);
   }
 }
 
@@ -82,7 +66,7 @@ async function inspectDocument(
 
   const isEncrypted = pdfium.FPDF_GetSecurityHandlerRevision(handle) !== -1;
   const originalUnits = isEncrypted ? null : await readUserUnits(bytes, pageCount);
-  const rewrittenBytes = originalUnits ? null : rewriteDocument(pdf);
+  const rewrittenBytes = originalUnits ? null : await rewriteDocument(pdf).catch(() => null);
   const userUnits = rewrittenBytes ? await readUserUnits(rewrittenBytes, pageCount) : originalUnits;
   if (!userUnits) throw new UserFacingError(DAMAGED_MESSAGE);
 
