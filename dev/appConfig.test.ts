@@ -66,3 +66,14 @@ it.each(['', '~ipad'])(
     expect(ios.infoPlist[`UISupportedInterfaceOrientations${suffix}`]).toHaveLength(4);
   },
 );
+
+it('offers to open PDFs on iOS', () => {
+  expect(ios.infoPlist.CFBundleDocumentTypes[0].LSItemContentTypes).toEqual(['com.adobe.pdf']);
+});
+
+it('offers to open PDFs on Android', () => {
+  const [activity] = android.manifest.manifest.application[0].activity;
+  expect(JSON.stringify(activity['intent-filter'])).toContain(
+    '"android:mimeType":"application/pdf"',
+  );
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SPACING } from '@/constants/theme';
@@ -25,6 +25,8 @@ function OpenPanel(): ReactElement | null {
 /** The drawing, with the bars and the open panel above it. */
 export function CanvasWorkspace({ controls }: { controls: CanvasControls }): ReactElement {
   const { form, margins, barInsets, scaleBarPosition } = useCanvasLayout();
+  // The controls outlive the sheet, and a panel may be about one of its elements.
+  useEffect(() => controls.closePanel, [controls]);
   return (
     <CanvasControlsContext value={controls}>
       <View style={styles.workspace}>

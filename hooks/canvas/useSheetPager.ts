@@ -1,6 +1,5 @@
 import { useAppNavigation, useLibraryState } from '@/hooks/app/useApp';
 
-import { useCanvasControls } from './CanvasControls';
 import { useCanvasSession } from './CanvasSession';
 
 interface SheetPager {
@@ -13,15 +12,10 @@ interface SheetPager {
 export function useSheetPager(): SheetPager {
   const navigation = useAppNavigation();
   const { projectId, editor } = useCanvasSession();
-  const { closePanel } = useCanvasControls();
   const sheetIds = useLibraryState(({ projects }) => projects[projectId]?.sheetIds) ?? [];
   return {
     sheetNumber: sheetIds.indexOf(editor.sheet.id) + 1,
     sheetCount: sheetIds.length,
-    showSheet(sheetNumber) {
-      // A panel may be about an element of this sheet.
-      closePanel();
-      navigation.setParams({ sheetId: sheetIds[sheetNumber - 1] });
-    },
+    showSheet: (sheetNumber) => navigation.setParams({ sheetId: sheetIds[sheetNumber - 1] }),
   };
 }
