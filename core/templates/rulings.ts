@@ -65,7 +65,7 @@ export function getDotLines(area: Bounds, ruling: Ruling): LinePrimitive[] {
     const dashPx = [dashLengthPx, stepPx - dashLengthPx];
     return { ...createLines(getRows(dotArea, stepPx), widthPx, 0.85), dashPx };
   };
-  return [createDots(ruling.minorStepPx, 4.5), createDots(ruling.majorStepPx, 8)];
+  return [createDots(ruling.minorStepPx, 6), createDots(ruling.majorStepPx, 10)];
 }
 
 /** Equilateral triangles whose sides are one minor step long. */

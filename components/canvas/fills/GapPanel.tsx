@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Slider } from '@/components/ui/Slider';
 import { PX_PER_MM } from '@/constants/sheet';
 import { formatSheetLength } from '@/core/units/formatLength';
+import { getPxPerUnit, isImperial } from '@/core/units/scale';
 import { useApp, useSettings } from '@/hooks/app/useApp';
 import { useCanvasState } from '@/hooks/canvas/CanvasSession';
 
@@ -15,14 +16,19 @@ export function GapPanel(): ReactElement {
   const { settingsStore } = useApp();
   const gapMm = useSettings((settings) => settings.fillGapMm);
   const { scaleRatio, units } = useCanvasState((state) => state.sheet);
-  const formatGap = (valueMm: number): string =>
-    scaleRatio === null
-      ? `${Math.round((100 * valueMm) / MAX_GAP_MM)}%`
-      : formatSheetLength(valueMm * PX_PER_MM, scaleRatio, units);
+
+  function formatGap(valueMm: number): string {
+    if (scaleRatio === null) return `${Math.round((100 * valueMm) / MAX_GAP_MM)}%`;
+    const stepPx = getPxPerUnit(scaleRatio, isImperial(units) ? 'in' : 'mm');
+    const roundedPx = Math.round((valueMm * PX_PER_MM) / stepPx) * stepPx;
+    return formatSheetLength(roundedPx, scaleRatio, units);
+  }
+
   return (
     <Panel title="Gap tolerance">
       <Slider
         label="Widest gap"
+caption="Up to"
         value={gapMm}
         min={0}
         max={MAX_GAP_MM}

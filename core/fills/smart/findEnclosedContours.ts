@@ -71,28 +71,38 @@ async function searchWindow(window: Bounds, search: RegionSearch): Promise<Point
   return rings.some((ring) => ring.length >= 3) ? rings : null;
 }
 
+function addMargin(bounds: Bounds, gapPx: number, fraction = 0.02): Bounds {
+  return expandBounds(bounds, gapPx * 1.5 + getLongSide(bounds) * fraction);
+}
+
+/** Searches again at the region's own size. More detail can open a passage, which needs more margin. */
+async function refineRings(rings: Point[][], window: Bounds, search: RegionSearch): Promise<Point[][]> {
+  const bounds = getPointBounds([...rings.flat(), search.point]);
+  for (const marginFraction of [0.02, 0.4]) {
+    const closeWindow = addMargin(bounds, search.gapPx, marginFraction);
+    if (getLongSide(closeWindow) > 0.8 * getLongSide(window)) break;
+    const closeRings = await searchWindow(closeWindow, search);
+    if (closeRings) return closeRings;
+  }
+  return rings;
+}
+
 /**
  * Returns the contours of the region around the point, up to the inner edges of its lines, or null
  * when it is open. The window grows until it holds the region, then shrinks to it for precision.
  */
 export async function findEnclosedContours(search: RegionSearch): Promise<Coordinates[] | null> {
   const { point, gapPx, contentBounds, scaleRatio } = search;
-  const addMargin = (bounds: Bounds): Bounds =>
-    expandBounds(bounds, gapPx * 1.5 + getLongSide(bounds) * 0.02);
   const { minX, minY, maxX, maxY } = contentBounds;
   const distances = [point.x - minX, maxX - point.x, point.y - minY, maxY - point.y];
   if (Math.min(...distances) <= 0) return null;
 
   for (let radius = FIRST_WINDOW_RADIUS_PX; ; radius *= WINDOW_GROWTH) {
     const window = addMargin(
-      intersectBounds(expandBounds(getPointBounds([point]), radius), contentBounds),
-    );
+      intersectBounds(expandBounds(getPointBounds([point]), radius), contentBounds), gapPx);
     const rings = await searchWindow(window, search);
     if (rings) {
-      const closeWindow = addMargin(getPointBounds([...rings.flat(), point]));
-      const isPrecise = getLongSide(closeWindow) > 0.8 * getLongSide(window);
-      const closeRings = isPrecise ? null : await searchWindow(closeWindow, search);
-      const contours = createContours(removeMarks(closeRings ?? rings, scaleRatio));
+      const contours = createContours(removeMarks(await refineRings(rings, window, search), scaleRatio));
       return contours.length > 0 ? contours : null;
     }
     if (radius >= Math.max(...distances)) return null;
