@@ -128,8 +128,24 @@ it('joins the parts of a room that a drag crosses', async () => {
 
 it('fills a measured room to its inside faces', async () => {
   const { editor, fillAt } = setUp([]);
-  const walls = [[1000, 0], [0, 800], [-1000, 0], [0, -800]].map(([x, y]) => ({ vector: { x, y }, openings: [] }));
-  const room = { ...TEST_PEN_STYLE, kind: 'room', id: 'room', order: 0, name: 'Hall', start: { x: 0, y: 0 }, walls, wallThicknessPx: 20, textSizeMm: 3.5, isErrorAccepted: false };
+  const walls = [
+    [1000, 0],
+    [0, 800],
+    [-1000, 0],
+    [0, -800],
+  ].map(([x, y]) => ({ vector: { x, y }, openings: [] }));
+  const room = {
+    ...TEST_PEN_STYLE,
+    kind: 'room',
+    id: 'room',
+    order: 0,
+    name: 'Hall',
+    start: { x: 0, y: 0 },
+    walls,
+    wallThicknessPx: 20,
+    textSizeMm: 3.5,
+    isErrorAccepted: false,
+  };
   editor.apply([createElementEdit(editor.sheet.layers[0].id, [], [room])]);
   expectArea(await fillAt([500, 400]), 1000 * 800);
 });

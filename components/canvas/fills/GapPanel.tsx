@@ -28,7 +28,7 @@ export function GapPanel(): ReactElement {
     <Panel title="Gap tolerance">
       <Slider
         label="Widest gap"
-caption="Up to"
+        caption="Up to"
         value={gapMm}
         min={0}
         max={MAX_GAP_MM}

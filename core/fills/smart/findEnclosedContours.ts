@@ -76,7 +76,11 @@ function addMargin(bounds: Bounds, gapPx: number, fraction = 0.02): Bounds {
 }
 
 /** Searches again at the region's own size. More detail can open a passage, which needs more margin. */
-async function refineRings(rings: Point[][], window: Bounds, search: RegionSearch): Promise<Point[][]> {
+async function refineRings(
+  rings: Point[][],
+  window: Bounds,
+  search: RegionSearch,
+): Promise<Point[][]> {
   const bounds = getPointBounds([...rings.flat(), search.point]);
   for (const marginFraction of [0.02, 0.4]) {
     const closeWindow = addMargin(bounds, search.gapPx, marginFraction);
@@ -99,10 +103,14 @@ export async function findEnclosedContours(search: RegionSearch): Promise<Coordi
 
   for (let radius = FIRST_WINDOW_RADIUS_PX; ; radius *= WINDOW_GROWTH) {
     const window = addMargin(
-      intersectBounds(expandBounds(getPointBounds([point]), radius), contentBounds), gapPx);
+      intersectBounds(expandBounds(getPointBounds([point]), radius), contentBounds),
+      gapPx,
+    );
     const rings = await searchWindow(window, search);
     if (rings) {
-      const contours = createContours(removeMarks(await refineRings(rings, window, search), scaleRatio));
+      const contours = createContours(
+        removeMarks(await refineRings(rings, window, search), scaleRatio),
+      );
       return contours.length > 0 ? contours : null;
     }
     if (radius >= Math.max(...distances)) return null;
