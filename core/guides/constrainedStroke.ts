@@ -134,10 +134,12 @@ export function formatConstrainedStroke(
     return `${formatSheetLength(lengthPx, scaleRatio, units)} · ${sweep} · R ${radius}`;
   }
   const { zeroRadians } = constraint;
+  // A line along a radius reads the same whether it is drawn inwards or outwards.
+  const radialRadians = constraint.type === 'line' ? constraint.angleRadians : angleRadians;
   const direction =
     zeroRadians === undefined
       ? formatDirection(angleRadians, 180)
-      : formatDirection(angleRadians - zeroRadians, 360);
+      : formatDirection(radialRadians - zeroRadians, 360);
   return scaleRatio === null
     ? direction
     : `${formatSheetLength(lengthPx, scaleRatio, units)} · ${direction}`;

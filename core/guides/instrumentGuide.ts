@@ -22,6 +22,15 @@ const EDGE_REACH = 28;
 /** A stroke that starts this near a triangle's corner or the ruler's zero starts on it. */
 const CORNER_REACH = 8;
 const CENTER_REACH = 22;
+/** The end of a line would visibly jump between round lengths that are farther apart. */
+const MAX_LENGTH_STEP = 4;
+
+/** The smallest round real length that spans a screen point, or null when it is too coarse. */
+function getLengthStepPx(zoom: number, { scaleRatio, units }: SheetScale): number | null {
+  if (scaleRatio === null) return null;
+  const { stepPx } = getGraduation(1 / zoom, scaleRatio, units);
+  return stepPx * zoom <= MAX_LENGTH_STEP ? stepPx : null;
+}
 
 function getEdgeConstraints(instrument: Instrument, point: SheetPoint, zoom: number): Constraint[] {
   const local = getLocalPoint(instrument, point, zoom);
@@ -88,12 +97,10 @@ export function getInstrumentGuide(
   instrument: Instrument,
   point: SheetPoint,
   zoom: number,
-  { scaleRatio, units }: SheetScale,
+  scale: SheetScale,
 ): StrokeGuide | null {
   const { kind, isSnapOn } = instrument;
-  // The smallest round real length that is at least one screen point.
-  const lengthStepPx =
-    isSnapOn && scaleRatio !== null ? getGraduation(1 / zoom, scaleRatio, units).stepPx : null;
+  const lengthStepPx = isSnapOn ? getLengthStepPx(zoom, scale) : null;
   const constraints =
     kind === 'protractor'
       ? getProtractorConstraints(instrument, point, zoom, lengthStepPx)

@@ -7,7 +7,7 @@ import type { SheetScale } from '@/types/units';
 
 import { formatDirection, RADIANS_PER_DEGREE } from './angles';
 import type { Instrument } from './Instrument';
-import { getTriangleHeight, LOCAL_ORIGIN } from './instrumentShape';
+import { EDGE_GAP, getTriangleHeight, LOCAL_ORIGIN } from './instrumentShape';
 
 const MIN_LABEL_SPACING = 48;
 /** The part of the triangle's base that is too narrow for graduations. */
@@ -39,11 +39,12 @@ function getLengthMarkings(
   const subdivision = (ticks.at(1)?.alongPx ?? 0) * zoom;
   for (const { alongPx, label } of ticks) {
     const x = alongPx * zoom;
-    markings.ticks.push([x, 0, x, side * (label === null ? 9 : 15)]);
-    if (x > 0) markings.ticks.push([x - subdivision / 2, 0, x - subdivision / 2, side * 5]);
-    // The triangle's zero is its corner, which has no room for a label.
-    if (label !== null && (side === 1 || x > 0))
-      markings.labels.push({ text: label, x, y: side * 24 });
+    // The triangle's zero is its corner.
+    if (side === -1 && x === 0) continue;
+    markings.ticks.push([x, side * EDGE_GAP, x, side * (label === null ? 10 : 16)]);
+    if (x > 0)
+      markings.ticks.push([x - subdivision / 2, side * EDGE_GAP, x - subdivision / 2, side * 7]);
+    if (label !== null) markings.labels.push({ text: label, x, y: side * 25 });
   }
   return markings;
 }
@@ -56,10 +57,12 @@ function getProtractorMarkings(radius: number): InstrumentMarkings {
   const labels: Marking[] = [];
   for (let degrees = 0; degrees < 360; degrees += 2) {
     const angle = -degrees * RADIANS_PER_DEGREE;
-    const length = degrees % 30 === 0 ? 16 : degrees % 10 === 0 ? 11 : 6;
+    const length = degrees % 30 === 0 ? 17 : degrees % 10 === 0 ? 13 : 8;
     ticks.push(
       flattenPoints(
-        [radius, radius - length].map((along) => offsetPoint(LOCAL_ORIGIN, angle, along)),
+        [radius - EDGE_GAP, radius - length].map((along) =>
+          offsetPoint(LOCAL_ORIGIN, angle, along),
+        ),
       ),
     );
     if (degrees % 30 !== 0) continue;

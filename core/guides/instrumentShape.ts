@@ -7,7 +7,9 @@ import type { Matrix, Point, SheetPoint } from '@/types/geometry';
 import { RADIANS_PER_DEGREE } from './angles';
 import type { Instrument } from './Instrument';
 
-export const RULER_WIDTH = 68;
+/** The body is drawn this far inside its guiding edges, so that it does not hide the ink on them. */
+export const EDGE_GAP = 2;
+const RULER_WIDTH = 68;
 /** How far the ruler's body extends beyond its graduations. */
 export const RULER_OVERHANG = 18;
 export const PROTRACTOR_RING_WIDTH = 48;

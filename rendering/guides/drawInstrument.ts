@@ -9,14 +9,16 @@ import {
 } from '@shopify/react-native-skia';
 
 import { COLORS, RADIUS } from '@/constants/theme';
-import { getPointBounds } from '@/core/geometry/bounds';
+import { expandBounds, getPointBounds } from '@/core/geometry/bounds';
 import { getPlacementMatrix } from '@/core/geometry/matrix';
-import { flattenPoints } from '@/core/geometry/points';
+import { flattenPoints, interpolatePoint } from '@/core/geometry/points';
 import type { Instrument } from '@/core/guides/Instrument';
 import { getInstrumentMarkings } from '@/core/guides/instrumentMarkings';
 import {
+  EDGE_GAP,
   getControlPoints,
   getCorners,
+  getTriangleHeight,
   LOCAL_ORIGIN,
   PROTRACTOR_RING_WIDTH,
 } from '@/core/guides/instrumentShape';
@@ -45,16 +47,26 @@ const TURN_ICON = [
   [-1.5, 3, -2.5, 7, 1.7, 7.7],
 ];
 
+/** Scaling a triangle about its incenter moves all three sides in by the same distance. */
+function getTriangleContour(instrument: Instrument): number[] {
+  const height = getTriangleHeight(instrument);
+  const inradius = (instrument.size + height - Math.hypot(instrument.size, height)) / 2;
+  const incenter = { x: inradius, y: -inradius };
+  return flattenPoints(
+    getCorners(instrument).map((corner) => interpolatePoint(corner, incenter, EDGE_GAP / inradius)),
+  );
+}
+
 function createBodyPath(instrument: Instrument): SkPath {
   const builder = Skia.PathBuilder.Make();
   if (instrument.kind === 'protractor') {
-    builder.addCircle(0, 0, instrument.size);
+    builder.addCircle(0, 0, instrument.size - EDGE_GAP);
     builder.addCircle(0, 0, instrument.size - PROTRACTOR_RING_WIDTH);
     builder.setFillType(FillType.EvenOdd);
   } else if (instrument.kind === 'triangle') {
-    addPolylines(builder, [flattenPoints(getCorners(instrument))], true);
+    addPolylines(builder, [getTriangleContour(instrument)], true);
   } else {
-    const rect = getSkiaRect(getPointBounds(getCorners(instrument)));
+    const rect = getSkiaRect(expandBounds(getPointBounds(getCorners(instrument)), -EDGE_GAP));
     builder.addRRect({ rect, rx: RADIUS.sm, ry: RADIUS.sm });
   }
   const path = builder.detach();
@@ -64,7 +76,7 @@ function createBodyPath(instrument: Instrument): SkPath {
 
 function drawBody(canvas: SkCanvas, instrument: Instrument): void {
   const path = createBodyPath(instrument);
-  const fill = createGuidePaint(COLORS.instrument, 0.72, null);
+  const fill = createGuidePaint(COLORS.instrument, 0.66, null);
   const outline = createGuidePaint(COLORS.primary, 1, 1);
   canvas.drawPath(path, fill);
   canvas.drawPath(path, outline);

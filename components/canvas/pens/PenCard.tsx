@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
   },
   selected: { borderColor: COLORS.link },
   sample: { alignItems: 'center' },
-  label: { paddingHorizontal: SPACING.sm, paddingBottom: 2 },
+  label: { marginTop: -SPACING.xs, paddingHorizontal: SPACING.sm },
   badge: { position: 'absolute', right: SPACING.xs, bottom: SPACING.xs },
 });

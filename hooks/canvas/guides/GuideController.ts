@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { TABLET_MIN_WIDTH } from '@/constants/theme';
 import { createSheetUpdate } from '@/core/document/operations';
 import type { SheetEditor } from '@/core/document/SheetEditor';
 import { expandBounds } from '@/core/geometry/bounds';
@@ -20,8 +21,8 @@ import type { GuideEvent, GuideState } from './guideState';
 
 /** Keeps a whole handle on screen. */
 const HANDLE_MARGIN = 14;
-/** The measuring tools' buttons take a row above the options, which the free area does not allow for. */
-const GROUP_ROW_HEIGHT = 52;
+/** The measuring tools' buttons take a second row or rail, which the free area does not allow for. */
+const GROUP_BAR_SIZE = 52;
 
 export interface GuideOptions extends InstrumentOptions {
   /** The instrument on the sheet. It stays there while the user changes pens. */
@@ -115,6 +116,8 @@ export class GuideController {
 
   private get handleArea(): Bounds {
     const area = expandBounds(this.presenter.area, -HANDLE_MARGIN);
-    return { ...area, maxY: area.maxY - GROUP_ROW_HEIGHT };
+    const railWidth = this.presenter.size.width >= TABLET_MIN_WIDTH ? GROUP_BAR_SIZE : 0;
+    const { minX, minY, maxX, maxY } = area;
+    return { minX: minX + railWidth, minY, maxX: maxX - railWidth, maxY: maxY - GROUP_BAR_SIZE };
   }
 }

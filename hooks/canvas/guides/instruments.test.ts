@@ -1,3 +1,4 @@
+import { reinterpretScale } from '@/core/document/scaleChanges';
 import { PENS } from '@/core/pens/pens';
 import { createCanvasDriver } from '@/testing/createCanvasDriver';
 
@@ -31,6 +32,14 @@ describe('super ruler', () => {
     const driver = showInstrument('superRuler');
     await driver.drag([105, 390], [520, 385]);
     expect(driver.getReadout()).toBe('4.20 m · 0°');
+  });
+
+  it('does not round a length to steps that are coarse on screen', async () => {
+    const driver = showInstrument('superRuler');
+    const { editor } = driver.session;
+    editor.apply(reinterpretScale(editor.sheet, 1));
+    await driver.drag([150, 390], [283, 390]);
+    expect(driver.getLastPoints().at(-1)).toEqual([283, 400]);
   });
 
   it('leaves a stroke away from it freehand', async () => {
@@ -152,6 +161,12 @@ describe('protractor', () => {
     const radii = driver.getLastPoints().map(([x, y]) => Math.round(Math.hypot(x - 400, y - 400)));
     expect(new Set(radii)).toEqual(new Set([200]));
     expect(driver.getReadout()).toBe('9.42 m · 270° · R 2.00 m');
+  });
+
+  it('reads the angle of a radius that is drawn inwards', async () => {
+    const driver = showInstrument('protractor');
+    await driver.drag([402, 190], [405, 300]);
+    expect(driver.getReadout()).toBe('1.00 m · 90°');
   });
 
   it('draws a concentric arc inside its ring', async () => {
