@@ -3,6 +3,7 @@ import { createFakeBilling } from '@/dev/fakes/createFakeBilling';
 import { createMemoryFileStore } from '@/dev/fakes/createMemoryFileStore';
 import { createMemoryKeyValueStore } from '@/dev/fakes/createMemoryKeyValueStore';
 
+import { openSession } from './Session';
 import { SessionManager } from './SessionManager';
 
 const ANA = { id: 'ana', email: 'ana@example.com', isEmailVerified: true };
@@ -63,6 +64,14 @@ it('flushes pending saves while their library is still the current one', async (
   });
   await manager.switchUser(null);
   expect(usersAtFlush).toContainEqual(ANA);
+});
+
+it('moves leftover signed-out work into the account at the next launch', async () => {
+  const { services } = await createDevice();
+  await (await openSession(services, 'local')).library.createProject('Shed');
+  const manager = await SessionManager.open(services);
+  await manager.switchUser(ANA);
+  expect(getProjectNames(manager).sort()).toEqual(['Shed', 'Villa']);
 });
 
 it('signs out when storage is full', async () => {

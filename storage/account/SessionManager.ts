@@ -66,8 +66,8 @@ export class SessionManager {
     const user = record.value?.user ?? null;
     const session = await openSession(services, getNamespace(user));
     const manager = new SessionManager(services, record, { user, session });
-    // Resumes an interrupted deletion. After another failure, the next launch does so again.
-    manager.enqueue(() => manager.eraseDeletedAccount()).catch(() => undefined);
+    // After another failure, the next launch resumes again.
+    manager.enqueue(() => manager.resumeInterruptedTasks()).catch(() => undefined);
     return manager;
   }
 
@@ -99,7 +99,7 @@ export class SessionManager {
     this.store.setState({ user, session, hasUnmovedWork });
   }
 
-  /** Resolves to whether it completed. Firebase reports the user at each launch, which resumes it. */
+  /** Resolves to whether it completed. */
   private async moveSignedOutWork(target: Session): Promise<boolean> {
     try {
       const source = await this.getSession(SIGNED_OUT_NAMESPACE);
@@ -122,7 +122,11 @@ export class SessionManager {
     await this.record.write(value).catch(() => undefined);
   }
 
-  private async eraseDeletedAccount(): Promise<void> {
+  private async resumeInterruptedTasks(): Promise<void> {
+    const { user, session } = this.store.getState();
+    if (user && !(await this.moveSignedOutWork(session))) {
+      this.store.setState({ hasUnmovedWork: true });
+    }
     const userId = this.record.value?.deletedUserId;
     if (userId) await this.eraseNamespace(userId);
   }
