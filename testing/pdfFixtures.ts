@@ -1,6 +1,6 @@
 import { PDFDocument, PDFName, PDFString } from '@cantoo/pdf-lib';
 
-export const A1_PT = [2383.94, 1683.78];
+const A1_PT = [2383.94, 1683.78];
 
 /**
  * Builds a PDF from page descriptions: `size` in points, `text` near the bottom left, `content` as
