@@ -106,3 +106,24 @@ it('finishes an interrupted erasure at the next launch', async () => {
   await (await SessionManager.open(services)).switchUser(null);
   expect(await getKeysOfAna(services)).toEqual([]);
 });
+
+it('moves signed-out work into the first account that signs in, and into no other', async () => {
+  const { manager } = await createDevice();
+  await manager.switchUser(null);
+  await getLibrary(manager).createProject('Barn');
+  const actual = [];
+  for (const user of [BEN, null, ANA]) {
+    await manager.switchUser(user);
+    actual.push(getProjectNames(manager));
+  }
+  expect(actual).toEqual([['Barn'], [], ['Villa']]);
+});
+
+it('signs in and reports the work that full storage keeps from moving', async () => {
+  const { services, manager } = await createDevice();
+  await manager.switchUser(null);
+  await getLibrary(manager).createProject('Barn');
+  jest.spyOn(services.keyValue, 'setMany').mockRejectedValue(new Error('ENOSPC'));
+  await manager.switchUser(BEN);
+  expect(manager.store.getState()).toMatchObject({ user: BEN, hasUnmovedWork: true });
+});
