@@ -67,6 +67,10 @@ export function recordPreview(preview: ToolPreview, options: PreviewOptions): Pr
       if (magnifierPoint && view) {
         drawMagnifier(canvas, magnifierPoint, options, () => {
           drawSharpSheet(canvas, view, options);
+          // The marker keeps its size on screen. Magnified, it would hide the target.
+          const factor = (viewport.scale * pixelRatio) / view.pixelScale;
+          const { x, y } = magnifierPoint;
+          concatMatrix(canvas, [factor, 0, 0, factor, x * (1 - factor), y * (1 - factor)]);
           drawPrimitives(canvas, marker, resources);
         });
       }
