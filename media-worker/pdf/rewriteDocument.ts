@@ -1,4 +1,11 @@
-import { ParseSpeeds, PDFDict, PDFDocument, PDFName } from '@cantoo/pdf-lib';
+import {
+  ParseSpeeds,
+  PDFDict,
+  PDFDocument,
+  PDFName,
+  PDFStream,
+  type PDFObject,
+} from '@cantoo/pdf-lib';
 
 import type { PdfDocument } from './PdfDocument';
 import { withMemory } from './pdfium';
@@ -21,6 +28,15 @@ function saveWithoutSecurity({ pdfium, handle }: PdfDocument): Uint8Array {
   }
 }
 
+/**
+ * PDFium leaves the unused encryption dictionary in the file, with the hashes of the passwords, and
+ * the old cross-reference stream that names it.
+ */
+function isEncryptionRemnant(object: PDFObject): boolean {
+  if (object instanceof PDFStream) return object.dict.has(PDFName.of('Encrypt'));
+  return object instanceof PDFDict && object.get(PDFName.of('Filter')) === PDFName.of('Standard');
+}
+
 /** Returns a decrypted copy with a repaired structure. */
 export async function rewriteDocument(pdf: PdfDocument): Promise<Uint8Array> {
   const options = {
@@ -29,11 +45,8 @@ export async function rewriteDocument(pdf: PdfDocument): Promise<Uint8Array> {
     ignoreEncryption: true,
   };
   const copy = await PDFDocument.load(saveWithoutSecurity(pdf), options);
-  // PDFium leaves the unused encryption dictionary in the file, with the hashes of the passwords.
   for (const [ref, object] of copy.context.enumerateIndirectObjects()) {
-    if (object instanceof PDFDict && object.get(PDFName.of('Filter')) === PDFName.of('Standard')) {
-      copy.context.delete(ref);
-    }
+    if (isEncryptionRemnant(object)) copy.context.delete(ref);
   }
   copy.context.trailerInfo.Encrypt = undefined;
   return copy.save({
