@@ -1,8 +1,10 @@
-import { createEmail, createLogin, EMULATOR_URLS } from '@/testing/server/logins';
+import { createEmail, createLogin, EMULATOR_URLS, warmUpFunctions } from '@/testing/server/logins';
 
 import { enterEmailedCode, fillField, signIn, signOut, submitPassword } from './support/account';
 import { expect, test } from './support/fixtures';
 import { continueOffline, createProject, getButton, tapButton } from './support/projects';
+
+test.beforeAll(() => warmUpFunctions(['codeRequest', 'codeVerify', 'billingStatus', 'trialStart']));
 
 test('a trial chosen while signed out starts once the account is created', async ({
   page,

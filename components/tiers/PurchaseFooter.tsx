@@ -6,14 +6,6 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { TIER_LABELS } from '@/core/tiers/tiers';
 import type { UpgradeLogic } from '@/hooks/tiers/useUpgradeLogic';
-import type { Offer } from '@/services/billing/Billing';
-
-function getTrialTerms({ trialDayCount, price }: Offer): string {
-  const duration = `${trialDayCount} days free`;
-  return price === null
-    ? `${duration}, with no payment details.`
-    : `${duration}. To keep it afterwards, subscribe for ${price}.`;
-}
 
 export function PurchaseFooter({ logic }: { logic: UpgradeLogic }): ReactElement {
   const { problem, offersStatus, selectedOffer, canPurchase, pendingRequest } = logic;
@@ -34,7 +26,8 @@ export function PurchaseFooter({ logic }: { logic: UpgradeLogic }): ReactElement
         />
       )}
       <AppText variant="caption" color="textMuted" style={styles.terms}>
-        {hasTrial && `${getTrialTerms(offer)}\n`}Your drawings stay yours on every plan.
+        {hasTrial && `${offer.trialDayCount} days free, with no payment details.\n`}Your drawings
+        stay yours on every plan.
       </AppText>
     </>
   );

@@ -23,3 +23,8 @@ export async function readLatestCode(email: string): Promise<string> {
   const response = await fetch(`${EMULATOR_URLS.inbox}/?to=${encodeURIComponent(email)}`);
   return /\d{6}/.exec((await response.json()).at(-1).text)[0];
 }
+
+/** The emulator starts a process per function on first use, which can outlast the app's timeout. */
+export async function warmUpFunctions(names: string[]) {
+  for (const name of names) await fetch(`${EMULATOR_URLS.functions}/${name}`);
+}
