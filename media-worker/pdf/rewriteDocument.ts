@@ -2,8 +2,8 @@ import {
   ParseSpeeds,
   PDFDict,
   PDFDocument,
+  PDFInvalidObject,
   PDFName,
-  PDFStream,
   type PDFObject,
 } from '@cantoo/pdf-lib';
 
@@ -30,10 +30,10 @@ function saveWithoutSecurity({ pdfium, handle }: PdfDocument): Uint8Array {
 
 /**
  * PDFium leaves the unused encryption dictionary in the file, with the hashes of the passwords, and
- * the old cross-reference stream that names it.
+ * the old cross-reference stream that names it, garbled into an invalid object.
  */
 function isEncryptionRemnant(object: PDFObject): boolean {
-  if (object instanceof PDFStream) return object.dict.has(PDFName.of('Encrypt'));
+  if (object instanceof PDFInvalidObject) return true;
   return object instanceof PDFDict && object.get(PDFName.of('Filter')) === PDFName.of('Standard');
 }
 
