@@ -9,6 +9,8 @@ type SourceFactory = (underlay: Underlay, access: PdfAccess) => UnderlaySource;
 
 const SOURCE_FACTORIES: Readonly<Partial<Record<UnderlayType, SourceFactory>>> = {
   image: createImageUnderlaySource,
+  map: createImageUnderlaySource,
+  model3d: createImageUnderlaySource,
   pdfPage: createPdfUnderlaySource,
   photo: createImageUnderlaySource,
 };

@@ -1,5 +1,6 @@
 import type { BlendMode, ElementList } from './elements';
 import type { Placement, SheetPoint } from './geometry';
+import type { SavedModel } from './models';
 import type { SheetScale } from './units';
 
 export interface Project {
@@ -28,6 +29,8 @@ export interface Underlay {
   readonly assetId: string;
   /** The one-based page of the asset, for a `pdfPage`. */
   readonly pdfPage?: number;
+  /** For a `model3d`, whose `assetId` is the frozen image. */
+  readonly model?: SavedModel;
   /** The source's size in its own pixels. */
   readonly widthPx: number;
   readonly heightPx: number;

@@ -1,3 +1,4 @@
+import type { ModelSource } from './models';
 import type { TemplateKind } from './templates';
 
 /** What follows a correct e-mailed code. */
@@ -13,6 +14,7 @@ export type RootStackParams = {
   /** With `template`, the sheet gets that background. */
   BlankSheet: { projectId: string; template?: TemplateKind };
   Templates: { projectId: string };
+  ModelView: { projectId: string; source: ModelSource };
   PerspectiveFinder: { projectId: string };
   SketchWalk: { projectId: string; sheetId: string };
   /** Without `projectId`, as after "Open in", the screen asks for the project. */

@@ -2,6 +2,7 @@ import Joi from 'joi';
 
 import { MAX_NAME_LENGTHS } from '@/core/document/names';
 import { coordinateSchema, pointSchema } from '@/core/elements/schemas';
+import { modelFormatSchema, modelViewSchema } from '@/core/models/schemas';
 import type { SheetProperties, Underlay } from '@/types/document';
 
 import { hashSchema } from './hashes';
@@ -23,6 +24,11 @@ const UNDERLAY_KEYS: Record<keyof Underlay, Joi.Schema> = {
   name: Joi.string().allow(''),
   assetId: hashSchema,
   pdfPage: Joi.number().integer().min(1).optional(),
+  model: Joi.object({
+    assetId: hashSchema,
+    format: modelFormatSchema,
+    view: modelViewSchema,
+  }).optional(),
   widthPx: positiveSchema,
   heightPx: positiveSchema,
   placement: Joi.object({

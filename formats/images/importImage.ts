@@ -1,12 +1,12 @@
 import { MAX_SURFACE_SIDE_PX } from '@/rendering/createSurface';
 import type { ImageDecoder, NormalizedImage } from '@/services/images/ImageDecoder';
 import type { Underlay } from '@/types/document';
-import { throwIfAborted } from '@/utils/runInSlices';
 import { UserFacingError } from '@/utils/UserFacingError';
 
 import type { BuildOptions } from './buildTilePyramid';
-import { prepareImageTiles, type AssetAccess } from './imageUnderlaySource';
+import type { AssetAccess } from './imageUnderlaySource';
 import { readImageHeader } from './readImageHeader';
+import { storeUnderlay } from './storeUnderlay';
 
 interface ImportDependencies extends AssetAccess {
   readonly imageDecoder: ImageDecoder;
@@ -38,19 +38,6 @@ export async function importImage(
   options: BuildOptions = {},
 ): Promise<Underlay> {
   const { bytes, widthPx, heightPx } = await normalizeFile(uri, dependencies);
-  throwIfAborted(options.signal);
-  const underlay: Underlay = {
-    type,
-    name,
-    assetId: await dependencies.library.addAsset(bytes),
-    widthPx,
-    heightPx,
-    placement: { x: 0, y: 0, scale: 1, angleRadians: 0 },
-    visible: true,
-    locked: true,
-    opacity: 100,
-  };
-  await prepareImageTiles(underlay, dependencies, options);
-  throwIfAborted(options.signal);
-  return underlay;
+  const placement = { x: 0, y: 0, scale: 1, angleRadians: 0 };
+  return storeUnderlay(bytes, { type, name, widthPx, heightPx, placement }, dependencies, options);
 }

@@ -4,6 +4,7 @@ import {
   createSketchWalkAction,
 } from './cameraActions';
 import type { CanvasAction } from './CanvasAction';
+import { createReopenModelAction } from './modelAction';
 import {
   createGesturesAction,
   createGridAction,
@@ -16,6 +17,7 @@ import { createSaveTemplateAction } from './templateAction';
 export const CANVAS_ACTIONS: readonly CanvasAction[] = [
   createGridAction,
   createSnappingAction,
+  createReopenModelAction,
   createSaveTemplateAction,
   createRectifyAction,
   createFindPerspectiveAction,

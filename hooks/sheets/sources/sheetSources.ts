@@ -1,6 +1,7 @@
 import { blankPaperSource } from './blankPaperSource';
 import { cameraSource } from './cameraSource';
 import { imageFileSource } from './imageFileSource';
+import { modelSource } from './modelSource';
 import { perspectiveFinderSource } from './perspectiveFinderSource';
 import { pdfSource } from './pdfSource';
 import { photoLibrarySource } from './photoLibrarySource';
@@ -15,5 +16,6 @@ export const SHEET_SOURCES: readonly SheetSource[] = [
   photoLibrarySource,
   imageFileSource,
   cameraSource,
+  modelSource,
   perspectiveFinderSource,
 ];
