@@ -10,7 +10,7 @@ import { getErrorMessage } from '@/utils/UserFacingError';
 
 import { downloadAsset, listMissingAssetIds, uploadAsset } from './assetTransfer';
 import { applyPulledRecord, pullRecords } from './pullRecords';
-import { pushRecord } from './pushRecord';
+import { listUnsyncedKeys, pushRecord } from './pushRecord';
 import { RetryLoop } from './RetryLoop';
 import { getSyncBlocker, type SyncBlocker } from './syncErrors';
 import { getSyncStatus, type SyncState } from './SyncState';
@@ -99,12 +99,7 @@ export class SyncEngine {
 
   private async syncRecords({ client }: SyncRemote, signal: AbortSignal): Promise<void> {
     const { context } = this;
-    // Deletions go first, since they make room under the project limit.
-    const unsynced = [
-      ...context.syncQueue.outbox.getValues(),
-      ...context.records.table.getValues().filter(hasUnsyncedEdits),
-    ].sort((first, second) => Number(isDeleted(second)) - Number(isDeleted(first)));
-    for (const key of new Set(unsynced.map(getRecordKey))) {
+    for (const key of listUnsyncedKeys(context)) {
       await this.transfer(key, signal, () => pushRecord(context, client, key));
     }
     await pullRecords(context, client);

@@ -1,4 +1,4 @@
-import { getProjectSnapshot, getRecordKey } from '@/core/records/recordKinds';
+import { getProjectSnapshot, getRecordKey, isDeleted } from '@/core/records/recordKinds';
 import type { PushResult } from '@/core/sync/protocol';
 import type { SyncClient } from '@/services/sync/SyncClient';
 import type { LibraryContext } from '@/storage/projects/LibraryContext';
@@ -6,6 +6,19 @@ import { hasUnsyncedEdits, type LocalRecord } from '@/storage/records/LocalRecor
 
 import { uploadBlobs } from './blobTransfer';
 import { getSyncBlocker } from './syncErrors';
+
+/** Deletions come first, since they make room under the project limit, and then the oldest record. */
+export function listUnsyncedKeys({ records, syncQueue }: LibraryContext): Set<string> {
+  const getRank = (record: LocalRecord): number =>
+    isDeleted(record) ? -1 : record.value!.createdAt;
+  const unsynced = [
+    ...syncQueue.outbox.getValues(),
+    ...records.table.getValues().filter(hasUnsyncedEdits),
+  ];
+  return new Set(
+    unsynced.sort((first, second) => getRank(first) - getRank(second)).map(getRecordKey),
+  );
+}
 
 /** Resolves to the unanswered push, or else stores a new one if the record has unsynced edits. */
 function preparePush(
