@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { randomBytes } from 'node:crypto';
 
 import { hashText } from '@/core/records/hashes';
@@ -129,9 +130,16 @@ it('keeps both edits when two devices push at the same moment', async () => {
 });
 
 it('converges with three devices', async () => {
-  expectConvergence(
-    await simulateDevices(await createEmulatorServer(), { seed: 1, stepCount: 60 }),
-  );
+  const result = await simulateDevices(await createEmulatorServer(), {
+    seed: 1,
+    stepCount: 60,
+    // Hours between edits keep the emulator's latency from deciding a conflict.
+    async afterStep(random, devices) {
+      const durationMs = Math.ceil(random() * 4 * millisecondsInHour);
+      devices.forEach((device) => (device.clockOffsetMs += durationMs));
+    },
+  });
+  expectConvergence(result);
 });
 
 it('collects the unreferenced blobs of an account that is due', async () => {

@@ -10,7 +10,7 @@ interface Simulation {
   readonly seed: number;
   readonly stepCount: number;
   /** Runs after each step, such as to let time pass. */
-  afterStep?(random: () => number): Promise<void>;
+  afterStep(random: () => number, devices: SyncDevice[]): Promise<void>;
 }
 
 async function readContent(device: SyncDevice) {
@@ -76,7 +76,7 @@ export async function simulateDevices(
         device,
         project.id,
       );
-    await afterStep?.(random);
+    await afterStep(random, devices);
   }
 
   for (const device of devices) device.getNetworkFault = () => null;
