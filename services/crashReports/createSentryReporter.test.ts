@@ -9,6 +9,7 @@ jest.mock('@sentry/react-native', () => {
   // The SDK starts an interval on import, which would keep Jest from exiting.
   jest.useFakeTimers();
   const sdk = jest.requireActual('@sentry/react-native');
+  jest.useRealTimers();
   const transport = () => ({ send: mockSend, flush: async () => true });
   return {
     ...sdk,
@@ -33,7 +34,7 @@ beforeAll(() => Object.assign(globalThis, { __DEV__: false }));
 
 it('does not start Sentry without a DSN', async () => {
   createSentryReporter(undefined).reportError(new Error());
-  await jest.advanceTimersByTimeAsync(0);
+  await new Promise(setImmediate);
   expect(Sentry.init).not.toHaveBeenCalled();
 });
 
