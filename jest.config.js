@@ -48,6 +48,8 @@ const createPlatformProject = (platform, directories) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one of two cores idle.
+  maxWorkers: '100%',
   projects: [
     {
       ...common,
