@@ -20,6 +20,7 @@ import { FolderScreen } from './projects/FolderScreen';
 import { ProjectScreen } from './projects/ProjectScreen';
 import { ProjectsScreen } from './projects/ProjectsScreen';
 import { RecentlyDeletedScreen } from './projects/RecentlyDeletedScreen';
+import { PlaybackScreen } from './recording/PlaybackScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
 import { BlankSheetScreen } from './sheets/BlankSheetScreen';
 import { NewSheetScreen } from './sheets/NewSheetScreen';
@@ -65,6 +66,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="PerspectiveFinder" component={PerspectiveFinderScreen} />
           <Stack.Screen name="SketchWalk" component={SketchWalkScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="Playback" component={PlaybackScreen} />
           <Stack.Screen name="Upgrade" component={UpgradeScreen} />
           <Stack.Screen name="SignIn" component={SignInScreen} />
         </Stack.Group>

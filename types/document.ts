@@ -1,6 +1,7 @@
 import type { BlendMode, ElementList } from './elements';
 import type { Placement, SheetPoint } from './geometry';
 import type { SavedModel } from './models';
+import type { RecordingSummary } from './recording';
 import type { SheetScale } from './units';
 
 export interface Project {
@@ -89,4 +90,5 @@ export interface SheetSummary extends SheetProperties {
   readonly layerCount: number;
   /** Changes whenever the sheet's appearance may have; keys its thumbnail. */
   readonly contentVersion: string;
+  readonly recordings?: readonly RecordingSummary[];
 }

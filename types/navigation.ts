@@ -22,6 +22,7 @@ export type RootStackParams = {
   Canvas: { projectId: string; sheetId: string };
   /** `sheetId` preselects one sheet; without it the whole set is selected. */
   Export: { projectId: string; sheetId?: string };
+  Playback: { projectId: string; sheetId: string; recordingId: string };
   /** `reason` is a key of FEATURES, or "projectLimit". */
   Upgrade: { reason?: string };
   Settings: undefined;

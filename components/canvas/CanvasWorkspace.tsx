@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RecordingIndicator } from '@/components/recording/RecordingIndicator';
 import { COLORS, SPACING } from '@/constants/theme';
 import {
   CanvasControlsContext,
@@ -37,6 +38,7 @@ export function CanvasWorkspace({ controls }: { controls: CanvasControls }): Rea
             <ActionBar />
           </View>
           <View style={styles.notices}>
+            <RecordingIndicator />
             <Readout />
             <GestureHints />
           </View>

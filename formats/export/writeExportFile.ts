@@ -3,11 +3,10 @@ import type { FilePath, FileStore } from '@/services/files/FileStore';
 import { throwIfAborted } from '@/utils/runInSlices';
 import { UserFacingError } from '@/utils/UserFacingError';
 
-import type { AppendBytes, ExportJob } from './Exporter';
+import { createExportFile } from './createExportFile';
+import type { ExportJob } from './Exporter';
 import type { ExportFormat } from './exportFormats';
 import { findResolutionRefusal } from './resolutionLimit';
-
-const EXPORT_DIRECTORY = 'cache/exports';
 
 interface ExportFile {
   readonly path: FilePath;
@@ -26,13 +25,7 @@ export async function writeExportFile(
   const exporter = await format.loadExporter();
   const isArchive = !format.isMultiPage && job.pages.length > 1;
   const fileName = createFileName(job.title, isArchive ? 'zip' : format.extension);
-  const path: FilePath = `${EXPORT_DIRECTORY}/${fileName}`;
-
-  // The receiving app may read a file after the share sheet closes, so it stays until the next export.
-  await files.remove(EXPORT_DIRECTORY);
-  const writer = await files.createWriter(path);
-  const append: AppendBytes = (bytes) => writer.append(bytes);
-  try {
+  const path = await createExportFile(files, fileName, async (append) => {
     if (isArchive) {
       const { exportArchive } = await import('./exportArchive');
       await exportArchive(exporter, format.extension, job, append);
@@ -40,10 +33,6 @@ export async function writeExportFile(
       await exporter(job, append);
     }
     throwIfAborted(job.signal);
-    await writer.finish();
-  } catch (error) {
-    await writer.abort();
-    throw error;
-  }
+  });
   return { path, mimeType: isArchive ? 'application/zip' : format.mimeType };
 }

@@ -15,6 +15,7 @@ import { ToolHost } from '@/core/tools/ToolHost';
 import { DEFAULT_VIEWPORT, fitViewport, getVisibleBounds } from '@/core/viewport/viewport';
 import type { App } from '@/hooks/app/useApp';
 import { createCanvasStore, type CanvasState } from '@/storage/canvas/canvasStore';
+import { SheetRecorder } from '@/storage/recordings/SheetRecorder';
 import type { Sheet } from '@/types/document';
 import type { PenStyle } from '@/types/elements';
 import type { Bounds, Size, Viewport } from '@/types/geometry';
@@ -43,6 +44,7 @@ export class CanvasController implements CanvasSession {
   readonly frameState: FrameState;
   readonly viewport: SharedValue<Viewport>;
   readonly guides: GuideController;
+  readonly recorder: SheetRecorder;
   private readonly presenter: CanvasPresenter;
   private readonly toolHost: ToolHost;
   /** After this call, commits are no longer saved. */
@@ -58,6 +60,7 @@ export class CanvasController implements CanvasSession {
     const editor = new SheetEditor(sheet);
     this.editor = editor;
     this.store = createCanvasStore(editor);
+    this.recorder = new SheetRecorder(app.library, projectId, editor);
     this.toolHost = new ToolHost(() => ({
       editor,
       activeLayerId: this.activeLayerId,
@@ -188,6 +191,7 @@ export class CanvasController implements CanvasSession {
 
   dispose(): void {
     this.toolHost.cancel();
+    this.recorder.stop();
     this.unsubscribeFromSettings();
     this.unsubscribeFromTier();
     this.presenter.dispose();

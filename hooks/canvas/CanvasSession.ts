@@ -5,6 +5,7 @@ import { useStore, type StoreApi } from 'zustand';
 import type { SheetEditor } from '@/core/document/SheetEditor';
 import type { Tool } from '@/core/tools/Tool';
 import type { CanvasState } from '@/storage/canvas/canvasStore';
+import type { SheetRecorder } from '@/storage/recordings/SheetRecorder';
 import type { Bounds, Size, Viewport } from '@/types/geometry';
 
 import type { FrameState } from './frameState';
@@ -26,6 +27,7 @@ export interface CanvasSession {
   readonly store: StoreApi<CanvasState>;
   readonly viewport: SharedValue<Viewport>;
   readonly guides: GuideController;
+  readonly recorder: SheetRecorder;
   /** Returns to 0° and fits the content. */
   resetView(): void;
   /** Fits `bounds` at the current angle, within the screen less `insets`. */

@@ -1,5 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { Operation } from '@/core/document/operations';
+import type { RecordedStep, Recording } from '@/core/recording/Recording';
 import type {
   AccountRecord,
   AccountRecordKind,
@@ -31,6 +33,15 @@ export type AccountRecordsState = {
 interface AddSheetsOptions {
   readonly signal?: AbortSignal;
   onProgress?(writtenCount: number): void;
+}
+
+/** A running recording. Each step is stored by the next autosave of its sheet. */
+export interface RecordingWriter {
+  readonly id: string;
+  readonly startedAt: number;
+  readonly steps: readonly RecordedStep[];
+  append(operations: readonly Operation[]): void;
+  stop(): void;
 }
 
 /** Creating, duplicating or restoring a project would exceed the tier's limit. */
@@ -84,6 +95,16 @@ export interface Library {
   scheduleSave(projectId: string, sheet: Sheet): void;
   /** Saves everything that is scheduled. Resolves to whether all of it is stored. */
   flushPendingSaves(): Promise<boolean>;
+
+  /** A recording that stops without a step is never stored. */
+  startRecording(projectId: string, sheet: Sheet): RecordingWriter;
+  loadRecording(projectId: string, sheetId: string, recordingId: string): Promise<Recording>;
+  /** The recording must have stopped. Resolves to the function that undoes the deletion. */
+  deleteRecording(
+    projectId: string,
+    sheetId: string,
+    recordingId: string,
+  ): Promise<() => Promise<void>>;
 
   readonly recordStore: StoreApi<AccountRecordsState>;
   /**

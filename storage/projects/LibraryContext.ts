@@ -6,6 +6,7 @@ import type { Tier } from '@/core/tiers/tiers';
 import type { FilePath, FileStore } from '@/services/files/FileStore';
 import type { Hashing } from '@/services/hashing/Hashing';
 import type { KeyValueStore } from '@/services/keyValue/KeyValueStore';
+import { RecordingStore } from '@/storage/recordings/RecordingStore';
 import { BlobStore } from '@/storage/records/BlobStore';
 import type { LocalRecord } from '@/storage/records/LocalRecord';
 import type { RecordTable } from '@/storage/records/RecordTable';
@@ -48,6 +49,7 @@ export class LibraryContext {
   readonly assets: AssetStore;
   readonly hashing: Hashing;
   readonly autosaver: Autosaver;
+  readonly recordings = new RecordingStore(this);
   readonly openEditors = new OpenEditors();
   readonly garbageCollector = new GarbageCollector(this);
   readonly cacheDirectory: FilePath;
@@ -125,7 +127,15 @@ export class LibraryContext {
   /** Call within `runExclusive`. Returns an entry that includes the sheet's unsaved edits. */
   async writeLatestEntry(projectId: string, entry: SheetEntry): Promise<SheetEntry> {
     const sheet = this.autosaver.getPendingSheet(projectId, entry.id);
-    return sheet ? this.sheets.write({ ...sheet, name: entry.name }) : entry;
+    return sheet ? this.writeEntry(projectId, entry, sheet) : entry;
+  }
+
+  /** Call within `runExclusive`. Returns `entry` with the content of `sheet` and its recorded steps. */
+  async writeEntry(projectId: string, entry: SheetEntry, sheet: Sheet): Promise<SheetEntry> {
+    // An open editor still has the name from before a `renameSheet`.
+    const content = await this.sheets.write({ ...sheet, name: entry.name });
+    const recordings = await this.recordings.writeNewSteps(projectId, entry);
+    return recordings ? { ...content, recordings } : content;
   }
 
   async readEntry(entry: SheetEntry): Promise<Sheet> {
@@ -162,10 +172,13 @@ export class LibraryContext {
       this.detachedSheets.set(getSheetKey(projectId, sheet.id), sheet);
       return;
     }
-    // An open editor still has the name from before a `renameSheet`.
-    const entry = await this.sheets.write({ ...sheet, name: storedEntry.name });
-    if (entry.contentVersion !== storedEntry.contentVersion) {
+    const entry = await this.writeEntry(projectId, storedEntry, sheet);
+    if (
+      entry.contentVersion !== storedEntry.contentVersion ||
+      entry.recordings !== storedEntry.recordings
+    ) {
       await this.replaceEntry(projectId, entry);
     }
+    this.recordings.releaseStored();
   }
 }

@@ -57,7 +57,7 @@ export class SheetStore {
   }
 
   async read(entry: SheetEntry): Promise<Sheet> {
-    const { manifestHash, layerCount, contentVersion, ...properties } = entry;
+    const { manifestHash, layerCount, contentVersion, recordings, ...properties } = entry;
     const manifest = await this.readManifest(manifestHash);
     const validStyles = new Set<string>();
     const layers: Layer[] = [];

@@ -1,3 +1,4 @@
+import { createRecordingCommands } from '@/storage/recordings/recordingCommands';
 import { toSaveError } from '@/storage/records/storageErrors';
 
 import type { Library } from './Library';
@@ -18,6 +19,7 @@ export async function createLibrary(options: LibraryOptions): Promise<Library> {
     cacheDirectory: context.cacheDirectory,
     ...createProjectCommands(context),
     ...createSheetCommands(context),
+    ...createRecordingCommands(context),
     registerEditor: (editor) => context.openEditors.register(editor),
     scheduleSave: (projectId, sheet) => context.scheduleSave(projectId, sheet),
     flushPendingSaves: () => context.autosaver.flush(),

@@ -81,9 +81,8 @@ export function createSheetCommands(context: LibraryContext): SheetCommands {
             continue;
           }
           const { scaleRatio, units } = scale;
-          sheets.push(
-            await context.sheets.write({ ...(await context.readEntry(entry)), scaleRatio, units }),
-          );
+          const sheet = { ...(await context.readEntry(entry)), scaleRatio, units };
+          sheets.push(await context.writeEntry(projectId, entry, sheet));
         }
         await context.updateProject(projectId, { sheets });
       });

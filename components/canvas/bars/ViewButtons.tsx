@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { RecordButton } from '@/components/recording/RecordButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { useCanvasSession, useCanvasState } from '@/hooks/canvas/CanvasSession';
 
@@ -9,6 +10,7 @@ export function ViewButtons(): ReactElement {
   const isRotationLocked = useCanvasState((state) => state.isRotationLocked);
   return (
     <>
+      <RecordButton />
       <IconButton
         icon={isRotationLocked ? 'screen-rotation-lock' : 'screen-rotation'}
         label={isRotationLocked ? 'Unlock rotation' : 'Lock rotation'}

@@ -11,6 +11,7 @@ import {
   createSettingsAction,
   createSnappingAction,
 } from './preferenceActions';
+import { createRecordingsAction } from './recordingsAction';
 import { createSaveTemplateAction } from './templateAction';
 
 /** The More menu's items, in order. */
@@ -18,6 +19,7 @@ export const CANVAS_ACTIONS: readonly CanvasAction[] = [
   createGridAction,
   createSnappingAction,
   createReopenModelAction,
+  createRecordingsAction,
   createSaveTemplateAction,
   createRectifyAction,
   createFindPerspectiveAction,
