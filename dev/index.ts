@@ -20,8 +20,17 @@ async function loadServices(): Promise<Services> {
   }
 }
 
+function areSampleProjectsRequested(): boolean {
+  if (process.env.EXPO_PUBLIC_SAMPLE_PROJECTS === 'true') return true;
+  return Platform.OS === 'web' && window.plumbleafPreview.hasSampleProjects;
+}
+
 async function loadApp(): Promise<{ default: ComponentType }> {
   const services = await loadServices();
+  if (areSampleProjectsRequested()) {
+    const { addSampleProjects } = await import('./sampleProjects/addSampleProjects');
+    await addSampleProjects(services);
+  }
   const { createApp } = await import('@/app/createApp');
   return { default: createApp(services) };
 }

@@ -30,9 +30,8 @@ export function getArc(
   }).flat();
 }
 
-/** A stroke of the technical pen along `path`, with the unsteadiness of a freehand line. */
-export function createSketchLine(path: Coordinates, style: Partial<PenStyle> = {}): Primitive {
-  const pen: PenStyle = { ...OPAQUE, pen: 'technical', widthMm: 0.3, color: COLORS.ink, ...style };
+/** A stroke's points along `path`, with the unsteadiness of a freehand line. */
+export function getSketchPoints(path: Coordinates): number[] {
   const getRandom = createRandom(path[0] * 31 + path[1]);
   const points = [path[0], path[1], 0.5, 0];
   for (let index = 2; index < path.length; index += 2) {
@@ -44,7 +43,12 @@ export function createSketchLine(path: Coordinates, style: Partial<PenStyle> = {
       points.push(x, y, 0.25 + getRandom() / 2, 0);
     }
   }
-  return getStrokePrimitives(pen, points)[0];
+  return points;
+}
+
+export function createSketchLine(path: Coordinates, style: Partial<PenStyle> = {}): Primitive {
+  const pen: PenStyle = { ...OPAQUE, pen: 'technical', widthMm: 0.3, color: COLORS.ink, ...style };
+  return getStrokePrimitives(pen, getSketchPoints(path))[0];
 }
 
 export function createFill(color: string, contours: Coordinates[], opacity = 1): Primitive {

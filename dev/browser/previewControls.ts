@@ -9,6 +9,8 @@ import type { Permission } from '@/services/permissions/Permissions';
  */
 export interface PreviewControls extends FakeBillingState, MediaFaults, FakeMotionState {
   refusedPermissions: Permission[];
+  /** Adds the sample projects. It is read once, when the page loads. */
+  hasSampleProjects: boolean;
   /** Makes the camera show one flat color. */
   isCameraCovered: boolean;
   /** Makes every write to the key-value store and the file store fail. */
@@ -27,6 +29,7 @@ declare global {
 export function installPreviewControls(billingState: FakeBillingState): PreviewControls {
   const defaults = {
     refusedPermissions: [],
+    hasSampleProjects: false,
     isCameraCovered: false,
     hasMotionSensors: true,
     motionSamples: [],

@@ -11,6 +11,7 @@ import { DEV_DIRECTORY, EXPO_CLI_PATH, EXPO_ENVIRONMENT } from './expoCli';
 const { values: options } = parseArgs({
   options: {
     lan: { type: 'boolean', default: false },
+    'sample-projects': { type: 'boolean', default: false },
     port: { type: 'string', default: process.env.PREVIEW_PORT ?? '8081' },
   },
 });
@@ -50,10 +51,14 @@ Plumbleaf is starting. Ctrl-C stops it.
   Phone: ${phoneInstructions}
 `);
   const host = options.lan ? 'lan' : 'localhost';
+  const env = {
+    ...EXPO_ENVIRONMENT,
+    EXPO_PUBLIC_SAMPLE_PROJECTS: String(options['sample-projects']),
+  };
   const expo = spawn(
     process.execPath,
     [EXPO_CLI_PATH, 'start', '--dev-client', '--host', host, '--port', options.port],
-    { cwd: DEV_DIRECTORY, env: EXPO_ENVIRONMENT, stdio: 'inherit' },
+    { cwd: DEV_DIRECTORY, env, stdio: 'inherit' },
   );
   process.once('exit', () => expo.kill());
   const [exitCode] = await once(expo, 'exit');
