@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from './yieldToEventLoop';
+
 const SLICE_DURATION_MS = 24;
 
 export class CancelledError extends Error {
@@ -20,6 +22,6 @@ export async function runInSlices<T>(steps: Iterator<void, T>, signal?: AbortSig
       const step = steps.next();
       if (step.done) return step.value;
     } while (Date.now() < deadline);
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
   }
 }

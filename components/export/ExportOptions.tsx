@@ -42,6 +42,13 @@ function describeScale({ page, pageOptions }: ExportLogic): string | undefined {
     : formatRatio(pageOptions.scaleRatio ?? scaleRatio, units);
 }
 
+function describeUnits({ page }: ExportLogic): { value?: string; description?: string } {
+  if (!page) return {};
+  return page.source.scaleRatio === null
+    ? { value: 'None', description: 'Set a scale on the sheet for real units.' }
+    : { value: `Real size, in ${page.source.units}` };
+}
+
 export function ExportOptions({ logic }: { logic: ExportLogic }): ReactElement {
   const { format, pageOptions, changePageOptions } = logic;
   const { isLocked } = useFeatureGate();
@@ -80,37 +87,47 @@ export function ExportOptions({ logic }: { logic: ExportLogic }): ReactElement {
           onChange={logic.setIsMarkedOnly}
         />
       )}
-      <ListRow label="Paper" value={describePaper(logic)} onPress={() => setDialogName('paper')} />
-      <ListRow
-        label="Scale"
-        value={describeScale(logic)}
-        onPress={hasScaledSheet ? () => setDialogName('scale') : undefined}
-      />
-      {format.raster && (
-        <ListRow
-          label="Resolution"
-          value={`${logic.dpi} dpi`}
-          onPress={() => setDialogName('resolution')}
-        />
-      )}
-      <SwitchRow
-        label="Title block"
-        value={pageOptions.hasTitleBlock}
-        onChange={(hasTitleBlock) => changePageOptions({ hasTitleBlock })}
-      />
-      {hasScaledSheet && (
-        <SwitchRow
-          label="Scale bar"
-          value={pageOptions.hasScaleBar}
-          onChange={(hasScaleBar) => changePageOptions({ hasScaleBar })}
-        />
-      )}
-      {format.raster?.hasAlpha && (
-        <SwitchRow
-          label="Transparent background"
-          value={logic.isTransparent}
-          onChange={logic.setIsTransparent}
-        />
+      {format.isModelSpace ? (
+        <ListRow label="Units" {...describeUnits(logic)} />
+      ) : (
+        <>
+          <ListRow
+            label="Paper"
+            value={describePaper(logic)}
+            onPress={() => setDialogName('paper')}
+          />
+          <ListRow
+            label="Scale"
+            value={describeScale(logic)}
+            onPress={hasScaledSheet ? () => setDialogName('scale') : undefined}
+          />
+          {format.raster && (
+            <ListRow
+              label="Resolution"
+              value={`${logic.dpi} dpi`}
+              onPress={() => setDialogName('resolution')}
+            />
+          )}
+          <SwitchRow
+            label="Title block"
+            value={pageOptions.hasTitleBlock}
+            onChange={(hasTitleBlock) => changePageOptions({ hasTitleBlock })}
+          />
+          {hasScaledSheet && (
+            <SwitchRow
+              label="Scale bar"
+              value={pageOptions.hasScaleBar}
+              onChange={(hasScaleBar) => changePageOptions({ hasScaleBar })}
+            />
+          )}
+          {format.raster?.hasAlpha && (
+            <SwitchRow
+              label="Transparent background"
+              value={logic.isTransparent}
+              onChange={logic.setIsTransparent}
+            />
+          )}
+        </>
       )}
       {Dialog && <Dialog logic={logic} onClose={() => setDialogName(null)} />}
     </View>

@@ -13,3 +13,9 @@ export function getMaxDpi(papers: readonly Paper[], maxSidePx: number): number {
   const longSideMm = Math.max(...papers.flatMap((paper) => [paper.widthMm, paper.heightMm]));
   return Math.floor((maxSidePx * MM_PER_UNIT.in) / longSideMm);
 }
+
+/** The largest whole resolution at which none of `papers` has more than `maxPixelCount` pixels. */
+export function getMaxDpiByArea(papers: readonly Paper[], maxPixelCount: number): number {
+  const areaMm2 = Math.max(...papers.map((paper) => paper.widthMm * paper.heightMm));
+  return Math.floor(Math.sqrt(maxPixelCount / areaMm2) * MM_PER_UNIT.in);
+}

@@ -1,4 +1,5 @@
 import type { Feature } from '@/core/tiers/tiers';
+import { MAX_PSD_PIXEL_COUNT } from '@/formats/psd/psdMemory';
 import { MAX_SURFACE_SIDE_PX } from '@/rendering/createSurface';
 
 import type { Exporter } from './Exporter';
@@ -14,7 +15,13 @@ export interface ExportFormat {
   /** Whether the title block and the scale bar start switched on. */
   readonly isFramedByDefault: boolean;
   /** Undefined for a vector format. */
-  readonly raster?: { readonly maxSidePx: number; readonly hasAlpha: boolean };
+  readonly raster?: {
+    readonly maxSidePx: number;
+    readonly maxPixelCount?: number;
+    readonly hasAlpha: boolean;
+  };
+  /** Whether the file holds ink at real size, with no paper, printed scale, frame or underlay. */
+  readonly isModelSpace?: boolean;
   loadExporter(): Promise<Exporter>;
 }
 
@@ -45,5 +52,25 @@ export const EXPORT_FORMATS: readonly ExportFormat[] = [
     isFramedByDefault: false,
     raster: { maxSidePx: MAX_SURFACE_SIDE_PX, hasAlpha: false },
     loadExporter: async () => (await import('@/formats/raster/exportJpeg')).exportJpeg,
+  },
+  {
+    label: 'PSD',
+    extension: 'psd',
+    mimeType: 'image/vnd.adobe.photoshop',
+    feature: 'psdExport',
+    isMultiPage: false,
+    isFramedByDefault: false,
+    raster: { maxSidePx: MAX_SURFACE_SIDE_PX, maxPixelCount: MAX_PSD_PIXEL_COUNT, hasAlpha: false },
+    loadExporter: async () => (await import('@/formats/psd/exportPsd')).exportPsd,
+  },
+  {
+    label: 'DXF',
+    extension: 'dxf',
+    mimeType: 'image/vnd.dxf',
+    feature: 'dxfExport',
+    isMultiPage: false,
+    isFramedByDefault: false,
+    isModelSpace: true,
+    loadExporter: async () => (await import('@/formats/dxf/exportDxf')).exportDxf,
   },
 ];

@@ -1,5 +1,5 @@
 import type { PageLayout } from '@/core/export/PageLayout';
-import { getMaxDpi } from '@/core/export/resolution';
+import { getMaxDpi, getMaxDpiByArea } from '@/core/export/resolution';
 
 import type { ExportFormat } from './exportFormats';
 
@@ -16,10 +16,16 @@ export function findResolutionRefusal(
 ): ResolutionRefusal | null {
   if (!raster || pages.length === 0) return null;
   const papers = pages.map((page) => page.paper);
-  const maxDpi = getMaxDpi(papers, raster.maxSidePx);
+  const { maxSidePx, maxPixelCount = Infinity } = raster;
+  const maxDpiBySide = getMaxDpi(papers, maxSidePx);
+  const maxDpi = Math.min(maxDpiBySide, getMaxDpiByArea(papers, maxPixelCount));
   if (dpi <= maxDpi) return null;
+  const limit =
+    maxDpi === maxDpiBySide
+      ? `${maxSidePx} px on its long side`
+      : `${maxPixelCount / 1e6} megapixels`;
   return {
     maxDpi,
-    message: `A ${label} can be ${raster.maxSidePx} px on its long side. The largest resolution that fits is ${maxDpi} dpi.`,
+    message: `A ${label} can be ${limit}. The largest resolution that fits is ${maxDpi} dpi.`,
   };
 }

@@ -27,6 +27,11 @@ export interface PageRenderer {
   render<T>(readImage: (image: SkImage) => T, region?: Bounds): Promise<T>;
 }
 
+/** Image pixels per page pixel. */
+export function getPageScale(dpi: number): number {
+  return dpi / MM_PER_UNIT.in / PX_PER_MM;
+}
+
 export async function createPageRenderer(
   page: PageLayout,
   { content, dpi, isTransparent, signal }: RenderOptions,
@@ -36,7 +41,7 @@ export async function createPageRenderer(
   const index = new SheetIndex(sheet);
   const underlaySource = sheet.underlay && content.getUnderlaySource(sheet.underlay);
   const size = getPixelSize(page.paper, dpi);
-  const pageScale = dpi / MM_PER_UNIT.in / PX_PER_MM;
+  const pageScale = getPageScale(dpi);
   const pixelScale = pageScale * page.placement.scale;
   const sheetToImage = getPlacementMatrix({
     x: page.placement.x * pageScale,

@@ -6,6 +6,7 @@ import type { LayoutResult, SetContext } from '@/core/export/PageLayout';
 import { getPageNotice } from '@/core/export/pageNotice';
 import { isPdfSheet } from '@/core/pdf/pdfSheets';
 import type { ExportContent } from '@/formats/export/Exporter';
+import type { ExportFormat } from '@/formats/export/exportFormats';
 import { findResolutionRefusal } from '@/formats/export/resolutionLimit';
 import { useLibraryState } from '@/hooks/app/useApp';
 import { measureTextWidth } from '@/rendering/drawText';
@@ -50,6 +51,12 @@ export interface ExportLogic extends ExportSettings, Omit<ExportRun, 'shareExpor
   share(): void;
 }
 
+function getModelSpaceNotice({ label }: ExportFormat, hasUnderlay: boolean): ExportNotice | null {
+  if (!hasUnderlay) return null;
+  const message = `A ${label} holds what you drew. The underlay is left out.`;
+  return { message, isBlocking: false, actions: [] };
+}
+
 export function useExportLogic({ projectId, sheetId }: RootStackParams['Export']): ExportLogic {
   const projectName = useLibraryState((state) => state.projects[projectId]?.name ?? '');
   const sheets = useLibraryState((state) => state.sheets[projectId] ?? NO_SHEETS);
@@ -65,6 +72,7 @@ export function useExportLogic({ projectId, sheetId }: RootStackParams['Export']
   const { sources: selectedSources, loadError } = usePageSources(content, sheets, selectedIds);
   const [isMarkedOnly, setIsMarkedOnly] = useState(false);
   const canFilterMarked = selectedSheets.length > 1 && selectedSheets.some(isPdfSheet);
+  const hasUnderlay = selectedSheets.some(({ underlay }) => underlay?.visible);
   const sources = useMemo(
     () => selectedSources?.filter(({ isMarked }) => isMarked || !(isMarkedOnly && canFilterMarked)),
     [selectedSources, isMarkedOnly, canFilterMarked],
@@ -91,6 +99,7 @@ export function useExportLogic({ projectId, sheetId }: RootStackParams['Export']
       const action = { label: `Use ${maxDpi} dpi`, onPress: () => settings.setDpi(maxDpi) };
       return { message, isBlocking: true, actions: [action] };
     }
+    if (format.isModelSpace && !overflow) return getModelSpaceNotice(format, hasUnderlay);
     const subject = overflow ?? page;
     const notice = subject && sources && getPageNotice(subject, sources, pageOptions);
     if (!notice) return null;

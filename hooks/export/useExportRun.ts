@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { ExportJob } from '@/formats/export/Exporter';
 import type { ExportFormat } from '@/formats/export/exportFormats';
+import { ResolutionError } from '@/formats/export/ResolutionError';
 import { writeExportFile } from '@/formats/export/writeExportFile';
 import { useApp } from '@/hooks/app/useApp';
 import { toSaveError } from '@/storage/records/storageErrors';
@@ -35,9 +36,13 @@ export function useExportRun(): ExportRun {
     } catch (error) {
       if (controller.signal.aborted) return;
       const { message } = toSaveError(error);
+      const dpi = error instanceof ResolutionError ? error.maxDpi : request.dpi;
+      const confirmLabel = dpi === request.dpi ? 'Try again' : `Use ${dpi} dpi`;
       void feedback
-        .requestConfirmation({ title: "Couldn't export", message, confirmLabel: 'Try again' })
-        .then((isConfirmed) => (isConfirmed ? shareExport(format, request) : undefined));
+        .requestConfirmation({ title: "Couldn't export", message, confirmLabel })
+        .then((isConfirmed) =>
+          isConfirmed ? shareExport(format, { ...request, dpi }) : undefined,
+        );
     } finally {
       controllerRef.current = null;
       setProgress(null);

@@ -6,6 +6,15 @@ import { useFeatureGate } from '@/hooks/tiers/useFeatureGate';
 
 const DEFAULT_DPI = 300;
 
+/** Model space has no page, so its layout only has to hold the drawing for the preview. */
+const MODEL_SPACE_OPTIONS: PageOptions = {
+  paper: null,
+  scaleRatio: null,
+  isReducedToFit: true,
+  hasTitleBlock: false,
+  hasScaleBar: false,
+};
+
 export interface ExportSettings {
   readonly format: ExportFormat;
   readonly pageOptions: PageOptions;
@@ -40,7 +49,7 @@ export function useExportSettings(hasOwnFrames: boolean): ExportSettings {
 
   return {
     format,
-    pageOptions,
+    pageOptions: format.isModelSpace ? MODEL_SPACE_OPTIONS : pageOptions,
     dpi,
     isTransparent,
     selectFormat(selectedFormat) {

@@ -8,6 +8,7 @@ import { useApp, useLibraryState } from '@/hooks/app/useApp';
 import { useAsyncValue } from '@/hooks/app/useAsyncValue';
 import { useCancellableTask, type CancellableTask } from '@/hooks/app/useCancellableTask';
 import { useExportContent } from '@/hooks/export/useExportContent';
+import type { FilePath } from '@/services/files/FileStore';
 import { toSaveError } from '@/storage/records/storageErrors';
 import type { RootStackParams } from '@/types/navigation';
 import { runInSlices } from '@/utils/runInSlices';
@@ -43,13 +44,15 @@ export function usePlaybackLogic(params: RootStackParams['Playback']): PlaybackL
     const { files, mediaWorker, sharing } = services;
     const job = { timeline: player.timeline, speed: player.store.getState().speed };
     const fileName = createFileName(`${projectName} - ${sheetName}`, 'mp4');
+    let path: FilePath | undefined;
     try {
       await runTask(async (context) => {
-        const path = await createExportFile(files, fileName, (append) =>
+        const writtenPath = await createExportFile(files, fileName, (append) =>
           exportVideo({ ...job, ...context, content, mediaWorker }, append),
         );
-        if (!context.signal.aborted) await sharing.shareFile(path, 'video/mp4');
+        if (!context.signal.aborted) path = writtenPath;
       });
+      if (path) await sharing.shareFile(path, 'video/mp4');
     } catch (error) {
       const isConfirmed = await feedback.requestConfirmation({
         title: "Couldn't make the video",

@@ -1,0 +1,69 @@
+import { closePanel, openImageCanvas, openLayers } from '../support/canvas';
+import { chooseExportOption, openExport, selectFormat } from '../support/export';
+import { test } from '../support/fixtures';
+import { createPlanImage } from '../support/planImage';
+import { chooseMenuItem, tapButton } from '../support/projects';
+import { recordLines, seekPlayback } from '../support/recording';
+import { saveScreenshots } from '../support/screenshots';
+
+test('recording and playback', async ({ page, touch, openApp }) => {
+  const savePhoneScreenshot = (name: string) =>
+    saveScreenshots(page, `recording-${name}`, ['phone']);
+  const playRecording = () => page.getByRole('button', { name: /^Play recording of / }).tap();
+  await openApp();
+  await openImageCanvas(page, createPlanImage());
+  await chooseMenuItem(page, 'More', 'Recordings');
+  await savePhoneScreenshot('none');
+  await tapButton(page, 'Start recording');
+  await saveScreenshots(page, 'recording-running', ['small-phone', 'phone-landscape']);
+  await tapButton(page, 'Stop recording');
+  await recordLines(page, touch);
+  await chooseMenuItem(page, 'More', 'Recordings');
+  await savePhoneScreenshot('list');
+
+  await playRecording();
+  await seekPlayback(page, 0.55);
+  await saveScreenshots(page, 'recording-playback');
+  await page.getByRole('radio', { name: '0.5×' }).tap();
+  await tapButton(page, 'Share video');
+  await page.screenshot({ path: 'screenshots/recording-progress.phone.png' });
+  await tapButton(page, 'Cancel');
+  await tapButton(page, 'Close');
+
+  await openLayers(page);
+  await tapButton(page, 'Hide Layer 1');
+  await closePanel(page);
+  await chooseMenuItem(page, 'More', 'Recordings');
+  await playRecording();
+  await page.getByText('Nothing to play').waitFor();
+  await savePhoneScreenshot('hidden');
+  await tapButton(page, 'Back to sheet');
+  await page.getByRole('button', { name: /^Delete recording of / }).tap();
+  await page.getByText('Recording deleted.').waitFor();
+  await savePhoneScreenshot('deleted');
+  await closePanel(page);
+  await openExport(page);
+  await saveScreenshots(page, 'export-locked-formats', ['small-phone']);
+});
+
+test('video on a device without an encoder', async ({ page, touch, openApp }) => {
+  await page.addInitScript('delete window.VideoEncoder');
+  await openApp({ tier: 'pro' });
+  await openImageCanvas(page, createPlanImage());
+  await recordLines(page, touch);
+  await tapButton(page, 'Play');
+  await tapButton(page, 'Share video');
+  await page.getByText("This device can't make MP4 videos.").waitFor();
+  await saveScreenshots(page, 'recording-no-encoder', ['phone']);
+});
+
+test('PSD and DXF options', async ({ page, openApp }) => {
+  await openApp({ tier: 'pro' });
+  await openImageCanvas(page, createPlanImage());
+  await openExport(page);
+  await selectFormat(page, 'PSD');
+  await chooseExportOption(page, 'Paper', 'A1');
+  await saveScreenshots(page, 'export-psd-refused', ['phone']);
+  await selectFormat(page, 'DXF');
+  await saveScreenshots(page, 'export-dxf', ['phone']);
+});
