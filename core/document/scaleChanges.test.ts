@@ -1,4 +1,6 @@
 import { getDimensionLabel } from '@/core/elements/scaleLine';
+import { createLineStroke } from '@/testing/createSelectionDriver';
+import { createSheetWith } from '@/testing/draftingFixtures';
 
 import { createLayer, createSheet } from './createSheet';
 import { applyOperation, invertOperations } from './operations';
@@ -81,4 +83,17 @@ it('counts a scale line as a measurement', () => {
 
 it('finds no measurement on an empty sheet', () => {
   expect(hasMeasurements(createPlan({ layers: [createLayer('Empty')] }))).toBe(false);
+});
+
+it.each([
+  [0.001, 'over 100 m of paper'],
+  [100_000, 'under 5 mm across'],
+])('refuses the ratio %d, at which strokes would lose their shape', (ratio, expected) => {
+  const sheet = createSheetWith([createLineStroke(0, 0, 2000, 1000)]);
+  expect(() => resizeToRatio(sheet, ratio)).toThrow(expected);
+});
+
+it.each([1, 2500])('resizes a drawing from 1:100 to the preset 1:%i', (ratio) => {
+  const sheet = createSheetWith([createLineStroke(0, 0, 2000, 1000)]);
+  expect(() => resizeToRatio(sheet, ratio)).not.toThrow();
 });

@@ -1,13 +1,21 @@
+import { POINT_STRIDE, PX_PER_MM } from '@/constants/sheet';
 import { getElementPrimitives, rescaleElement } from '@/core/elements/elements';
+import { getCoordinateBounds, uniteBounds } from '@/core/geometry/bounds';
 import { transformPoint } from '@/core/geometry/matrix';
 import { transformPerspectiveGuide } from '@/core/guides/perspectiveGuide';
 import { getPxPerUnit } from '@/core/units/scale';
 import type { Sheet } from '@/types/document';
-import type { Matrix } from '@/types/geometry';
+import type { Bounds, Matrix } from '@/types/geometry';
 import type { Units } from '@/types/units';
+import { UserFacingError } from '@/utils/UserFacingError';
 
 import { createElementEdit, createSheetUpdate, type Operation } from './operations';
 import { getPaperBounds } from './sheetBounds';
+
+const MAX_INK_REACH_PX = 100_000 * PX_PER_MM;
+const MIN_INK_SIDE_PX = 5 * PX_PER_MM;
+/** Shrinking by this factor and enlarging again moves a stroke point by under 0.1 mm. */
+const MIN_SAFE_FACTOR = 1 / 25;
 
 /**
  * What choosing a ratio does. "resize" keeps real lengths, "reinterpret" keeps the ink where it is,
@@ -55,11 +63,37 @@ function getResizeMatrix({ paper }: Sheet, factor: number): Matrix {
   return [factor, 0, 0, factor, (maxX / 2) * (1 - factor), (maxY / 2) * (1 - factor)];
 }
 
-/** Resizes the underlay, the guide and all ink, hidden and locked layers included, to keep real lengths. */
+function getLongSide({ minX, minY, maxX, maxY }: Bounds): number {
+  return Math.max(maxX - minX, maxY - minY);
+}
+
+/** Stroke points are 32-bit floats on a fixed grid, so an extreme resize would destroy them. */
+function assertStrokesSurvive(sheet: Sheet, factor: number): void {
+  const bounds = sheet.layers
+    .flatMap((layer) => layer.elements.flat())
+    .filter((element) => element.kind === 'stroke')
+    .map((stroke) => getCoordinateBounds(stroke.points, POINT_STRIDE))
+    .reduce<Bounds | null>(uniteBounds, null);
+  if (!bounds) return;
+  const reachPx = Math.max(...Object.values(bounds).map(Math.abs));
+  if (factor > 1 && reachPx * factor > MAX_INK_REACH_PX) {
+    throw new UserFacingError('At that scale your drawing would need over 100 m of paper.');
+  }
+  const sidePx = getLongSide(bounds);
+  if (factor < MIN_SAFE_FACTOR && sidePx * factor < MIN_INK_SIDE_PX) {
+    throw new UserFacingError('At that scale your drawing would be under 5 mm across.');
+  }
+}
+
+/**
+ * Resizes the underlay, the guide and all ink, hidden and locked layers included, to keep real
+ * lengths. Throws a UserFacingError for a ratio at which freehand ink would lose its shape.
+ */
 export function resizeToRatio(sheet: Sheet, scaleRatio: number): Operation[] {
   if (sheet.scaleRatio === null) throw new RangeError(`Sheet ${sheet.id} has a null scaleRatio`);
   if (scaleRatio === sheet.scaleRatio) return [];
   const factor = sheet.scaleRatio / scaleRatio;
+  assertStrokesSurvive(sheet, factor);
   const matrix = getResizeMatrix(sheet, factor);
   const underlay = sheet.underlay && {
     ...sheet.underlay,

@@ -2,7 +2,13 @@ import { createTestRoom, L_READINGS, toPoints } from '@/testing/draftingFixtures
 
 import { formatDirection, parseTurnDegrees } from './directions';
 import { getRoomOutline } from './outline';
-import { addClosingWall, deleteReading, getTurnedDirection, setReading } from './roomEdits';
+import {
+  addClosingWall,
+  canAddClosingWall,
+  deleteReading,
+  getTurnedDirection,
+  setReading,
+} from './roomEdits';
 
 const RIGHT = { x: 1, y: 0 };
 const THREE_WALLS = createTestRoom([
@@ -64,4 +70,12 @@ it('closes a room with the wall that was not measured', () => {
     ]),
   );
   expect(getRoomOutline(room).areaPx).toBeCloseTo(60_000, 6);
+});
+
+it.each([
+  ['turns a corner', [0, 300], true],
+  ['continues straight on', [200, 0], false],
+  ['ends at the start', [-400, 0], false],
+])('decides whether a closing wall can follow a second wall that %s', (_, reading, expected) => {
+  expect(canAddClosingWall(createTestRoom([[400, 0], reading]))).toBe(expected);
 });

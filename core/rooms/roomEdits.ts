@@ -9,11 +9,17 @@ import type { Room, Wall } from '@/types/drafting';
 import type { Point } from '@/types/geometry';
 import { UserFacingError } from '@/utils/UserFacingError';
 
-import { getClosingVector } from './outline';
+import { getClosingVector, getRoomOutline } from './outline';
 
 /** New readings give a new closing error, which the user has not seen yet. */
 function setWalls(room: Room, walls: readonly Wall[]): Room {
   return { ...room, walls, isErrorAccepted: false };
+}
+
+function isBackAlongLastWall({ walls }: Room, direction: Point): boolean {
+  if (walls.length === 0) return false;
+  const previous = resizeVector(walls[walls.length - 1].vector, 1);
+  return getDotProduct(previous, resizeVector(direction, 1)) < -1 + 1e-9;
 }
 
 /** The unit vector that is `turnDegrees` clockwise of the wall before `index`, or of level. */
@@ -27,11 +33,8 @@ export function getTurnedDirection(room: Room, index: number, turnDegrees: numbe
 export function setReading(room: Room, index: number, direction: Point, lengthPx: number): Room {
   const vector = resizeVector(direction, lengthPx);
   const isNew = index === room.walls.length;
-  if (isNew && index > 0) {
-    const previous = resizeVector(room.walls[index - 1].vector, 1);
-    if (getDotProduct(previous, resizeVector(direction, 1)) < -1 + 1e-9) {
-      throw new UserFacingError('That goes back along the last wall. Choose another direction.');
-    }
+  if (isNew && isBackAlongLastWall(room, direction)) {
+    throw new UserFacingError('That goes back along the last wall. Choose another direction.');
   }
   const walls = [...room.walls];
   walls[index] = { vector, openings: isNew ? [] : walls[index].openings };
@@ -41,6 +44,12 @@ export function setReading(room: Room, index: number, direction: Point, lengthPx
 export function deleteReading(room: Room, index: number): Room {
   const walls = room.walls.filter((_, wallIndex) => wallIndex !== index);
   return setWalls(room, walls);
+}
+
+/** False when that wall would have no length, or would lie on the last one. */
+export function canAddClosingWall(room: Room): boolean {
+  const { state, gapPx } = getRoomOutline(room);
+  return state === 'open' && gapPx > 0 && !isBackAlongLastWall(room, getClosingVector(room));
 }
 
 /** Adds the wall that leads back to the start, for a side that cannot be measured. */

@@ -20,14 +20,15 @@ function createPng(width, height) {
 }
 
 async function setUp(widthPx = 1100, heightPx = 40) {
-  const { files, fileContents, library } = await createLibraryFixture();
+  const fixture = await createLibraryFixture();
+  const { files, fileContents, library } = fixture;
   const bytes = createPng(widthPx, heightPx);
   fileContents.set(FILE.uri, bytes);
   const normalizeImage = jest.fn(async () => ({ bytes, widthPx, heightPx }));
   const dependencies = { files, library, imageDecoder: { normalizeImage } };
   const importSource = async () =>
     createImageUnderlaySource(await importImage(FILE, dependencies), dependencies);
-  return { files, fileContents, library, bytes, normalizeImage, dependencies, importSource };
+  return { ...fixture, bytes, normalizeImage, dependencies, importSource };
 }
 
 describe('importImage', () => {
@@ -51,6 +52,14 @@ describe('importImage', () => {
       'This image has 220 megapixels. The limit is 200.',
     );
     expect(normalizeImage).not.toHaveBeenCalled();
+  });
+
+  it('refuses a file above 100 MB without reading it', async () => {
+    const { dependencies, files } = await setUp();
+    const readUri = jest.spyOn(files, 'readUri');
+    const importing = importImage({ ...FILE, byteCount: 2 * 1024 ** 3 }, dependencies);
+    await expect(importing).rejects.toThrow('This file is 2048 MB. The limit is 100 MB.');
+    expect(readUri).not.toHaveBeenCalled();
   });
 
   it.each([
@@ -110,5 +119,35 @@ describe('createImageUnderlaySource', () => {
     await expect(source.loadTile(0, 0, 0)).rejects.toThrow(
       "The image “Plan” isn't on this device.",
     );
+  });
+});
+
+// The asset, two tiles at full size, and the preview.
+describe.each([0, 1, 2, 3])('an import whose write %i finds the storage full', (failureIndex) => {
+  async function setUpFailure() {
+    const fixture = await setUp();
+    const { write } = fixture.files;
+    let writeCount = 0;
+    fixture.files.write = async (path, bytes) => {
+      if (writeCount++ === failureIndex) throw new Error('ENOSPC');
+      await write(path, bytes);
+    };
+    return { ...fixture, error: await fixture.importSource().catch((error) => error) };
+  }
+
+  it('says so', async () => {
+    const { error } = await setUpFailure();
+    expect(error.message).toContain('storage is full');
+  });
+
+  it('leaves no file after the next launch', async () => {
+    const { openLibrary, fileContents } = await setUpFailure();
+    await (await openLibrary()).collectGarbage();
+    expect([...fileContents.keys()]).toEqual([FILE.uri]);
+  });
+
+  it('shows the image when it is repeated', async () => {
+    const source = await (await setUpFailure()).importSource();
+    expect((await source.loadTile(source.minLevel, 0, 0)).width()).toBe(550);
   });
 });

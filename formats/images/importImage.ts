@@ -1,3 +1,4 @@
+import { assertFileByteCount } from '@/core/files/assertFileByteCount';
 import { MAX_SURFACE_SIDE_PX } from '@/rendering/createSurface';
 import type { ImageDecoder, NormalizedImage } from '@/services/images/ImageDecoder';
 import type { Underlay } from '@/types/document';
@@ -14,6 +15,8 @@ interface ImportDependencies extends AssetAccess {
 
 interface ImageFile extends Pick<Underlay, 'type' | 'name'> {
   readonly uri: string;
+  /** Absent or null when the source gives no size. */
+  readonly byteCount?: number | null;
 }
 
 async function normalizeFile(
@@ -33,10 +36,11 @@ async function normalizeFile(
 
 /** Stores the image upright as an asset, and returns an underlay of one sheet pixel per pixel. */
 export async function importImage(
-  { uri, type, name }: ImageFile,
+  { uri, type, name, byteCount = null }: ImageFile,
   dependencies: ImportDependencies,
   options: BuildOptions = {},
 ): Promise<Underlay> {
+  assertFileByteCount('file', byteCount);
   const { bytes, widthPx, heightPx } = await normalizeFile(uri, dependencies);
   const placement = { x: 0, y: 0, scale: 1, angleRadians: 0 };
   return storeUnderlay(bytes, { type, name, widthPx, heightPx, placement }, dependencies, options);

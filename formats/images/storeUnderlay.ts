@@ -1,3 +1,4 @@
+import { isStorageFull, toSaveError } from '@/storage/records/storageErrors';
 import type { Underlay } from '@/types/document';
 import { throwIfAborted } from '@/utils/runInSlices';
 
@@ -14,7 +15,9 @@ export async function storeUnderlay(
   throwIfAborted(options.signal);
   const assetId = await access.library.addAsset(bytes);
   const underlay = { ...properties, assetId, visible: true, locked: true, opacity: 100 };
-  await prepareImageTiles(underlay, access, options);
+  await prepareImageTiles(underlay, access, options).catch((error: unknown) => {
+    throw isStorageFull(error) ? toSaveError(error) : error;
+  });
   throwIfAborted(options.signal);
   return underlay;
 }

@@ -1,5 +1,5 @@
+import { assertFileByteCount } from '@/core/files/assertFileByteCount';
 import { OPEN_PDF, RENDER_PDF } from '@/core/mediaWorker/pdfRequests';
-import { assertPdfByteCount } from '@/core/pdf/limits';
 import type { PdfPageInfo } from '@/core/pdf/pdfSheets';
 import type { FilePath } from '@/services/files/FileStore';
 import type { PickedFile } from '@/services/pickers/Pickers';
@@ -30,7 +30,7 @@ export async function openPdfFile(
   { files, mediaWorker }: Dependencies,
   { password, signal }: { password: string; signal: AbortSignal },
 ): Promise<PdfFile | null> {
-  if (file.byteCount !== null) assertPdfByteCount(file.byteCount);
+  assertFileByteCount('PDF', file.byteCount);
   const copyPath: FilePath = `cache/pdf-import/${createId()}`;
   let input = await mediaWorker.addInput(file.uri);
 

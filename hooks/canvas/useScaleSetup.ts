@@ -48,12 +48,20 @@ export function useScaleSetup(): ScaleSetup {
     offerToOtherPages();
   }
 
-  async function chooseRatio(ratio: number, units?: Units): Promise<void> {
-    if (getRatioEffect(editor.sheet) !== 'resize') return reinterpretPaper(ratio, units);
-    const operations = resizeToRatio(editor.sheet, ratio);
-    editor.apply(operations);
-    if (operations.length > 0) session.resetView();
+  function resizeDrawing(ratio: number): void {
+    try {
+      const operations = resizeToRatio(editor.sheet, ratio);
+      editor.apply(operations);
+      if (operations.length > 0) session.resetView();
+    } catch (error) {
+      feedback.showError(error, "Couldn't change the scale.");
+    }
     closePanel();
+  }
+
+  async function chooseRatio(ratio: number, units?: Units): Promise<void> {
+    if (getRatioEffect(editor.sheet) === 'resize') resizeDrawing(ratio);
+    else await reinterpretPaper(ratio, units);
   }
 
   async function offerPreset(ratio: number): Promise<number> {

@@ -64,22 +64,15 @@ export function usePdfImport(
     const set = { assetId: await library.addAsset(bytes), name, pages: pdf.pages };
     throwIfAborted(signal);
     const sheets = createPdfSheets(set, [...selectedPages], settingsStore.getState().defaultUnits);
-    const targetId = projectId ?? (await library.createProject(name)).id;
-    try {
-      await library.addSheets(targetId, sheets, undefined, {
-        signal,
-        onProgress: (count) =>
-          setProgress({
-            detail: `Page ${count} of ${sheets.length}`,
-            fraction: count / sheets.length,
-          }),
-      });
-    } catch (error) {
-      if (projectId === null)
-        await library.deleteProject(targetId).then(() => library.purgeProject(targetId));
-      throw error;
+    const onProgress = (count: number): void =>
+      setProgress({ detail: `Page ${count} of ${sheets.length}`, fraction: count / sheets.length });
+    if (projectId === null) {
+      const project = await library.importProject(name, sheets, { signal, onProgress });
+      showSheets(project.id, sheets);
+    } else {
+      await library.addSheets(projectId, sheets, undefined, { signal, onProgress });
+      showSheets(projectId, sheets);
     }
-    showSheets(targetId, sheets);
   }
 
   async function importPages(): Promise<void> {

@@ -1,7 +1,8 @@
 import { ParseSpeeds, PDFDocument, PDFName, PDFNumber } from '@cantoo/pdf-lib';
 
 import type { OpenPdfParams, OpenPdfResult } from '@/core/mediaWorker/pdfRequests';
-import { assertPdfByteCount, assertPdfPageCount } from '@/core/pdf/limits';
+import { assertFileByteCount } from '@/core/files/assertFileByteCount';
+import { assertPdfPageCount } from '@/core/pdf/limits';
 import type { PdfPageInfo } from '@/core/pdf/pdfSheets';
 import { MM_PER_UNIT } from '@/core/units/scale';
 import type { HandlerContext } from '@/media-worker/Handler';
@@ -81,7 +82,7 @@ export default async function openPdf(
 ): Promise<OpenPdfResult> {
   closeCachedDocument();
   const [pdfium, bytes] = await Promise.all([loadPdfium(), readInput(url)]);
-  assertPdfByteCount(bytes.length);
+  assertFileByteCount('PDF', bytes.length);
   let pdf: PdfDocument | undefined;
   try {
     pdf = new PdfDocument(pdfium, bytes, password);

@@ -49,13 +49,14 @@ describe('removes', () => {
     expect([...values.keys(), ...fileContents.keys()]).toEqual([]);
   });
 
-  it('only the thumbnails of a project that no longer exists', async () => {
+  it('only the thumbnails of content that no sheet has', async () => {
     const { library, files, projectId } = await createLibraryFixture();
     const directory = `${library.cacheDirectory}/thumbnails` as const;
-    await files.write(`${directory}/${projectId}/sheet/version.jpg`, BYTES);
-    await files.write(`${directory}/purged/sheet/version.jpg`, BYTES);
+    const [{ contentVersion }] = library.store.getState().sheets[projectId];
+    await files.write(`${directory}/${contentVersion}.jpg`, BYTES);
+    await files.write(`${directory}/outdated.jpg`, BYTES);
     await library.collectGarbage();
-    expect(await files.list(directory)).toEqual([projectId]);
+    expect(await files.list(directory)).toEqual([`${contentVersion}.jpg`]);
   });
 
   it.each([
@@ -71,6 +72,28 @@ describe('removes', () => {
 });
 
 describe('keeps', () => {
+  it("a PDF's page tiles after the next launch", async () => {
+    const { library, files, assetId, openLibrary } = await createUnderlayFixture();
+    const path = `${library.cacheDirectory}/tiles/${assetId}/2/0-0-0` as const;
+    await files.write(path, BYTES);
+    await (await openLibrary()).collectGarbage();
+    expect(await files.exists(path)).toBe(true);
+  });
+
+  it('the underlay of a template whose project was purged', async () => {
+    const { files, projectId, sheet, assetPath, openLibrary, library } =
+      await createUnderlayFixture();
+    await library.putRecord(
+      'template',
+      { name: 'Site' },
+      await library.loadSheet(projectId, sheet.id),
+    );
+    await library.deleteProject(projectId);
+    await library.purgeProject(projectId);
+    await (await openLibrary()).collectGarbage();
+    expect(await files.exists(assetPath)).toBe(true);
+  });
+
   it('what a duplicate shares with a purged project', async () => {
     const { files, projectId, assetPath, openLibrary } = await createUnderlayFixture();
     const library = await openLibrary();

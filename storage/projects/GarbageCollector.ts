@@ -69,10 +69,11 @@ export class GarbageCollector {
 
   private async sweepCache(assetIds: ReadonlySet<string>): Promise<void> {
     const { assets, records, cacheDirectory, options } = this.context;
-    const projectIds = new Set(records.getSnapshots().map((snapshot) => snapshot.id));
+    const entries = records.getSnapshots().flatMap((snapshot) => snapshot.sheets);
+    const contentVersions = new Set(entries.map((entry) => entry.contentVersion));
 
     function isStale(kind: string, name: string): boolean {
-      if (kind === 'thumbnails') return !projectIds.has(name);
+      if (kind === 'thumbnails') return !contentVersions.has(name.split('.')[0]);
       const assetId = ASSET_ID_PATTERN.exec(name)?.[0];
       return assetId !== undefined && !assetIds.has(assetId) && !assets.isRetained(assetId);
     }

@@ -30,7 +30,7 @@ export type AccountRecordsState = {
   readonly [Kind in AccountRecordKind]: readonly AccountRecord<Kind>[];
 };
 
-interface AddSheetsOptions {
+export interface AddSheetsOptions {
   readonly signal?: AbortSignal;
   onProgress?(writtenCount: number): void;
 }
@@ -59,6 +59,12 @@ export interface Library {
   readonly context: LibraryContext;
 
   createProject(name: string, folderId?: string | null): Promise<Project>;
+  /** Creates the project with all of `sheets`, or not at all. */
+  importProject(
+    name: string,
+    sheets: readonly Sheet[],
+    options?: AddSheetsOptions,
+  ): Promise<Project>;
   renameProject(projectId: string, name: string): Promise<void>;
   /** Null is the top level. A project whose folder no longer exists is at the top level too. */
   moveProject(projectId: string, folderId: string | null): Promise<void>;
@@ -123,8 +129,9 @@ export interface Library {
   addAsset(bytes: Uint8Array): Promise<string>;
   getAssetPath(assetId: string): FilePath;
   /**
-   * A directory for this account's derived files. `thumbnails/<projectId>` is removed with its
-   * project, and any `<kind>/<name>` whose name contains an asset id is removed with that asset.
+   * A directory for this account's derived files. `thumbnails/<contentVersion>.jpg` is removed once
+   * no sheet has that version, and any `<kind>/<name>` whose name contains an asset id is removed
+   * with that asset.
    */
   readonly cacheDirectory: FilePath;
 

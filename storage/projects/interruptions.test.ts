@@ -42,6 +42,12 @@ const SCENARIOS = [
     run: (library) => library.createProject('Shed'),
   },
   {
+    name: 'importing a drawing set as a new project',
+    after: { ...BEFORE, Set: { A: 0, B: 0 } },
+    run: (library) =>
+      library.importProject('Set', [createDrawnSheet(0, 0, 'A'), createDrawnSheet(0, 0, 'B')]),
+  },
+  {
     name: 'duplicating a project',
     after: { ...BEFORE, 'House copy': { Plan: 10 } },
     run: (library, projectId) => library.duplicateProject(projectId),

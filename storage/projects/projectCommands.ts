@@ -7,6 +7,7 @@ import { UserFacingError } from '@/utils/UserFacingError';
 
 import { ProjectLimitError, type Library } from './Library';
 import type { LibraryContext } from './LibraryContext';
+import { writeNewSheets } from './writeNewSheets';
 
 type ProjectCommands = Pick<Library, Extract<keyof Library, `${string}Project`>>;
 
@@ -44,6 +45,13 @@ export function createProjectCommands(context: LibraryContext): ProjectCommands 
       context.runExclusive(() => {
         checkProjectLimit();
         return insertProject({ name: parseName('project', name), folderId, sheets: [] });
+      }),
+
+    importProject: (name, sheets, options) =>
+      context.runExclusive(async () => {
+        checkProjectLimit();
+        const entries = await writeNewSheets(context.sheets, sheets, options);
+        return insertProject({ name: parseName('project', name), folderId: null, sheets: entries });
       }),
 
     renameProject: (projectId, name) =>

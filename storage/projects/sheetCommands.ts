@@ -1,13 +1,13 @@
-import { getCopyName, parseName, truncateName } from '@/core/document/names';
+import { getCopyName, parseName } from '@/core/document/names';
 import type { SheetEntry } from '@/core/records/projectSnapshot';
 import type { Sheet } from '@/types/document';
 import { createId } from '@/utils/createId';
-import { throwIfAborted } from '@/utils/runInSlices';
 import { UserFacingError } from '@/utils/UserFacingError';
 
 import { getSheetKey } from './Autosaver';
 import type { Library } from './Library';
 import type { LibraryContext } from './LibraryContext';
+import { writeNewSheets } from './writeNewSheets';
 
 type SheetCommands = Pick<Library, Extract<keyof Library, `${string}Sheet${'' | 's'}`>>;
 
@@ -55,17 +55,10 @@ export function createSheetCommands(context: LibraryContext): SheetCommands {
   return {
     loadSheet,
 
-    addSheets: (projectId, sheets, index, { signal, onProgress } = {}) =>
-      context.runExclusive(async () => {
-        const entries: SheetEntry[] = [];
-        for (const sheet of sheets) {
-          const name = truncateName('sheet', sheet.name);
-          entries.push(await context.sheets.write({ ...sheet, name }));
-          onProgress?.(entries.length);
-          throwIfAborted(signal);
-        }
-        await insertEntries(projectId, entries, index);
-      }),
+    addSheets: (projectId, sheets, index, options) =>
+      context.runExclusive(async () =>
+        insertEntries(projectId, await writeNewSheets(context.sheets, sheets, options), index),
+      ),
 
     async rescaleSheets(projectId, scales) {
       // A pending save would later put its sheet's previous scale back.

@@ -9,9 +9,13 @@ const MAX_VALUE_BYTE_COUNT = 1_900_000;
 const FULL_STORAGE_PATTERN =
   /SQLITE_FULL|(disk|storage) is full|ENOSPC|no space|enough space|out of space|Code=640|quota/i;
 
+export function isStorageFull(error: unknown): boolean {
+  return FULL_STORAGE_PATTERN.test(String(error));
+}
+
 export function toSaveError(error: unknown): UserFacingError {
   if (error instanceof UserFacingError) return error;
-  const message = FULL_STORAGE_PATTERN.test(String(error))
+  const message = isStorageFull(error)
     ? "Couldn't save: this device's storage is full. Free up some space."
     : getErrorMessage(error, "Couldn't save.");
   return new UserFacingError(message, { cause: error });

@@ -9,6 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { getVectorLength } from '@/core/geometry/vectors';
 import { formatDirection } from '@/core/rooms/directions';
+import { canAddClosingWall } from '@/core/rooms/roomEdits';
 import { formatGap } from '@/core/rooms/roomStatus';
 import { formatSheetLength } from '@/core/units/formatLength';
 import type { RoomEditor } from '@/hooks/canvas/rooms/useRoomEditor';
@@ -72,7 +73,7 @@ export function ReadingList({ editor }: { editor: RoomEditor }): ReactElement {
           ))}
         </ScrollView>
       </View>
-      {outline.state === 'open' && room.walls.length >= 2 && (
+      {canAddClosingWall(room) && (
         <Button
           variant="link"
           label={`Close with a ${formatPx(outline.gapPx)} wall`}

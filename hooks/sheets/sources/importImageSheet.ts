@@ -20,7 +20,7 @@ export async function importImageSheet(
   const name = type === 'photo' ? getNumberedName('Photo', sheets) : getNameFromFile(file.name);
   showProgress(PROGRESS_TITLE, null);
   const underlay = await importImage(
-    { uri: file.uri, type, name },
+    { ...file, type, name },
     { ...services, library },
     { signal, onProgress: (fraction) => showProgress(PROGRESS_TITLE, fraction) },
   );

@@ -1,6 +1,7 @@
 import type { SheetSource } from './SheetSource';
 
-export const PDF_MIME_TYPES = ['application/pdf'];
+/** A phone gives the second type to a file without an extension, whose content then decides. */
+export const PDF_MIME_TYPES = ['application/pdf', 'application/octet-stream'];
 
 export const pdfSource: SheetSource = {
   label: 'PDF',
