@@ -15,6 +15,8 @@ import { createGrainAlpha, GRAIN_CELL_COUNT, GRAIN_CELL_SIZE_PX } from '@/core/p
 import type { FontFiles } from '@/services/fonts/Fonts';
 import type { FontName, Grain } from '@/types/primitives';
 
+import { createSkiaData } from './createSkiaData';
+
 /** Text is shaped at this size and scaled by the canvas, so its layout does not depend on zoom. */
 export const REFERENCE_FONT_SIZE = 100;
 
@@ -35,7 +37,7 @@ function registerFont(
   family: string,
   bytes: Uint8Array,
 ): SkTypeface {
-  const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBytes(bytes));
+  const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(createSkiaData(bytes));
   if (!typeface) throw new Error(`The file of font family ${family} is not a valid font`);
   provider.registerFont(typeface, family);
   return typeface;
@@ -49,7 +51,7 @@ function createGrainShader(grain: Grain): SkShader {
       colorType: ColorType.Alpha_8,
       alphaType: AlphaType.Premul,
     },
-    Skia.Data.fromBytes(createGrainAlpha(grain)),
+    createSkiaData(createGrainAlpha(grain)),
     GRAIN_CELL_COUNT,
   );
   if (!image) throw new Error(`Skia could not create the texture of grain ${grain}`);

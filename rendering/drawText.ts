@@ -18,8 +18,8 @@ export function hasBundledGlyphs(run: TextRun, resources: InkResources): boolean
 }
 
 function createParagraph(run: TextRun, resources: InkResources): SkParagraph {
-  const builder = Skia.ParagraphBuilder.Make({ maxLines: 1 }, resources.fontProvider);
-  const paragraph = builder
+  // Despite its type, a phone's ParagraphBuilder has no `dispose`.
+  const paragraph = Skia.ParagraphBuilder.Make({ maxLines: 1 }, resources.fontProvider)
     .pushStyle({
       color: Skia.Color(run.color),
       fontSize: REFERENCE_FONT_SIZE,
@@ -27,7 +27,6 @@ function createParagraph(run: TextRun, resources: InkResources): SkParagraph {
     })
     .addText(run.text)
     .build();
-  builder.dispose();
   paragraph.layout(UNLIMITED_WIDTH);
   return paragraph;
 }

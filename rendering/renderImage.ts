@@ -2,6 +2,7 @@ import { Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 
 import type { Size } from '@/types/geometry';
 
+import { createSkiaData } from './createSkiaData';
 import { createSurface } from './createSurface';
 
 /** Calls `draw` on a transparent surface of `size` pixels. The caller disposes of the image. */
@@ -36,7 +37,7 @@ export async function decodeImage(bytes: Uint8Array): Promise<SkImage | null> {
 
 /** Reads only the header; drawing decodes the pixels. The caller disposes of the image. */
 export function openImage(bytes: Uint8Array): SkImage | null {
-  const data = Skia.Data.fromBytes(bytes);
+  const data = createSkiaData(bytes);
   const image = Skia.Image.MakeImageFromEncoded(data);
   data.dispose();
   return image;

@@ -8,12 +8,14 @@ import { DEFAULT_SETTINGS } from '@/storage/settings/Settings';
 
 import { createTestSheet } from './createToolDriver';
 import { createTestInkResources } from './skia';
+import { copyToUiRuntime } from './uiRuntime';
 
 const inkResources = createTestInkResources();
 
 /**
- * Drives an open sheet through its gesture handlers, with Jest's fake timers. The screen is
- * 800 × 800 and its points equal sheet pixels, so 100 points are 1 m at the default 1:100.
+ * Drives an open sheet through its gesture worklets, as compiled for a phone, with Jest's fake
+ * timers. The screen is 800 × 800 and its points equal sheet pixels, so 100 points are 1 m at
+ * the default 1:100.
  */
 export function createCanvasDriver({ tier = 'pro', sheet = createTestSheet() } = {}) {
   const app = {
@@ -34,7 +36,7 @@ export function createCanvasDriver({ tier = 'pro', sheet = createTestSheet() } =
     (handler) =>
     async (x, y, { id = 0, isStylus = false } = {}) => {
       const pointerType = isStylus ? PointerType.STYLUS : PointerType.TOUCH;
-      handler({ pointerType, changedTouches: [{ id, x, y }] });
+      copyToUiRuntime(handler)({ pointerType, changedTouches: [{ id, x, y }] });
       await jest.advanceTimersByTimeAsync(10);
     };
 

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Menu } from 'react-native-paper';
+import { Menu, Portal } from 'react-native-paper';
 
 import { COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 
 import { AppText } from './AppText';
+import { GestureBarrier } from './GestureBarrier';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { LockBadge } from './LockBadge';
@@ -39,6 +40,9 @@ export function ActionMenu({
       <IconButton icon={icon} label={label} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <View style={styles.anchorArea}>
+          <Portal>
+            <GestureBarrier />
+          </Portal>
           <Menu
             visible
             onDismiss={() => setIsOpen(false)}

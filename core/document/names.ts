@@ -71,3 +71,11 @@ export function getCopyName(
     if (copyName !== name && !existingNames.includes(copyName)) return copyName;
   }
 }
+
+// Hermes's `localeCompare` creates a native collator for each comparison.
+const NAME_COLLATOR = new Intl.Collator(undefined, { numeric: true });
+
+/** Orders alphabetically, with "Level 2" before "Level 10". */
+export function compareNames(first: { name: string }, second: { name: string }): number {
+  return NAME_COLLATOR.compare(first.name, second.name);
+}

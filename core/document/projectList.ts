@@ -4,10 +4,12 @@ import { isSameYear } from 'date-fns/isSameYear';
 
 import type { Project } from '@/types/document';
 
+import { compareNames } from './names';
+
 const COMPARATORS = {
   updated: (first, second) => second.updatedAt - first.updatedAt,
   created: (first, second) => second.createdAt - first.createdAt,
-  name: (first, second) => first.name.localeCompare(second.name, undefined, { numeric: true }),
+  name: compareNames,
 } satisfies Record<string, (first: Project, second: Project) => number>;
 
 /** Removes case and accents, so that "cafe" finds "Café". */

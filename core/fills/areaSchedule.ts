@@ -1,3 +1,4 @@
+import { compareNames } from '@/core/document/names';
 import { getElementDefinition } from '@/core/elements/elements';
 import type { Sheet } from '@/types/document';
 
@@ -25,9 +26,7 @@ function sumByName(entries: readonly ScheduleRow[]): ScheduleRow[] {
       row ? { ...row, count: row.count + entry.count, areaPx: row.areaPx + entry.areaPx } : entry,
     );
   }
-  return [...rows.values()].sort((first, second) =>
-    first.name.localeCompare(second.name, undefined, { numeric: true }),
-  );
+  return [...rows.values()].sort(compareNames);
 }
 
 /** Totals the visible layers. */

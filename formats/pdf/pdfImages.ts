@@ -4,6 +4,7 @@ import { AlphaType, ColorType, ImageFormat, Skia, type SkImage } from '@shopify/
 import { COLORS } from '@/constants/theme';
 import { getImageDataChunks } from '@/formats/raster/pngChunks';
 import { readRgbaPixels, RGBA_BYTE_COUNT } from '@/formats/raster/readRgbaPixels';
+import { createSkiaData } from '@/rendering/createSkiaData';
 import { createSurface } from '@/rendering/createSurface';
 import type { Matrix, Size } from '@/types/geometry';
 
@@ -37,7 +38,7 @@ function encodeRgbPng(image: SkImage): Uint8Array {
   surface.getCanvas().clear(Skia.Color(COLORS.exportPaper));
   surface.getCanvas().drawImage(image, 0, 0);
   const snapshot = surface.makeImageSnapshot();
-  const data = Skia.Data.fromBytes(readRgbaPixels(snapshot));
+  const data = createSkiaData(readRgbaPixels(snapshot));
   snapshot.dispose();
   surface.dispose();
 

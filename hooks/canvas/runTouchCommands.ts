@@ -123,4 +123,6 @@ export function runTouchCommands(
         scheduleOnRN(onEvent, { type: command.type });
     }
   }
+  // The JavaScript thread reads a cached copy of a value until it is marked as changed.
+  state.gesture.modify();
 }

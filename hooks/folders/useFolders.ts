@@ -1,3 +1,4 @@
+import { compareNames } from '@/core/document/names';
 import type { AccountRecord } from '@/core/records/accountRecord';
 import { useAccountRecords } from '@/hooks/app/useAccountRecords';
 import type { Project } from '@/types/document';
@@ -6,9 +7,7 @@ export type Folder = AccountRecord<'folder'>;
 
 /** Sorted by name. */
 export function useFolders(): Folder[] {
-  return [...useAccountRecords('folder')].sort((first, second) =>
-    first.name.localeCompare(second.name, undefined, { numeric: true }),
-  );
+  return [...useAccountRecords('folder')].sort(compareNames);
 }
 
 /** A project whose folder was deleted is at the top level, without being edited. */

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, TextInput, useWindowDimensions, View } from 'rea
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { FloatingBar } from '@/components/ui/FloatingBar';
+import { GestureBarrier } from '@/components/ui/GestureBarrier';
 import { IconButton } from '@/components/ui/IconButton';
 import { COLORS, FONT_FAMILIES, RADIUS, SPACING } from '@/constants/theme';
 import { LINE_HEIGHT_EM } from '@/core/elements/note';
@@ -61,6 +62,7 @@ export function NoteEditor({ original }: { original: Note }): ReactElement {
       onLayout={({ nativeEvent }) => setScreenWidth(nativeEvent.layout.width)}
       style={StyleSheet.absoluteFill}
     >
+      <GestureBarrier />
       <Pressable accessible={false} onPress={closePanel} style={StyleSheet.absoluteFill} />
       <FloatingBar
         style={[styles.bar, { top: margins.top, left: margins.left, right: margins.right }]}
