@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RecordingIndicator } from '@/components/recording/RecordingIndicator';
@@ -8,7 +8,9 @@ import {
   useControlsState,
   type CanvasControls,
 } from '@/hooks/canvas/CanvasControls';
+import { useBarFrame } from '@/hooks/canvas/useBarFrame';
 import { useCanvasLayout } from '@/hooks/canvas/useCanvasLayout';
+import { useSnackbarClearance } from '@/hooks/canvas/useSnackbarClearance';
 
 import { ActionBar } from './bars/ActionBar';
 import { BottomBars } from './bars/BottomBars';
@@ -23,31 +25,47 @@ function OpenPanel(): ReactElement | null {
   return useControlsState((state) => state.panel);
 }
 
+function WorkspaceContent(): ReactElement {
+  const { form, handSide, margins, barInsets, scaleBarPosition } = useCanvasLayout();
+  const { insets, isBesidePanel } = useBarFrame();
+  const [bottomBarsHeight, setBottomBarsHeight] = useState(0);
+  const barsTop = margins.bottom + bottomBarsHeight;
+  // On an upright phone the bars span the screen, and their height depends on the tool.
+  const scaleBarBottom = form === 'portrait' ? barsTop + SPACING.md : scaleBarPosition.bottom;
+  useSnackbarClearance(barsTop);
+
+  return (
+    <View style={styles.workspace}>
+      <CanvasSurface
+        insets={barInsets}
+        scaleBarPosition={{ ...scaleBarPosition, bottom: scaleBarBottom }}
+      />
+      <View style={[styles.overlay, insets]}>
+        <View style={[styles.topBars, isBesidePanel && handSide === 'right' && styles.endAligned]}>
+          {!isBesidePanel && <SheetBar />}
+          <ActionBar hasViewButtons={form !== 'portrait' && !isBesidePanel} />
+        </View>
+        <View style={styles.notices}>
+          <RecordingIndicator />
+          <Readout />
+          <GestureHints />
+        </View>
+        {form === 'portrait' && <ViewBar />}
+        <BottomBars isHidden={isBesidePanel} onHeightChange={setBottomBarsHeight} />
+      </View>
+      {form === 'tablet' && <ToolRail />}
+      <OpenPanel />
+    </View>
+  );
+}
+
 /** The drawing, with the bars and the open panel above it. */
 export function CanvasWorkspace({ controls }: { controls: CanvasControls }): ReactElement {
-  const { form, margins, barInsets, scaleBarPosition } = useCanvasLayout();
   // The controls outlive the sheet, and a panel may be about one of its elements.
   useEffect(() => controls.closePanel, [controls]);
   return (
     <CanvasControlsContext value={controls}>
-      <View style={styles.workspace}>
-        <CanvasSurface insets={barInsets} scaleBarPosition={scaleBarPosition} />
-        <View style={[styles.overlay, margins]}>
-          <View style={styles.topBars}>
-            <SheetBar />
-            <ActionBar />
-          </View>
-          <View style={styles.notices}>
-            <RecordingIndicator />
-            <Readout />
-            <GestureHints />
-          </View>
-          {form === 'portrait' && <ViewBar />}
-          <BottomBars />
-        </View>
-        {form === 'tablet' && <ToolRail />}
-        <OpenPanel />
-      </View>
+      <WorkspaceContent />
     </CanvasControlsContext>
   );
 }
@@ -61,5 +79,6 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     pointerEvents: 'box-none',
   },
+  endAligned: { justifyContent: 'flex-end' },
   notices: { flex: 1, alignItems: 'center', gap: SPACING.xs, pointerEvents: 'box-none' },
 });

@@ -66,13 +66,13 @@ export function Panel({ title, header, actions, scrollRef, children }: PanelProp
     store.setState({ panelInsets });
   }
 
-  const top = form === 'tablet' ? barInsets.top : margins.top;
+  const { top, bottom } = form === 'tablet' ? barInsets : margins;
   const frame = isSheet
     ? {
         maxHeight: height - barInsets.top - MIN_DRAWING_HEIGHT,
         paddingBottom: margins.bottom - SPACING.sm,
       }
-    : { top, maxHeight: height - top - margins.bottom, [handSide]: margins[handSide] };
+    : { top, maxHeight: height - top - bottom, [handSide]: margins[handSide] };
 
   return (
     <Animated.View

@@ -27,6 +27,8 @@ export function SheetList({ projectId, sheets }: SheetListProps): ReactElement {
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const [pageIndex, setPageIndex] = useState(0);
   const [draggedId, setDraggedId] = useState<string | null>(null);
+  // The grid keeps a dragged order while `sheets` is unchanged, so a failed move remounts it.
+  const [failedMoveCount, setFailedMoveCount] = useState(0);
   const columnCount = width >= TABLET_MIN_WIDTH ? 2 : 1;
   const pageSheetCount = (height / (ROW_HEIGHT + SPACING.sm)) * columnCount;
   const startIndex = (pageIndex - 1) * pageSheetCount;
@@ -52,6 +54,7 @@ export function SheetList({ projectId, sheets }: SheetListProps): ReactElement {
       onScroll={({ nativeEvent }) => setPageIndex(Math.round(nativeEvent.contentOffset.y / height))}
     >
       <Sortable.Grid
+        key={failedMoveCount}
         customHandle
         data={sheets as SheetSummary[]}
         renderItem={renderItem}
@@ -66,7 +69,9 @@ export function SheetList({ projectId, sheets }: SheetListProps): ReactElement {
         itemEntering={null}
         itemExiting={null}
         onDragStart={({ key }) => setDraggedId(key)}
-        onDragEnd={({ fromIndex, toIndex }) => moveSheet(fromIndex, toIndex)}
+        onDragEnd={async ({ fromIndex, toIndex }) => {
+          if (!(await moveSheet(fromIndex, toIndex))) setFailedMoveCount((count) => count + 1);
+        }}
       />
     </Animated.ScrollView>
   );

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { COLORS, FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/theme';
-import { useApp } from '@/hooks/app/useApp';
+import { useApp, useLibraryState } from '@/hooks/app/useApp';
 import type { FeedbackState, Message } from '@/storage/feedback/feedbackStore';
 
 import { AppDialog } from './AppDialog';
@@ -14,12 +14,14 @@ import { Button } from './Button';
 import { TextPromptDialog } from './TextPromptDialog';
 
 const MESSAGE_DURATION_MS = 6000;
-/** Clears the action button and the canvas's two tool bars. */
-const SNACKBAR_BOTTOM = 132;
+/** Clears a screen's action button or footer. */
+const SNACKBAR_BOTTOM = 96;
 
-function Snackbar({ message }: { message: Message }): ReactElement {
+function Snackbar({ message }: { message: Message }): ReactElement | null {
   const { store } = useApp().feedback;
   const bottom = useSafeAreaInsets().bottom + SNACKBAR_BOTTOM;
+  const insets = useStore(store, (state) => state.snackbarInsets);
+  const saveError = useLibraryState((state) => state.saveError);
   const { text, action } = message;
 
   useEffect(() => {
@@ -27,8 +29,10 @@ function Snackbar({ message }: { message: Message }): ReactElement {
     return () => clearTimeout(timer);
   }, [store, message]);
 
+  // SaveErrorBanner already shows this cause.
+  if (text === saveError) return null;
   return (
-    <View style={[styles.snackbarArea, { bottom }]}>
+    <View style={[styles.snackbarArea, insets ?? { bottom }]}>
       <Animated.View role="alert" aria-live="polite" entering={FadeInDown} style={styles.snackbar}>
         <AppText variant="compactLabel" style={styles.snackbarText}>
           {text}

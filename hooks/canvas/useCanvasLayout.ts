@@ -9,7 +9,7 @@ import { useIsTablet } from '@/hooks/app/useIsTablet';
 import type { EdgeInsets } from './CanvasSession';
 
 /** A floating bar and the gap after it. */
-const BAR_PITCH = TOUCH_TARGET_SIZE + 2 * SPACING.xs + SPACING.sm;
+export const BAR_PITCH = TOUCH_TARGET_SIZE + 2 * SPACING.xs + SPACING.sm;
 
 /** Below this width, eight buttons need the side margins. */
 const MIN_WIDTH_WITH_MARGINS = 376;

@@ -10,7 +10,8 @@ interface SheetActions {
   duplicateSheet(sheet: SheetSummary): void;
   saveTemplate(sheet: SheetSummary): void;
   deleteSheet(sheet: SheetSummary): void;
-  moveSheet(fromIndex: number, toIndex: number): void;
+  /** Resolves to whether the stored order is the requested one. */
+  moveSheet(fromIndex: number, toIndex: number): Promise<boolean>;
 }
 
 export function useSheetActions(projectId: string): SheetActions {
@@ -44,14 +45,18 @@ export function useSheetActions(projectId: string): SheetActions {
           },
         });
       }),
-    moveSheet(fromIndex, toIndex) {
-      if (fromIndex === toIndex) return;
+    async moveSheet(fromIndex, toIndex) {
+      if (fromIndex === toIndex) return true;
       const sheetIds = library.store.getState().sheets[projectId].map((sheet) => sheet.id);
       sheetIds.splice(toIndex, 0, ...sheetIds.splice(fromIndex, 1));
       services.haptics.play('reorder');
-      void runAction("Couldn't reorder the sheets.", () =>
-        library.reorderSheets(projectId, sheetIds),
-      );
+      try {
+        await library.reorderSheets(projectId, sheetIds);
+        return true;
+      } catch (error) {
+        feedback.showError(error, "Couldn't reorder the sheets.");
+        return false;
+      }
     },
   };
 }

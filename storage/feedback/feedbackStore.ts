@@ -29,6 +29,8 @@ export interface FeedbackState {
   readonly message: Message | null;
   readonly confirmation: (Confirmation & { readonly resolve: (answer: boolean) => void }) | null;
   readonly prompt: TextPrompt | null;
+  /** From the screen's edges. The focused screen sets them when its controls need the room. */
+  readonly snackbarInsets: Readonly<Record<'left' | 'right' | 'bottom', number>> | null;
 }
 
 /** The app's snackbar and simple dialogs, which FeedbackHost displays. */
@@ -46,6 +48,7 @@ export function createFeedback(): Feedback {
     message: null,
     confirmation: null,
     prompt: null,
+    snackbarInsets: null,
   }));
   return {
     store,

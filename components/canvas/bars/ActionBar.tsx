@@ -7,15 +7,13 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useAppNavigation } from '@/hooks/app/useApp';
 import { useCanvasControls, useIsPanelOpen } from '@/hooks/canvas/CanvasControls';
 import { useCanvasSession, useCanvasState } from '@/hooks/canvas/CanvasSession';
-import { useCanvasLayout } from '@/hooks/canvas/useCanvasLayout';
 
 import { ViewButtons } from './ViewButtons';
 
-export function ActionBar(): ReactElement {
+export function ActionBar({ hasViewButtons }: { hasViewButtons: boolean }): ReactElement {
   const navigation = useAppNavigation();
   const { projectId, editor } = useCanvasSession();
   const { togglePanel } = useCanvasControls();
-  const { form } = useCanvasLayout();
   const canUndo = useCanvasState((state) => state.canUndo);
   const canRedo = useCanvasState((state) => state.canRedo);
   const areLayersOpen = useIsPanelOpen(LayersPanel);
@@ -33,7 +31,7 @@ export function ActionBar(): ReactElement {
         isDisabled={!canRedo}
         onPress={() => editor.redo()}
       />
-      {form !== 'portrait' && <ViewButtons />}
+      {hasViewButtons && <ViewButtons />}
       <IconButton
         icon="layers-outline"
         label="Layers"

@@ -9,16 +9,24 @@ import { useCanvasLayout } from '@/hooks/canvas/useCanvasLayout';
 import { GroupTools } from './GroupTools';
 import { ToolBar } from './ToolBar';
 
+interface BottomBarsProps {
+  isHidden: boolean;
+  onHeightChange: (height: number) => void;
+}
+
 /**
  * The active tool's options and, on a phone, the tool bar. The tool's component keeps its position
  * in the tree in every layout, so turning the device or hiding the options loses none of its state.
  */
-export function BottomBars(): ReactElement {
+export function BottomBars({ isHidden, onHeightChange }: BottomBarsProps): ReactElement {
   const { form } = useCanvasLayout();
   const { id, Component } = useActiveTool();
   const areOptionsVisible = useControlsState((state) => state.areOptionsVisible);
   return (
-    <View style={[styles.bars, form === 'landscape' && styles.sideBySide]}>
+    <View
+      onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
+      style={[styles.bars, form === 'landscape' && styles.sideBySide, isHidden && styles.hidden]}
+    >
       <FloatingBar
         role="toolbar"
         aria-label="Tool options"

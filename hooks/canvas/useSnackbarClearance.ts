@@ -1,0 +1,33 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { SPACING } from '@/constants/theme';
+import { useApp } from '@/hooks/app/useApp';
+
+import { useControlsState } from './CanvasControls';
+import { useBarFrame } from './useBarFrame';
+import { BAR_PITCH, useCanvasLayout } from './useCanvasLayout';
+
+/** Keeps the snackbar off the bars and the open panel. `barsTop` is from the screen's bottom. */
+export function useSnackbarClearance(barsTop: number): void {
+  const { store } = useApp().feedback;
+  const { form, handSide } = useCanvasLayout();
+  const { insets } = useBarFrame();
+  const panelInsets = useControlsState((state) => state.panelInsets);
+
+  useFocusEffect(
+    useCallback(() => {
+      const isViewBarShown = form === 'portrait' && panelInsets === null;
+      const sideInset = insets[handSide] + (isViewBarShown ? BAR_PITCH : 0);
+      store.setState({
+        snackbarInsets: {
+          left: insets.left,
+          right: insets.right,
+          [handSide]: Math.max(sideInset, panelInsets?.[handSide] ?? 0),
+          bottom: Math.max(barsTop, panelInsets?.bottom ?? 0) + SPACING.sm,
+        },
+      });
+      return () => store.setState({ snackbarInsets: null });
+    }, [store, form, handSide, insets, panelInsets, barsTop]),
+  );
+}
