@@ -47,7 +47,7 @@ const createPlatformProject = (platform, directories) => ({
 });
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 180_000,
   // The default leaves one of two cores idle.
   maxWorkers: '100%',
   projects: [

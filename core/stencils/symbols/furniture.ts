@@ -1,4 +1,11 @@
-import { drawCircle, drawRect, joinDrawings, mirrorPath, moveDrawing, repeatPath } from '@/core/stencils/shapes';
+import {
+  drawCircle,
+  drawRect,
+  joinDrawings,
+  mirrorPath,
+  moveDrawing,
+  repeatPath,
+} from '@/core/stencils/shapes';
 import type { Drawing, SymbolDefinition } from '@/core/stencils/SymbolDefinition';
 
 function drawSofa(width: number, seatCount: number): Drawing {

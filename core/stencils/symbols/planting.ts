@@ -9,7 +9,14 @@ import {
   getJitter,
   getRingPoints,
 } from '@/core/stencils/foliage';
-import { drawCircle, drawLine, fitDrawing, mirrorPath, movePath, radiatePath } from '@/core/stencils/shapes';
+import {
+  drawCircle,
+  drawLine,
+  fitDrawing,
+  mirrorPath,
+  movePath,
+  radiatePath,
+} from '@/core/stencils/shapes';
 import type { Drawing, SymbolDefinition } from '@/core/stencils/SymbolDefinition';
 
 type Random = () => number;

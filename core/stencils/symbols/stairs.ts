@@ -1,4 +1,11 @@
-import { drawArrow, drawCircle, drawRect, mirrorPath, movePath, repeatPath } from '@/core/stencils/shapes';
+import {
+  drawArrow,
+  drawCircle,
+  drawRect,
+  mirrorPath,
+  movePath,
+  repeatPath,
+} from '@/core/stencils/shapes';
 import type { SymbolDefinition } from '@/core/stencils/SymbolDefinition';
 
 // An arrow starts at a dot on the lowest riser, and points up the flight.
