@@ -10,7 +10,9 @@ import type { SheetSummary } from '@/types/document';
 
 import { SheetRow } from './SheetRow';
 
-const ROW_HEIGHT = 112;
+const ROW_PADDING = 10;
+const PHONE_THUMBNAIL_SIZE = 92;
+const TABLET_THUMBNAIL_SIZE = 148;
 
 interface SheetListProps {
   projectId: string;
@@ -30,20 +32,28 @@ export function SheetList({ projectId, sheets }: SheetListProps): ReactElement {
   // The grid keeps a dragged order while `sheets` is unchanged, so a failed move remounts it.
   const [failedMoveCount, setFailedMoveCount] = useState(0);
   const columnCount = width >= TABLET_MIN_WIDTH ? 2 : 1;
-  const pageSheetCount = (height / (ROW_HEIGHT + SPACING.sm)) * columnCount;
+  const thumbnailSize = columnCount === 1 ? PHONE_THUMBNAIL_SIZE : TABLET_THUMBNAIL_SIZE;
+  const rowHeight = thumbnailSize + 2 * ROW_PADDING;
+  const pageSheetCount = (height / (rowHeight + SPACING.sm)) * columnCount;
   const startIndex = (pageIndex - 1) * pageSheetCount;
   const endIndex = (pageIndex + 2) * pageSheetCount;
   const lastIndex = sheets.length - 1;
 
   const renderItem = useCallback<SortableGridRenderItem<SheetSummary>>(
     ({ item, index }) => (
-      <View style={styles.card}>
+      <View style={[styles.card, { height: rowHeight }]}>
         {((index >= startIndex && index < endIndex) || item.id === draggedId) && (
-          <SheetRow projectId={projectId} sheet={item} index={index} isLast={index === lastIndex} />
+          <SheetRow
+            projectId={projectId}
+            sheet={item}
+            thumbnailSize={thumbnailSize}
+            index={index}
+            isLast={index === lastIndex}
+          />
         )}
       </View>
     ),
-    [projectId, startIndex, endIndex, draggedId, lastIndex],
+    [projectId, startIndex, endIndex, draggedId, lastIndex, rowHeight, thumbnailSize],
   );
 
   return (
@@ -80,8 +90,7 @@ export function SheetList({ projectId, sheets }: SheetListProps): ReactElement {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: ACTION_BUTTON_CLEARANCE },
   card: {
-    height: ROW_HEIGHT,
-    paddingLeft: 10,
+    paddingLeft: ROW_PADDING,
     paddingRight: SPACING.xs,
     flexDirection: 'row',
     alignItems: 'center',

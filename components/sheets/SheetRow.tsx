@@ -24,12 +24,13 @@ function getSourceLabel({ underlay, paper }: SheetSummary): string {
 interface SheetRowProps {
   projectId: string;
   sheet: SheetSummary;
+  thumbnailSize: number;
   index: number;
   isLast: boolean;
 }
 
 export const SheetRow = memo(function SheetRow(props: SheetRowProps): ReactElement {
-  const { projectId, sheet, index, isLast } = props;
+  const { projectId, sheet, thumbnailSize, index, isLast } = props;
   const actions = useSheetActions(projectId);
   const menuActions: MenuAction[] = [
     { label: 'Rename', icon: 'pencil-outline', onPress: () => actions.renameSheet(sheet) },
@@ -66,11 +67,11 @@ export const SheetRow = memo(function SheetRow(props: SheetRowProps): ReactEleme
         style={styles.body}
         onPress={() => actions.openSheet(sheet)}
       >
-        <View style={styles.thumbnail}>
+        <View style={{ width: thumbnailSize }}>
           <SheetThumbnail projectId={projectId} sheet={sheet} />
         </View>
         <View style={styles.labels}>
-          <AppText variant="label" numberOfLines={1}>
+          <AppText variant="label" numberOfLines={2}>
             {sheet.name}
           </AppText>
           <AppText variant="caption" color="textMuted" numberOfLines={1}>
@@ -99,7 +100,6 @@ export const SheetRow = memo(function SheetRow(props: SheetRowProps): ReactEleme
 
 const styles = StyleSheet.create({
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  thumbnail: { width: 92 },
   labels: { flex: 1, gap: SPACING.xs },
   scale: {
     maxWidth: '100%',

@@ -58,7 +58,7 @@ export function useCanvasLayout(): CanvasLayout {
         left: margins.left + (isLeftHanded ? 0 : railWidth),
       },
       scaleBarPosition: {
-        left: margins.left + SPACING.sm + (isLeftHanded && !isTablet ? BAR_PITCH : 0),
+        left: margins.left + SPACING.sm + (isLeftHanded && form === 'portrait' ? BAR_PITCH : 0),
         bottom: (isTablet ? margins.bottom : bottom) + SPACING.xs,
       },
     };

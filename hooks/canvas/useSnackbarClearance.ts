@@ -17,14 +17,13 @@ export function useSnackbarClearance(barsTop: number): void {
 
   useFocusEffect(
     useCallback(() => {
-      const isViewBarShown = form === 'portrait' && panelInsets === null;
-      const sideInset = insets[handSide] + (isViewBarShown ? BAR_PITCH : 0);
+      const viewBarInset = form === 'portrait' && panelInsets === null ? BAR_PITCH : 0;
       store.setState({
         snackbarInsets: {
           left: insets.left,
           right: insets.right,
-          [handSide]: Math.max(sideInset, panelInsets?.[handSide] ?? 0),
-          bottom: Math.max(barsTop, panelInsets?.bottom ?? 0) + SPACING.sm,
+          [handSide]: Math.max(insets[handSide] + viewBarInset, panelInsets?.[handSide] ?? 0),
+          bottom: Math.max(barsTop + viewBarInset, panelInsets?.bottom ?? 0) + SPACING.sm,
         },
       });
       return () => store.setState({ snackbarInsets: null });
