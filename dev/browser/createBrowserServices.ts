@@ -1,10 +1,8 @@
-import { hashBytes } from '@/core/records/hashes';
 import { createEmulatorServices } from '@/dev/createEmulatorServices';
 import { createFakeBilling } from '@/dev/fakes/createFakeBilling';
 import { createFakeMotion } from '@/dev/fakes/createFakeMotion';
 import { createFakeMediaStore } from '@/dev/fakes/createFakeMediaStore';
 import { createBundledFonts } from '@/services/fonts/createBundledFonts';
-import type { Hashing } from '@/services/hashing/Hashing';
 import { createBlobMediaStore } from '@/services/media/createBlobMediaStore';
 import { createMediaWorker } from '@/services/mediaWorker/createMediaWorker';
 import type { Services } from '@/services/Services';
@@ -12,6 +10,7 @@ import type { Services } from '@/services/Services';
 import { createBrowserAuth } from './createBrowserAuth';
 import { createBrowserCamera } from './createBrowserCamera';
 import { createBrowserFileStore } from './createBrowserFileStore';
+import { createBrowserHashing } from './createBrowserHashing';
 import { createBrowserImageDecoder } from './createBrowserImageDecoder';
 import { createBrowserIncomingDocuments } from './createBrowserIncomingDocuments';
 import { createBrowserKeyValueStore } from './createBrowserKeyValueStore';
@@ -31,7 +30,7 @@ export function createBrowserServices(): Services {
     fakeBilling,
     createAuth: createBrowserAuth,
   });
-  const hashing: Hashing = { computeSha256: async (bytes) => hashBytes(bytes) };
+  const hashing = createBrowserHashing();
   return {
     ...server,
     crashReporter: {

@@ -75,7 +75,7 @@ export class LibraryContext {
     } = options;
     this.records = new RecordStore(recordTable, now);
     this.hashing = hashing;
-    this.blobs = new BlobStore(keyValue, `${namespace}/blobs/`);
+    this.blobs = new BlobStore(keyValue, `${namespace}/blobs/`, hashing);
     this.sheets = new SheetStore(this.blobs);
     this.assets = new AssetStore(files, hashing, `documents/${namespace}/assets`);
     this.cacheDirectory = `cache/${namespace}`;

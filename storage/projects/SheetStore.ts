@@ -78,7 +78,7 @@ export class SheetStore {
       for (const elements of elementList) chunks.push(...(await this.writeElements(elements)));
       layerManifests.push({ ...layerProperties, chunks: chunks.map((chunk) => chunk.hashes) });
     }
-    const [manifestHash] = await this.writeBlobs([encodeManifest({ layers: layerManifests })]);
+    const [manifestHash] = await this.blobs.add([encodeManifest({ layers: layerManifests })]);
     const contentHash = hashText(manifestHash + JSON.stringify(appearance));
     const contentVersion = contentHash.slice(0, CONTENT_VERSION_LENGTH);
     return { id, name, ...appearance, layerCount: layers.length, contentVersion, manifestHash };
@@ -116,16 +116,10 @@ export class SheetStore {
 
   private async writeLeadingChunk(elements: Elements): Promise<StoredChunk> {
     const { elementCount, blobs } = encodeChunk(elements);
-    const hashes = await this.writeBlobs(blobs);
+    const hashes = await this.blobs.add(blobs);
     const chunk = createStoredChunk(elements.slice(0, elementCount), hashes, blobs);
     this.chunksByFirstElement.set(elements[0], chunk);
     return chunk;
-  }
-
-  private async writeBlobs(blobs: readonly string[]): Promise<string[]> {
-    const hashes = blobs.map(hashText);
-    await this.blobs.write(new Map(hashes.map((hash, index) => [hash, blobs[index]])));
-    return hashes;
   }
 
   /** Undo can bring back elements whose blobs have been collected since. */

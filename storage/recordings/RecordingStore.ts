@@ -1,6 +1,5 @@
 import { compactOperations } from '@/core/recording/compactOperations';
 import type { RecordedStep, Recording } from '@/core/recording/Recording';
-import { hashText } from '@/core/records/hashes';
 import type { RecordingEntry, SheetEntry } from '@/core/records/projectSnapshot';
 import { getAssetIds } from '@/core/records/references';
 import { decodeSteps, encodeStep } from '@/core/records/stepCodec';
@@ -108,8 +107,7 @@ export class RecordingStore {
     const lastHash = logBlobHashes.at(-1);
     const lastSegment = lastHash ? await this.readSegment(lastHash) : '';
     const segments = splitIntoSegments(lastSegment + newSteps.map(encodeStep).join(''));
-    const hashes = segments.map(hashText);
-    await this.context.blobs.write(new Map(hashes.map((hash, index) => [hash, segments[index]])));
+    const hashes = await this.context.blobs.add(segments);
     return {
       id,
       startedAt,

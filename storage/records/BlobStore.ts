@@ -1,4 +1,7 @@
+import { utf8ToBytes } from '@noble/hashes/utils.js';
+
 import { CorruptRecordError } from '@/core/records/recordText';
+import type { Hashing } from '@/services/hashing/Hashing';
 import type { KeyValueStore } from '@/services/keyValue/KeyValueStore';
 
 import { writeValues } from './storageErrors';
@@ -13,6 +16,7 @@ export class BlobStore {
   constructor(
     private readonly keyValue: KeyValueStore,
     private readonly prefix: string,
+    private readonly hashing: Hashing,
   ) {}
 
   isIntact(hash: string): boolean {
@@ -37,6 +41,15 @@ export class BlobStore {
     const result = decode(blobs);
     hashes.forEach((hash) => this.intactHashes.add(hash));
     return result;
+  }
+
+  /** Writes `blobs` and resolves to their hashes. SHA-256 in JavaScript would triple a save's time. */
+  async add(blobs: readonly string[]): Promise<string[]> {
+    const hashes = await Promise.all(
+      blobs.map((blob) => this.hashing.computeSha256(utf8ToBytes(blob))),
+    );
+    await this.write(new Map(hashes.map((hash, index) => [hash, blobs[index]])));
+    return hashes;
   }
 
   /** Skips a blob that is stored already: an interrupted rewrite would tear it for every sheet. */
