@@ -72,7 +72,9 @@ export function useExportLogic({ projectId, sheetId }: RootStackParams['Export']
   const { sources: selectedSources, loadError } = usePageSources(content, sheets, selectedIds);
   const [isMarkedOnly, setIsMarkedOnly] = useState(false);
   const canFilterMarked = selectedSheets.length > 1 && selectedSheets.some(isPdfSheet);
-  const hasUnderlay = selectedSheets.some(({ underlay }) => underlay?.visible);
+  const hasUnderlay = sheets.some(
+    ({ id, underlay }) => underlay?.visible && selectedIds.includes(id),
+  );
   const sources = useMemo(
     () => selectedSources?.filter(({ isMarked }) => isMarked || !(isMarkedOnly && canFilterMarked)),
     [selectedSources, isMarkedOnly, canFilterMarked],
