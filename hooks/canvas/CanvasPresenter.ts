@@ -29,8 +29,7 @@ export class CanvasPresenter {
   lastStrokeSerial = 0;
   private readonly sceneBuilder: SceneBuilder;
   private readonly floatingImage = new FloatingImage();
-  private readonly unsubscribeFromChanges: () => void;
-  private readonly unsubscribeFromCommits: () => void;
+  private readonly unsubscribe: () => void;
   private frameRequest: number | null = null;
   private settleTimer: ReturnType<typeof setTimeout> | null = null;
   private hasPreview = false;
@@ -53,14 +52,10 @@ export class CanvasPresenter {
       },
       activeLayerId,
     );
-    this.unsubscribeFromChanges = editor.subscribeToChanges((operations) => {
+    this.unsubscribe = editor.subscribeToChanges((operations) => {
       this.sceneBuilder.applyEdit(operations);
       this.requestFrame();
     });
-    // The microtask runs once the tool that committed has also updated its preview.
-    this.unsubscribeFromCommits = editor.subscribeToCommits(() =>
-      queueMicrotask(() => this.presentRequestedFrame()),
-    );
   }
 
   setActiveLayer(layerId: string): void {
@@ -89,25 +84,20 @@ export class CanvasPresenter {
 
   requestFrame(): void {
     if (this.isDisposed) return;
-    this.frameRequest ??= requestAnimationFrame(() => this.presentRequestedFrame());
+    this.frameRequest ??= requestAnimationFrame(() => {
+      this.frameRequest = null;
+      this.presentFrame();
+    });
   }
 
   dispose(): void {
     this.isDisposed = true;
-    this.unsubscribeFromChanges();
-    this.unsubscribeFromCommits();
+    this.unsubscribe();
     if (this.frameRequest !== null) cancelAnimationFrame(this.frameRequest);
     this.sceneBuilder.dispose();
     this.floatingImage.clear();
     scheduleOnUI(showScene, this.state, null, Infinity);
     scheduleOnUI(showPreview, this.state, null);
-  }
-
-  private presentRequestedFrame(): void {
-    if (this.frameRequest === null || this.isDisposed) return;
-    cancelAnimationFrame(this.frameRequest);
-    this.frameRequest = null;
-    this.presentFrame();
   }
 
   private presentFrame(): void {

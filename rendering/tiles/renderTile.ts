@@ -1,11 +1,4 @@
-import {
-  BlendMode,
-  ClipOp,
-  Skia,
-  type SkCanvas,
-  type SkImage,
-  type SkSurface,
-} from '@shopify/react-native-skia';
+import { ClipOp, Skia, type SkImage, type SkSurface } from '@shopify/react-native-skia';
 
 import type { SheetEditor } from '@/core/document/SheetEditor';
 import { expandBounds, intersectBounds } from '@/core/geometry/bounds';
@@ -39,14 +32,7 @@ function needsMultiplier(plane: Plane, content: readonly LayerContent[]): boolea
   return content.some((layer) => layer.blend === 'multiply' || hasMultiplyInk(layer.elements));
 }
 
-function copyImage(canvas: SkCanvas, image: SkImage): void {
-  const paint = Skia.Paint();
-  paint.setBlendMode(BlendMode.Src);
-  canvas.drawImage(image, 0, 0, paint);
-  paint.dispose();
-}
-
-/** Renders a tile, pausing after each batch of elements. Given a damaged tile, draws only its damage. */
+/** Renders a tile, pausing after each element. Given a damaged tile, draws only its damage. */
 export function* renderTile(
   renderer: TileRenderer,
   plane: Plane,
@@ -75,9 +61,9 @@ export function* renderTile(
     const canvas = surface.getCanvas();
     // An abandoned pass leaves its groups open.
     canvas.restoreToCount(1);
+    canvas.clear(Skia.Color(backdrop));
     const base = isMultiplierPass ? previous?.multiplier : previous?.color;
-    if (damage && base) copyImage(canvas, base);
-    else canvas.clear(Skia.Color(backdrop));
+    if (damage && base) canvas.drawImage(base, 0, 0);
     canvas.save();
     canvas.scale(pixelScale, pixelScale);
     canvas.translate(-tileBounds.minX, -tileBounds.minY);
