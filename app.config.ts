@@ -79,6 +79,14 @@ const config: ExpoConfig = {
       },
     ],
     [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Plumbleaf shows where you are on the map, to find your site.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+      },
+    ],
+    [
       'expo-sensors',
       { motionPermission: 'Plumbleaf follows your steps as you walk through a sketch.' },
     ],

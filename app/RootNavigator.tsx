@@ -14,6 +14,7 @@ import { DeleteAccountScreen } from './auth/DeleteAccountScreen';
 import { SignInScreen } from './auth/SignInScreen';
 import { CanvasScreen } from './canvas/CanvasScreen';
 import { ExportScreen } from './export/ExportScreen';
+import { MapPickerScreen } from './maps/MapPickerScreen';
 import { ModelViewScreen } from './models/ModelViewScreen';
 import { PdfManagerScreen } from './pdf/PdfManagerScreen';
 import { FolderScreen } from './projects/FolderScreen';
@@ -58,6 +59,11 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
           <Stack.Screen name="NewSheet" component={NewSheetScreen} />
+          <Stack.Screen
+            name="MapPicker"
+            component={MapPickerScreen}
+            options={{ gestureEnabled: false }}
+          />
           <Stack.Screen
             name="ModelView"
             component={ModelViewScreen}

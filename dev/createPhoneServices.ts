@@ -6,6 +6,7 @@ import type { Services } from '@/services/Services';
 
 import { createEmulatorServices } from './createEmulatorServices';
 import { createFakeBilling } from './fakes/createFakeBilling';
+import { createSampleMapTiles } from './fakes/createSampleMapTiles';
 
 /** The device's own services, except those that need an account with a vendor. */
 export function createPhoneServices(): Services {
@@ -14,5 +15,6 @@ export function createPhoneServices(): Services {
     fakeBilling: createFakeBilling(),
     createAuth: createDeviceAuth,
   });
-  return { ...createDeviceServices(server) };
+  const services = createDeviceServices(server);
+  return { ...services, mapTiles: services.mapTiles ?? createSampleMapTiles(512) };
 }

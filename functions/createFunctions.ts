@@ -4,6 +4,7 @@ import { createAccountFunctions } from './account/createAccountFunctions';
 import { createBillingFunctions } from './billing/createBillingFunctions';
 import { createCodeFunctions } from './codes/createCodeFunctions';
 import type { Dependencies } from './Dependencies';
+import { createPlaceFunctions } from './places/createPlaceFunctions';
 import { createSyncFunctions } from './sync/createSyncFunctions';
 
 /** Returns every Cloud Function by its deployed name. */
@@ -12,6 +13,7 @@ export function createFunctions(dependencies: Dependencies): Record<string, Http
     ...createAccountFunctions(dependencies),
     ...createBillingFunctions(dependencies),
     ...createCodeFunctions(dependencies),
+    ...createPlaceFunctions(dependencies),
     ...createSyncFunctions(dependencies),
   };
 }

@@ -10,6 +10,8 @@ import type { Haptics } from './haptics/Haptics';
 import type { Hashing } from './hashing/Hashing';
 import type { ImageDecoder } from './images/ImageDecoder';
 import type { KeyValueStore } from './keyValue/KeyValueStore';
+import type { Location } from './location/Location';
+import type { MapTiles } from './maps/MapTiles';
 import type { MediaStore } from './media/MediaStore';
 import type { MediaWorker } from './mediaWorker/MediaWorker';
 import type { Motion } from './motion/Motion';
@@ -33,6 +35,9 @@ export interface Services {
   readonly imageDecoder: ImageDecoder;
   readonly incomingDocuments: IncomingDocuments;
   readonly keyValue: KeyValueStore;
+  readonly location: Location;
+  /** Null when no provider is configured. */
+  readonly mapTiles: MapTiles | null;
   readonly mediaWorker: MediaWorker;
   readonly motion: Motion;
   readonly network: Network;

@@ -7,6 +7,8 @@ import { createDeviceHaptics } from './haptics/createDeviceHaptics';
 import { createDeviceHashing } from './hashing/createDeviceHashing';
 import { createDeviceImageDecoder } from './images/createDeviceImageDecoder';
 import { createDeviceKeyValueStore } from './keyValue/createDeviceKeyValueStore';
+import { createDeviceLocation } from './location/createDeviceLocation';
+import { createHttpMapTiles } from './maps/createHttpMapTiles';
 import { createBlobMediaStore } from './media/createBlobMediaStore';
 import { createMediaWorker } from './mediaWorker/createMediaWorker';
 import { createWebViewHost } from './mediaWorker/createWebViewHost';
@@ -32,6 +34,12 @@ export function createDeviceServices(server: ServerServices = createServerServic
     imageDecoder: createDeviceImageDecoder(),
     keyValue: createDeviceKeyValueStore(),
     incomingDocuments: createDeviceIncomingDocuments(),
+    location: createDeviceLocation(),
+    mapTiles: createHttpMapTiles({
+      urlTemplate: process.env.EXPO_PUBLIC_MAP_TILE_URL,
+      attribution: process.env.EXPO_PUBLIC_MAP_ATTRIBUTION,
+      maxZoom: process.env.EXPO_PUBLIC_MAP_MAX_ZOOM,
+    }),
     mediaWorker: createMediaWorker(createWebViewHost()),
     motion: createDeviceMotion(),
     network: createDeviceNetwork(),

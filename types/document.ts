@@ -1,5 +1,6 @@
 import type { BlendMode, ElementList } from './elements';
 import type { Placement, SheetPoint } from './geometry';
+import type { SavedMap } from './maps';
 import type { SavedModel } from './models';
 import type { RecordingSummary } from './recording';
 import type { SheetScale } from './units';
@@ -32,6 +33,7 @@ export interface Underlay {
   readonly pdfPage?: number;
   /** For a `model3d`, whose `assetId` is the frozen image. */
   readonly model?: SavedModel;
+  readonly map?: SavedMap;
   /** The source's size in its own pixels. */
   readonly widthPx: number;
   readonly heightPx: number;

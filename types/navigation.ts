@@ -14,6 +14,7 @@ export type RootStackParams = {
   /** With `template`, the sheet gets that background. */
   BlankSheet: { projectId: string; template?: TemplateKind };
   Templates: { projectId: string };
+  MapPicker: { projectId: string };
   ModelView: { projectId: string; source: ModelSource };
   PerspectiveFinder: { projectId: string };
   SketchWalk: { projectId: string; sheetId: string };

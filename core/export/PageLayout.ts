@@ -12,6 +12,8 @@ export interface PageSource extends Pick<
   readonly contentBounds: Bounds | null;
   /** Null unless the sheet is a page of an imported PDF. */
   readonly pdfUnderlay: Underlay | null;
+  /** Set when the sheet shows a map. */
+  readonly mapAttribution?: string;
   /** Whether visible ink lies on the paper. */
   readonly isMarked: boolean;
   /** The one-based position in the project. */
@@ -51,7 +53,7 @@ export interface PageLayout {
   readonly sheetBounds: Bounds;
   /** The ratio that a ruler finds on the print. Null when the sheet is not to scale. */
   readonly printedRatio: number | null;
-  /** The border, title block and scale bar, in page pixels. */
+  /** The border, title block, scale bar and map attribution, in page pixels. */
   readonly framePrimitives: readonly Primitive[];
   /** The drawing fills the sheet's own paper, which leaves no room for the requested frame. */
   readonly isFrameOmitted: boolean;

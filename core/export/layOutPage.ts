@@ -1,8 +1,9 @@
 import { findPaperSize, getPaperName } from '@/core/document/papers';
 import { getContentBounds, getPaperBounds } from '@/core/document/sheetBounds';
 import { getElementBounds } from '@/core/elements/elements';
-import { doBoundsIntersect, transformBounds } from '@/core/geometry/bounds';
+import { doBoundsIntersect, expandBounds, transformBounds } from '@/core/geometry/bounds';
 import { getPlacementMatrix, invertMatrix } from '@/core/geometry/matrix';
+import { getAttributionPrimitives } from '@/core/maps/mapMarkings';
 import { isPdfSheet } from '@/core/pdf/pdfSheets';
 import { formatRatio } from '@/core/units/formatScale';
 import { getScalePresets } from '@/core/units/scalePresets';
@@ -11,11 +12,14 @@ import type { Bounds } from '@/types/geometry';
 import type { Primitive } from '@/types/primitives';
 import type { Units } from '@/types/units';
 
-import { getBorderBounds } from './frameGeometry';
+import { getBorderBounds, getDrawingArea } from './frameGeometry';
 import type { LayoutResult, PageOptions, PageSource, SetContext } from './PageLayout';
 import { placeDrawing, type PlacedDrawing } from './placeDrawing';
 import { getScaleBarPrimitives } from './scaleBarPrimitives';
 import { getTitleBlockCells, getTitleBlockPrimitives } from './titleBlock';
+
+/** The attribution's distance from the drawing area's edge, as a fraction of its shorter side. */
+const ATTRIBUTION_INSET_FRACTION = 0.02;
 
 interface ScaledDrawing extends PlacedDrawing {
   readonly printedRatio: number | null;
@@ -57,6 +61,7 @@ export function createPageSource(sheet: Sheet, sheetNumber: number): PageSource 
     units,
     contentBounds,
     pdfUnderlay,
+    mapAttribution: sheet.underlay?.visible ? sheet.underlay.map?.attribution : undefined,
     isMarked,
     sheetNumber,
   };
@@ -121,6 +126,24 @@ function getFramePrimitives(
   return [...getTitleBlockPrimitives(frame, border, text, context.measureText), ...scaleBar];
 }
 
+/** The map's own label can be cropped, faded or drawn over, so the page repeats it above the ink. */
+function getMapCreditPrimitives(
+  { paper, frame }: ScaledDrawing,
+  { mapAttribution }: PageSource,
+  { measureText }: SetContext,
+): Primitive[] {
+  if (mapAttribution === undefined) return [];
+  const area = getDrawingArea(frame, paper) ?? getPaperBounds(paper);
+  const insetPx =
+    Math.min(area.maxX - area.minX, area.maxY - area.minY) * ATTRIBUTION_INSET_FRACTION;
+  return getAttributionPrimitives(
+    `Map: ${mapAttribution}`,
+    expandBounds(area, -insetPx),
+    'left',
+    measureText,
+  );
+}
+
 export function isEmptyPage(source: PageSource): boolean {
   return !source.paper && !source.contentBounds;
 }
@@ -145,7 +168,10 @@ export function layOutPage(
     sheetBounds: source.paper
       ? getPaperBounds(source.paper)
       : transformBounds(getPaperBounds(paper), invertMatrix(getPlacementMatrix(placement))),
-    framePrimitives: getFramePrimitives(drawing, source, options, context),
+    framePrimitives: [
+      ...getFramePrimitives(drawing, source, options, context),
+      ...getMapCreditPrimitives(drawing, source, context),
+    ],
     isFrameOmitted: isFrameRequested && frame.kind === 'none',
   };
 }

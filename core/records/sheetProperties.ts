@@ -29,6 +29,12 @@ const UNDERLAY_KEYS: Record<keyof Underlay, Joi.Schema> = {
     format: modelFormatSchema,
     view: modelViewSchema,
   }).optional(),
+  map: Joi.object({
+    latitude: Joi.number().min(-90).max(90),
+    longitude: Joi.number().min(-180).max(180),
+    zoom: Joi.number(),
+    attribution: Joi.string(),
+  }).optional(),
   widthPx: positiveSchema,
   heightPx: positiveSchema,
   placement: Joi.object({

@@ -2,6 +2,7 @@ import { createEmulatorServices } from '@/dev/createEmulatorServices';
 import { createFakeBilling } from '@/dev/fakes/createFakeBilling';
 import { createFakeMotion } from '@/dev/fakes/createFakeMotion';
 import { createFakeMediaStore } from '@/dev/fakes/createFakeMediaStore';
+import { createSampleMapTiles } from '@/dev/fakes/createSampleMapTiles';
 import { createBundledFonts } from '@/services/fonts/createBundledFonts';
 import { createBlobMediaStore } from '@/services/media/createBlobMediaStore';
 import { createMediaWorker } from '@/services/mediaWorker/createMediaWorker';
@@ -45,6 +46,10 @@ export function createBrowserServices(): Services {
     imageDecoder: createBrowserImageDecoder(),
     keyValue: createBrowserKeyValueStore(controls),
     incomingDocuments: createBrowserIncomingDocuments(),
+    location: { getPosition: async () => controls.position },
+    mapTiles: controls.isMapConfigured
+      ? createSampleMapTiles(window.devicePixelRatio > 1 ? 512 : 256, controls)
+      : null,
     mediaWorker: createMediaWorker(createIframeHost()),
     motion,
     network: createBrowserNetwork(),

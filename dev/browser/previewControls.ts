@@ -1,16 +1,23 @@
 import type { FakeBillingState } from '@/dev/fakes/createFakeBilling';
 import type { FakeMotionState } from '@/dev/fakes/createFakeMotion';
 import type { MediaFaults } from '@/dev/fakes/createFakeMediaStore';
+import type { SampleMapState } from '@/dev/fakes/createSampleMapTiles';
 import type { Permission } from '@/services/permissions/Permissions';
+import type { GeoPoint } from '@/types/maps';
 
 /**
  * `window.plumbleafPreview` steers the browser's stand-ins. A test, or a developer in the console,
  * assigns its fields at any time. Fields assigned before the page loads override the defaults.
  */
-export interface PreviewControls extends FakeBillingState, MediaFaults, FakeMotionState {
+export interface PreviewControls
+  extends FakeBillingState, MediaFaults, FakeMotionState, SampleMapState {
   refusedPermissions: Permission[];
   /** Adds the sample projects. It is read once, when the page loads. */
   hasSampleProjects: boolean;
+  /** Read once, when the page loads. */
+  isMapConfigured: boolean;
+  /** What "My location" finds. */
+  position: GeoPoint;
   /** Makes the camera show one flat color. */
   isCameraCovered: boolean;
   /** Makes every write to the key-value store and the file store fail. */
@@ -30,6 +37,9 @@ export function installPreviewControls(billingState: FakeBillingState): PreviewC
   const defaults = {
     refusedPermissions: [],
     hasSampleProjects: false,
+    isMapConfigured: true,
+    isMapOffline: false,
+    position: { latitude: 59.9139, longitude: 10.7522 },
     isCameraCovered: false,
     hasMotionSensors: true,
     motionSamples: [],

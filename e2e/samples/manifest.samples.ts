@@ -3,16 +3,22 @@ import { extname, join } from 'node:path';
 
 import { test } from '../support/fixtures';
 import { checkImage } from './checkImage';
+import { checkModel } from './checkModel';
 import { checkPdf } from './checkPdf';
 import { checkPrintedDimension } from './checkPrintedDimension';
 import { checkVanishingPoints } from './checkVanishingPoints';
 import type { SampleCheck } from './SampleCheck';
 
 const CHECKS_BY_EXTENSION: Record<string, SampleCheck | undefined> = {
+  '.dae': checkModel,
+  '.glb': checkModel,
+  '.gltf': checkModel,
   '.jpeg': checkImage,
   '.jpg': checkImage,
+  '.obj': checkModel,
   '.pdf': checkPdf,
   '.png': checkImage,
+  '.stl': checkModel,
   '.webp': checkImage,
 };
 const PHONE_ONLY_EXTENSIONS = ['.heic', '.heif'];

@@ -8,6 +8,11 @@ const REFUSAL_TEXTS: Readonly<Record<Permission, { title: string; message: strin
     message:
       'Plumbleaf needs the camera to photograph a site or a plan. Allow it in Settings. The rest of the app works as usual.',
   },
+  location: {
+    title: 'Location access is off',
+    message:
+      'Plumbleaf needs your location to show where you are on the map. Allow it in Settings, or search for the place instead.',
+  },
   photos: {
     title: 'Photo access is off',
     message:

@@ -21,14 +21,14 @@ const EDGE_OPACITIES = { shaded: 0.55, lines: 1 };
 /** Lines thicken by a pixel on each side for every this many pixels of the image's long side. */
 const SIDE_PX_PER_LINE_RADIUS = 1600;
 /** In camera space: above the viewer's left shoulder. */
-const SUN_DIRECTION = new Vector3(-0.45, 0.6, 0.66);
+const SUN_DIRECTION = new Vector3(-0.55, 0.6, 0.58);
 
 export class ModelRenderer {
   // The canvas is encoded asynchronously, after the browser would have cleared it.
   private readonly renderer = new WebGLRenderer({ stencil: true, preserveDrawingBuffer: true });
   /** Its transform maps the centered surfaces to model space. */
   private readonly scene = new Scene();
-  private readonly sun = new DirectionalLight('white', 1.7);
+  private readonly sun = new DirectionalLight('white', 2.1);
   private readonly edgePass = new EdgePass(this.renderer);
   private readonly sectionPass = new SectionPass(this.renderer);
 
@@ -39,7 +39,7 @@ export class ModelRenderer {
     this.renderer.autoClear = false;
     this.renderer.setClearColor(COLORS.exportPaper);
     this.scene.scale.setScalar(1 / Math.hypot(...fileSize));
-    this.scene.add(surfaces, this.sun, new AmbientLight('white', 1.35));
+    this.scene.add(surfaces, this.sun, new AmbientLight('white', 1.1));
   }
 
   render({ view, width, height }: RenderOptions): HTMLCanvasElement {

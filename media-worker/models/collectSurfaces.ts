@@ -30,11 +30,13 @@ function getWorldMatrices(mesh: Mesh): Matrix4[] {
 
 /** Exporters' normals and face directions are unreliable, so shading depends on neither. */
 function createMatteMaterial(source: Material): Material {
-  const { color, map } = source as Partial<MeshStandardMaterial>;
+  const { color, map, emissive, emissiveMap } = source as Partial<MeshStandardMaterial>;
   return new MeshLambertMaterial({
     color: color ?? 'white',
     // A texture in another file has no image.
     map: map?.image ? map : null,
+    emissive: emissive ?? 'black',
+    emissiveMap: emissiveMap?.image ? emissiveMap : null,
     vertexColors: source.vertexColors,
     transparent: source.transparent,
     opacity: source.opacity,

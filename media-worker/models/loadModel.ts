@@ -27,6 +27,7 @@ export async function loadModel({ url, format }: ModelParams): Promise<LoadedMod
   assertModelByteCount(bytes.length);
   const { root, declaredUnits } = await parseModel(bytes.buffer, format);
   const { surfaces, triangleCount } = collectSurfaces(root);
+  surfaces.updateMatrixWorld(true);
   const box = new Box3().setFromObject(surfaces, true);
   const size = box.getSize(new Vector3());
   if (!Number.isFinite(size.length()) || size.length() === 0) {

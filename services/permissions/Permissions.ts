@@ -1,4 +1,4 @@
-export type Permission = 'camera' | 'photos';
+export type Permission = 'camera' | 'location' | 'photos';
 
 export interface Permissions {
   /** Asks the user if they have not decided yet, and returns whether access is granted. */

@@ -1,6 +1,7 @@
 import { blankPaperSource } from './blankPaperSource';
 import { cameraSource } from './cameraSource';
 import { imageFileSource } from './imageFileSource';
+import { mapSource } from './mapSource';
 import { modelSource } from './modelSource';
 import { perspectiveFinderSource } from './perspectiveFinderSource';
 import { pdfSource } from './pdfSource';
@@ -16,6 +17,7 @@ export const SHEET_SOURCES: readonly SheetSource[] = [
   photoLibrarySource,
   imageFileSource,
   cameraSource,
+  mapSource,
   modelSource,
   perspectiveFinderSource,
 ];
