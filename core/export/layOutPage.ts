@@ -3,7 +3,7 @@ import { getContentBounds, getPaperBounds } from '@/core/document/sheetBounds';
 import { getElementBounds } from '@/core/elements/elements';
 import { doBoundsIntersect, expandBounds, transformBounds } from '@/core/geometry/bounds';
 import { getPlacementMatrix, invertMatrix } from '@/core/geometry/matrix';
-import { getAttributionPrimitives } from '@/core/maps/mapMarkings';
+import { getAttributionPrimitives, getMapCredit } from '@/core/maps/mapMarkings';
 import { isPdfSheet } from '@/core/pdf/pdfSheets';
 import { formatRatio } from '@/core/units/formatScale';
 import { getScalePresets } from '@/core/units/scalePresets';
@@ -61,7 +61,7 @@ export function createPageSource(sheet: Sheet, sheetNumber: number): PageSource 
     units,
     contentBounds,
     pdfUnderlay,
-    mapAttribution: sheet.underlay?.visible ? sheet.underlay.map?.attribution : undefined,
+    mapAttribution: getMapCredit(sheet.underlay),
     isMarked,
     sheetNumber,
   };
@@ -137,7 +137,7 @@ function getMapCreditPrimitives(
   const insetPx =
     Math.min(area.maxX - area.minX, area.maxY - area.minY) * ATTRIBUTION_INSET_FRACTION;
   return getAttributionPrimitives(
-    `Map: ${mapAttribution}`,
+    mapAttribution,
     expandBounds(area, -insetPx),
     'left',
     measureText,

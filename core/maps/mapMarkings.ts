@@ -2,6 +2,7 @@ import { COLORS } from '@/constants/theme';
 import { createFills, createLabel, FRAME_INK } from '@/core/export/framePrimitives';
 import type { MeasureText } from '@/core/export/PageLayout';
 import { transformCoordinates } from '@/core/geometry/transformCoordinates';
+import type { Underlay } from '@/types/document';
 import type { Bounds, Size } from '@/types/geometry';
 import type { Primitive } from '@/types/primitives';
 
@@ -15,6 +16,11 @@ const DISC = Array.from({ length: 48 }, (_, index) => (index * Math.PI) / 24).fl
 ]);
 const ARROW = [0, -0.2, 0.36, 0.74, 0, 0.52, -0.36, 0.74];
 const LETTER_N = [-0.15, -0.38, -0.15, -0.76, 0.15, -0.38, 0.15, -0.76];
+
+/** The credit that an export owes for `underlay`, or undefined unless it is a visible map. */
+export function getMapCredit(underlay: Underlay | null): string | undefined {
+  return underlay?.visible && underlay.map ? `Map: ${underlay.map.attribution}` : undefined;
+}
 
 /** A north arrow in the top right corner of an image of `size`. */
 export function getNorthArrowPrimitives({ width, height }: Size): Primitive[] {

@@ -1,3 +1,4 @@
+import { getMapCredit } from '@/core/maps/mapMarkings';
 import type { BlendMode } from '@/types/elements';
 import type { Layer, Sheet } from '@/types/document';
 import type { Primitive } from '@/types/primitives';
@@ -47,7 +48,8 @@ export function listPsdLayers(
     });
   }
   if (framePrimitives.length > 0) {
-    sources.push({ ...defaults, name: 'Title block', sheet: emptySheet, framePrimitives });
+    const name = getMapCredit(underlay) ? 'Frame and map attribution' : 'Title block';
+    sources.push({ ...defaults, name, sheet: emptySheet, framePrimitives });
   }
   return sources;
 }

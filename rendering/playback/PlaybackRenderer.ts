@@ -4,11 +4,14 @@ import { COLORS } from '@/constants/theme';
 import { expandBounds, transformBounds } from '@/core/geometry/bounds';
 import { getPlacementMatrix, invertMatrix } from '@/core/geometry/matrix';
 import { getPixelRegion } from '@/core/geometry/pixelRegion';
+import { getAttributionPrimitives, getMapCredit } from '@/core/maps/mapMarkings';
 import { getFraming } from '@/core/recording/framing';
 import type { Timeline } from '@/core/recording/timeline';
 import { TimelineCursor } from '@/core/recording/TimelineCursor';
 import { createSurface } from '@/rendering/createSurface';
+import { drawPrimitives } from '@/rendering/drawPrimitives';
 import { drawSheet } from '@/rendering/drawSheet';
+import { measureTextWidth } from '@/rendering/drawText';
 import { drawUnderlay } from '@/rendering/drawUnderlay';
 import type { InkResources } from '@/rendering/InkResources';
 import { renderImage } from '@/rendering/renderImage';
@@ -95,6 +98,7 @@ export class PlaybackRenderer {
     canvas.save();
     canvas.clipRect(getSkiaRect(region), ClipOp.Intersect, false);
     canvas.drawImage(backdrop, 0, 0);
+    canvas.save();
     concatMatrix(canvas, this.sheetToFrame);
     await drawSheet(canvas, this.cursor.sheet, {
       resources: this.content.resources,
@@ -105,5 +109,17 @@ export class PlaybackRenderer {
       signal,
     });
     canvas.restore();
+    this.drawMapCredit();
+    canvas.restore();
+  }
+
+  private drawMapCredit(): void {
+    const { resources } = this.content;
+    const credit = getMapCredit(this.cursor.sheet.underlay);
+    if (credit === undefined) return;
+    const label = getAttributionPrimitives(credit, this.frameBounds, 'left', (run) =>
+      measureTextWidth(run, resources),
+    );
+    drawPrimitives(this.surface.getCanvas(), label, resources);
   }
 }

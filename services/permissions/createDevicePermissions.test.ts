@@ -2,17 +2,24 @@ import {
   requestCameraPermissionsAsync,
   requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
+import { requestForegroundPermissionsAsync } from 'expo-location';
 import { Linking } from 'react-native';
 
 import { createDevicePermissions } from './createDevicePermissions';
 
 jest.mock('expo-image-picker');
+jest.mock('expo-location');
 
 const permissions = createDevicePermissions();
 
 it.each([true, false])('reports camera access granted: %s', async (granted) => {
   requestCameraPermissionsAsync.mockResolvedValue({ granted });
   expect(await permissions.request('camera')).toBe(granted);
+});
+
+it.each([true, false])('reports location access granted: %s', async (granted) => {
+  requestForegroundPermissionsAsync.mockResolvedValue({ granted });
+  expect(await permissions.request('location')).toBe(granted);
 });
 
 it('allows the photo picker without asking for the whole library', async () => {
