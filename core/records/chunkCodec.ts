@@ -1,5 +1,6 @@
 import { ELEMENT_DEFINITIONS } from '@/core/elements/elements';
 import type { SheetElement, Stroke } from '@/types/elements';
+import { splitText } from '@/utils/splitText';
 
 import { decodePoints, encodePoints } from './pointCodec';
 import {
@@ -44,12 +45,6 @@ function validateStrokeIdentity(id: unknown, order: unknown): void {
   }
 }
 
-function splitIntoBlobs(text: string): string[] {
-  return Array.from({ length: Math.ceil(text.length / MAX_CHUNK_BYTE_COUNT) }, (_, index) =>
-    text.slice(index * MAX_CHUNK_BYTE_COUNT, (index + 1) * MAX_CHUNK_BYTE_COUNT),
-  );
-}
-
 /**
  * Encodes as many leading `elements` as fit in one chunk, and at least one. Throws on an element
  * that `decodeChunk` would reject, so that a save never replaces a readable sheet with one that is not.
@@ -86,7 +81,7 @@ export function encodeChunk(elements: readonly SheetElement[]): EncodedChunk {
     items.push(item);
   }
   const text = serializeRecord(CHUNK_VERSION, { styles, items });
-  return { elementCount: items.length, blobs: splitIntoBlobs(text) };
+  return { elementCount: items.length, blobs: splitText(text, MAX_CHUNK_BYTE_COUNT) };
 }
 
 /**

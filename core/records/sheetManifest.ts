@@ -20,13 +20,17 @@ export interface SheetManifest {
   readonly layers: readonly LayerManifest[];
 }
 
-const LAYER_KEYS: Record<keyof LayerManifest, Joi.Schema> = {
-  id: idSchema,
+export const LAYER_PROPERTY_KEYS: Record<keyof LayerProperties, Joi.Schema> = {
   name: Joi.string(),
   visible: Joi.boolean(),
   locked: Joi.boolean(),
   opacity: opacitySchema,
   blend: blendSchema,
+};
+
+const LAYER_KEYS: Record<keyof LayerManifest, Joi.Schema> = {
+  ...LAYER_PROPERTY_KEYS,
+  id: idSchema,
   chunks: Joi.array().items(Joi.array().items(hashSchema).min(1)),
 };
 

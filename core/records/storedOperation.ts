@@ -1,9 +1,9 @@
 import Joi from 'joi';
 
-import { blendSchema } from '@/core/elements/schemas';
 import type { Layer, LayerProperties, SheetProperties } from '@/types/document';
 
-import { idSchema, opacitySchema, SHEET_PROPERTY_KEYS } from './sheetProperties';
+import { LAYER_PROPERTY_KEYS } from './sheetManifest';
+import { idSchema, SHEET_PROPERTY_KEYS } from './sheetProperties';
 
 /** An Operation without what the replayed sheet already holds. Elements are chunk texts. */
 export type StoredOperation =
@@ -13,14 +13,6 @@ export type StoredOperation =
   | { type: 'moveLayer'; fromIndex: number; toIndex: number }
   | { type: 'updateLayer'; layerId: string; after: Partial<LayerProperties> }
   | { type: 'updateSheet'; after: Partial<SheetProperties> };
-
-const LAYER_PROPERTY_KEYS: Record<keyof LayerProperties, Joi.Schema> = {
-  name: Joi.string(),
-  visible: Joi.boolean(),
-  locked: Joi.boolean(),
-  opacity: opacitySchema,
-  blend: blendSchema,
-};
 
 const indexSchema = Joi.number().integer().min(0);
 const textsSchema = Joi.array().items(Joi.string().optional());

@@ -8,6 +8,7 @@ import type { LibraryContext } from '@/storage/projects/LibraryContext';
 import type { Sheet } from '@/types/document';
 import { createId } from '@/utils/createId';
 import { runInSlices } from '@/utils/runInSlices';
+import { splitText } from '@/utils/splitText';
 
 /** A save rewrites only the last segment, so this bounds its cost beyond that of the new steps. */
 const SEGMENT_BYTE_COUNT = 16_000;
@@ -19,12 +20,6 @@ interface OpenRecording extends Recording {
   readonly startedAt: number;
   readonly steps: RecordedStep[];
   isStopped: boolean;
-}
-
-function splitIntoSegments(text: string): string[] {
-  return Array.from({ length: Math.ceil(text.length / SEGMENT_BYTE_COUNT) }, (_, index) =>
-    text.slice(index * SEGMENT_BYTE_COUNT, (index + 1) * SEGMENT_BYTE_COUNT),
-  );
 }
 
 function getUnderlayAssetIds(steps: readonly RecordedStep[]): string[] {
@@ -106,7 +101,7 @@ export class RecordingStore {
     const newSteps = steps.slice(stepCount);
     const lastHash = logBlobHashes.at(-1);
     const lastSegment = lastHash ? await this.readSegment(lastHash) : '';
-    const segments = splitIntoSegments(lastSegment + newSteps.map(encodeStep).join(''));
+    const segments = splitText(lastSegment + newSteps.map(encodeStep).join(''), SEGMENT_BYTE_COUNT);
     const hashes = await this.context.blobs.add(segments);
     return {
       id,
