@@ -73,3 +73,11 @@ it('replaces only the last chunk when a stroke is added', () => {
   const actual = editor.sheet.layers[0].elements.filter((chunk) => !before.includes(chunk));
   expect(actual).toHaveLength(1);
 });
+
+it('cancels a step that is not accepted', () => {
+  const sheet = createTestSheet();
+  const editor = new SheetEditor(sheet, () => false);
+  const stroke = createStroke(TEST_PEN_STYLE, [0, 0, 0.5, 0], 0);
+  editor.apply([createElementEdit(sheet.layers[0].id, [], [stroke])]);
+  expect([editor.sheet, editor.canUndo]).toEqual([sheet, false]);
+});

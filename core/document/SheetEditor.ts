@@ -21,7 +21,11 @@ export class SheetEditor {
   private readonly changeListeners = new Set<Listener>();
   private readonly commitListeners = new Set<Listener>();
 
-  constructor(sheet: Sheet) {
+  /** A step that `acceptStep` refuses is cancelled instead of committed. */
+  constructor(
+    sheet: Sheet,
+    private readonly acceptStep: (step: readonly Operation[]) => boolean = () => true,
+  ) {
     this.currentSheet = sheet;
     this.index = new SheetIndex(sheet);
   }
@@ -58,6 +62,7 @@ export class SheetEditor {
   commitDraft(): void {
     const step = this.draft;
     if (step.length === 0) return;
+    if (!this.acceptStep(step)) return this.cancelDraft();
     this.draft = [];
     this.undoSteps = [...this.undoSteps, step].slice(-MAX_UNDO_STEP_COUNT);
     this.redoSteps = [];

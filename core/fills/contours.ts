@@ -5,7 +5,6 @@ import {
   FillRule,
   inflatePathsD,
   JoinType,
-  makePathD,
   unionD,
   type PathsD,
 } from 'clipper2-ts';
@@ -25,8 +24,12 @@ const MAX_VERTEX_COUNT = 1500;
 
 const CAP_SEGMENT_COUNT = 8;
 
+/** Not Clipper's `makePathD`, whose points have a `z` that no element's schema allows. */
 export function getContourPoints(contour: Coordinates): Point[] {
-  return makePathD([...contour]);
+  return Array.from({ length: contour.length / 2 }, (_, index) => ({
+    x: contour[2 * index],
+    y: contour[2 * index + 1],
+  }));
 }
 
 /** In square sheet pixels, less the holes. */

@@ -1,8 +1,9 @@
 import { getElementBounds, getElementDefinition, transformElement } from '@/core/elements/elements';
 import { getShapePaths } from '@/core/elements/shapePaths';
 import { formatShapeSizes, setShapeSize } from '@/core/shapes/shapeSizes';
+import { createRectangle, createTestFill } from '@/testing/createTestFill';
 import { createTestSheet, createToolDriver } from '@/testing/createToolDriver';
-import { METRIC_SCALE, toPoints } from '@/testing/draftingFixtures';
+import { createSheetWith, METRIC_SCALE, toPoints } from '@/testing/draftingFixtures';
 
 import { createEraserTool } from './eraserTool';
 import { createShapeTool } from './shapeTool';
@@ -132,4 +133,10 @@ it('erases part of a line', () => {
 it.each(['line', 'arrow', 'rectangle', 'cloud', 'circle'])('can store a %s', (form) => {
   const { shape } = drawShape(form);
   expect(getElementDefinition(shape).schema.validate(shape).error).toBeUndefined();
+});
+
+it('stores only x and y of a point that snapped to the corner of a fill', () => {
+  const sheet = createSheetWith([createTestFill([createRectangle(0, 0, 200, 200)])], []);
+  const { shape } = drawShape('line', [2, 1], [400, 300], sheet);
+  expect(shape.points[0]).toEqual({ x: 0, y: 0 });
 });

@@ -20,6 +20,7 @@ import type { Sheet } from '@/types/document';
 import type { PenStyle } from '@/types/elements';
 import type { Bounds, Size, Viewport } from '@/types/geometry';
 
+import { acceptStep } from './acceptStep';
 import { CanvasPresenter } from './CanvasPresenter';
 import type { CanvasSession, EdgeInsets } from './CanvasSession';
 import { createFrameState, type FrameState, type InputSettings } from './frameState';
@@ -57,7 +58,7 @@ export class CanvasController implements CanvasSession {
     readonly projectId: string,
     sheet: Sheet,
   ) {
-    const editor = new SheetEditor(sheet);
+    const editor = new SheetEditor(sheet, (step) => acceptStep(step, app));
     this.editor = editor;
     this.store = createCanvasStore(editor);
     this.recorder = new SheetRecorder(app.library, projectId, editor);
