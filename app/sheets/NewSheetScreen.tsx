@@ -1,10 +1,12 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { SheetSourceCard } from '@/components/sheets/SheetSourceCard';
 import { FormScrollView, FormSection } from '@/components/ui/FormScrollView';
 import { ProgressDialog } from '@/components/ui/ProgressDialog';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { SPACING } from '@/constants/theme';
 import { SHEET_SOURCES } from '@/hooks/sheets/sources/sheetSources';
 import { useNewSheetLogic } from '@/hooks/sheets/useNewSheetLogic';
 import type { RootStackParams } from '@/types/navigation';
@@ -18,19 +20,25 @@ export function NewSheetScreen({
   return (
     <Screen>
       <ScreenHeader isModal title="New sheet" />
-      <FormScrollView>
+      <FormScrollView isWide>
         <FormSection title="Start from">
-          {SHEET_SOURCES.map((source) => (
-            <SheetSourceCard
-              key={source.label}
-              source={source}
-              isLocked={isLocked(source)}
-              onPress={() => startSource(source)}
-            />
-          ))}
+          <View style={styles.grid}>
+            {SHEET_SOURCES.map((source) => (
+              <SheetSourceCard
+                key={source.label}
+                source={source}
+                isLocked={isLocked(source)}
+                onPress={() => startSource(source)}
+              />
+            ))}
+          </View>
         </FormSection>
       </FormScrollView>
       {progress && <ProgressDialog {...progress} onCancel={cancelSource} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});

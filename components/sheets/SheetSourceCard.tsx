@@ -34,6 +34,9 @@ export function SheetSourceCard({ source, isLocked, onPress }: SheetSourceCardPr
 
 const styles = StyleSheet.create({
   card: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 300,
     padding: SPACING.md,
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { COLORS, SPACING } from '@/constants/theme';
+import { useIsShortScreen } from '@/hooks/app/useIsShortScreen';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -17,8 +18,9 @@ interface EmptyStateProps {
 
 /** An empty, error, offline or permission-refused state that fills its parent. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+  const isShort = useIsShortScreen();
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView contentContainerStyle={[styles.content, isShort && styles.sideBySide]}>
       {typeof icon === 'string' ? (
         <View style={styles.iconCircle}>
           <Icon name={icon} size={34} color="link" />
@@ -26,13 +28,15 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
       ) : (
         icon
       )}
-      <AppText role="heading" variant="heading" style={styles.title}>
-        {title}
-      </AppText>
-      <AppText color="textMuted" style={styles.message}>
-        {message}
-      </AppText>
-      {children}
+      <View style={styles.column}>
+        <AppText role="heading" variant="heading" style={styles.title}>
+          {title}
+        </AppText>
+        <AppText color="textMuted" style={styles.message}>
+          {message}
+        </AppText>
+        {children}
+      </View>
     </ScrollView>
   );
 }
@@ -45,6 +49,14 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
   },
+  sideBySide: {
+    paddingVertical: SPACING.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: SPACING.xxl,
+  },
+  column: { maxWidth: '100%', alignItems: 'center', gap: SPACING.sm },
   iconCircle: {
     width: 76,
     height: 76,

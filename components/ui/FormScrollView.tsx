@@ -9,15 +9,20 @@ import { AppText } from './AppText';
 interface FormScrollViewProps {
   /** Stays below the scrolling content, and above the keyboard. */
   footer?: ReactNode;
+  /** For content that is laid out in columns. */
+  isWide?: boolean;
   children: ReactNode;
 }
 
 /** A screen's scrolling body, at a readable width on a tablet. */
-export function FormScrollView({ footer, children }: FormScrollViewProps): ReactElement {
+export function FormScrollView({ footer, isWide, children }: FormScrollViewProps): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, isWide && styles.wide]}
+      >
         {children}
       </ScrollView>
       {footer !== undefined && <View style={styles.footer}>{footer}</View>}
@@ -41,6 +46,7 @@ const column = { width: '100%', maxWidth: 600, alignSelf: 'center', padding: SPA
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { ...column, paddingTop: SPACING.xs, gap: SPACING.xl },
+  wide: { maxWidth: 880 },
   footer: { ...column, paddingTop: SPACING.sm, gap: SPACING.md },
   section: { gap: SPACING.sm },
 });

@@ -14,6 +14,8 @@ export interface PageSource extends Pick<
   readonly pdfUnderlay: Underlay | null;
   /** Set when the sheet shows a map. */
   readonly mapAttribution?: string;
+  /** Whether a visible template already prints a title block. */
+  readonly hasOwnTitleBlock: boolean;
   /** Whether visible ink lies on the paper. */
   readonly isMarked: boolean;
   /** The one-based position in the project. */

@@ -5,6 +5,7 @@ import { doBoundsIntersect, expandBounds, transformBounds } from '@/core/geometr
 import { getPlacementMatrix, invertMatrix } from '@/core/geometry/matrix';
 import { getAttributionPrimitives, getMapCredit } from '@/core/maps/mapMarkings';
 import { isPdfSheet } from '@/core/pdf/pdfSheets';
+import { hasTemplateTitleBlock } from '@/core/templates/applyTemplate';
 import { formatRatio } from '@/core/units/formatScale';
 import { getScalePresets } from '@/core/units/scalePresets';
 import type { Paper, Sheet } from '@/types/document';
@@ -62,6 +63,7 @@ export function createPageSource(sheet: Sheet, sheetNumber: number): PageSource 
     contentBounds,
     pdfUnderlay,
     mapAttribution: getMapCredit(sheet.underlay),
+    hasOwnTitleBlock: hasTemplateTitleBlock(sheet),
     isMarked,
     sheetNumber,
   };

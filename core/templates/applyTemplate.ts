@@ -3,11 +3,14 @@ import { PAPER_SIZES, type PaperSize } from '@/core/document/papers';
 import { FRAME_INK } from '@/core/export/framePrimitives';
 import { isImperial } from '@/core/units/scale';
 import type { Sheet } from '@/types/document';
+import type { SheetElement } from '@/types/elements';
 import type { TemplateBackground, TemplateKind } from '@/types/templates';
 import type { Units } from '@/types/units';
 import { createId } from '@/utils/createId';
 
 import { TEMPLATES } from './templates';
+
+const FORM_TEMPLATES: readonly TemplateKind[] = ['titleBlock', 'siteSurvey'];
 
 export function getTemplatePaperSize(template: TemplateKind, units: Units): PaperSize {
   const name = TEMPLATES[template].paperNames[isImperial(units) ? 'imperial' : 'metric'];
@@ -28,4 +31,12 @@ export function applyTemplate(sheet: Sheet, template: TemplateKind): Sheet {
   };
   const layer = { ...createLayer('Template'), locked: true, elements: [[background]] };
   return { ...sheet, layers: [layer, ...sheet.layers] };
+}
+
+export function hasTemplateTitleBlock({ layers }: Sheet): boolean {
+  const isTitleBlock = (element: SheetElement): boolean =>
+    element.kind === 'templateBackground' && FORM_TEMPLATES.includes(element.template);
+  return layers.some(
+    ({ visible, elements }) => visible && elements.some((chunk) => chunk.some(isTitleBlock)),
+  );
 }

@@ -67,9 +67,13 @@ export function useExportLogic({ projectId, sheetId }: RootStackParams['Export']
   const [dateText] = useState(() => formatDate(Date.now(), 'd MMM yyyy'));
   const content = useExportContent(projectId);
   const selectedSheets = sheets.filter(({ id }) => selectedIds.includes(id));
-  const settings = useExportSettings(selectedSheets.every(isPdfSheet));
   const { shareExport, ...run } = useExportRun();
   const { sources: selectedSources, loadError } = usePageSources(content, sheets, selectedIds);
+  const hasOwnFrames =
+    selectedSources?.every(
+      ({ pdfUnderlay, hasOwnTitleBlock }) => pdfUnderlay !== null || hasOwnTitleBlock,
+    ) ?? selectedSheets.every(isPdfSheet);
+  const settings = useExportSettings(hasOwnFrames);
   const [isMarkedOnly, setIsMarkedOnly] = useState(false);
   const canFilterMarked = selectedSheets.length > 1 && selectedSheets.some(isPdfSheet);
   const hasUnderlay = sheets.some(

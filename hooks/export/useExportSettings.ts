@@ -26,7 +26,7 @@ export interface ExportSettings {
   setIsTransparent(isTransparent: boolean): void;
 }
 
-/** `hasOwnFrames` says that every sheet is a PDF page, which brings its own title block. */
+/** `hasOwnFrames` says that every sheet brings its own title block, as a PDF page or a form does. */
 export function useExportSettings(hasOwnFrames: boolean): ExportSettings {
   const { requireFeature } = useFeatureGate();
   const [format, setFormat] = useState(EXPORT_FORMATS[0]);

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ToolLabelContext } from '@/components/canvas/tools/ToolOptions';
 import { useActiveTool } from '@/components/canvas/tools/useActiveTool';
 import { FloatingBar } from '@/components/ui/FloatingBar';
 import { useControlsState } from '@/hooks/canvas/CanvasControls';
@@ -20,7 +21,7 @@ interface BottomBarsProps {
  */
 export function BottomBars({ isHidden, onHeightChange }: BottomBarsProps): ReactElement {
   const { form } = useCanvasLayout();
-  const { id, Component } = useActiveTool();
+  const { id, label, Component } = useActiveTool();
   const areOptionsVisible = useControlsState((state) => state.areOptionsVisible);
   return (
     <View
@@ -33,7 +34,9 @@ export function BottomBars({ isHidden, onHeightChange }: BottomBarsProps): React
         style={[styles.options, !areOptionsVisible && styles.hidden]}
       >
         {form !== 'tablet' && <GroupTools isRail={false} />}
-        <Component key={id} />
+        <ToolLabelContext value={label}>
+          <Component key={id} />
+        </ToolLabelContext>
       </FloatingBar>
       {form !== 'tablet' && <ToolBar isVertical={false} />}
     </View>

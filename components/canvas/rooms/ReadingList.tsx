@@ -55,10 +55,13 @@ export function ReadingList({ editor }: { editor: RoomEditor }): ReactElement {
   const formatPx = (lengthPx: number): string => formatSheetLength(lengthPx, scaleRatio, units);
   // Half a row shows that the list scrolls, and the drawing keeps its share of the screen.
   const visibleRowCount = editor.isCompact ? 3.5 : 4.5;
-  const closingError = outline.gapPx > 0 ? formatGap(outline.gapPx, scaleRatio, units) : 'none';
+  const closingError =
+    outline.gapPx > 0
+      ? `Closing error ${formatGap(outline.gapPx, scaleRatio, units)}`
+      : 'No closing error';
   const summary =
     outline.state === 'closed'
-      ? `Perimeter ${formatPx(outline.perimeterPx)} · Closing error ${closingError}`
+      ? `Perimeter ${formatPx(outline.perimeterPx)} · ${closingError}`
       : 'Tap a reading to correct it. The walls after it move.';
   return (
     <View>

@@ -1,8 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
+
+/** The active tool's name, which its icon button does not show. */
+export const ToolLabelContext = createContext('');
 
 interface ToolOptionsProps {
   /** With less room beside its group's buttons, the row moves to a line of its own. */
@@ -15,11 +18,13 @@ export function ToolOptions({ minWidth = 300, children }: ToolOptionsProps): Rea
   return <View style={[styles.row, { flexBasis: minWidth }]}>{children}</View>;
 }
 
-/** Says in one sentence how to use the active tool. `children` are buttons after it. */
+/** Names the active tool, and says in one sentence how to use it. `children` are buttons after it. */
 export function ToolHint({ text, children }: { text: string; children?: ReactNode }): ReactElement {
+  const toolLabel = useContext(ToolLabelContext);
   return (
     <ToolOptions minWidth={200}>
       <AppText variant="caption" color="textMuted" style={styles.hint}>
+        <AppText variant="caption">{toolLabel}: </AppText>
         {text}
       </AppText>
       {children}
