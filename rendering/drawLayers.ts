@@ -1,10 +1,10 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import { getVisiblePrimitives } from '@/core/elements/visiblePrimitives';
 import type { SheetElement } from '@/types/elements';
 import type { Primitive } from '@/types/primitives';
 import type { SheetScale } from '@/types/units';
 
+import { batchPrimitives } from './batchPrimitives';
 import { drawPrimitives } from './drawPrimitives';
 import type { InkResources } from './InkResources';
 import { saveLayerGroup, type LayerAppearance } from './saveLayerGroup';
@@ -31,7 +31,7 @@ export function hasMultiplyInk(elements: readonly SheetElement[]): boolean {
   return elements.some((element) => element.blend === 'multiply');
 }
 
-/** Draws in sheet coordinates, and yields after each element so that the caller can pause. */
+/** Draws in sheet coordinates, and yields after each batch so that the caller can pause. */
 export function* drawLayers(
   canvas: SkCanvas,
   layers: readonly LayerContent[],
@@ -41,8 +41,7 @@ export function* drawLayers(
     if (layer.elements.length === 0) continue;
     const isBlackened = isMultiplierPass && layer.blend === 'normal';
     saveLayerGroup(canvas, layer, hasMultiplyInk(layer.elements));
-    for (const element of layer.elements) {
-      const primitives = getVisiblePrimitives(element, scale, pixelScale);
+    for (const primitives of batchPrimitives(layer.elements, scale, pixelScale)) {
       drawPrimitives(
         canvas,
         isBlackened ? primitives.map(blackenCoveringInk) : primitives,

@@ -24,10 +24,12 @@ export function addPolylines(
   polylines: readonly Coordinates[],
   isClosed: boolean,
 ): void {
+  // On a phone, each property read of a Skia object is a native call of its own.
+  const lineTo = builder.lineTo.bind(builder);
   for (const values of polylines) {
     builder.moveTo(values[0], values[1]);
     for (let index = 2; index < values.length; index += 2) {
-      builder.lineTo(values[index], values[index + 1]);
+      lineTo(values[index], values[index + 1]);
     }
     if (isClosed) builder.close();
   }

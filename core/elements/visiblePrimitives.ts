@@ -1,4 +1,5 @@
 import { POINT_STRIDE, PX_PER_MM } from '@/constants/sheet';
+import { thinPolyline } from '@/core/geometry/thinPolyline';
 import { getDashPx } from '@/core/pens/passes';
 import { PENS } from '@/core/pens/pens';
 import type { SheetElement, Stroke } from '@/types/elements';
@@ -10,27 +11,21 @@ import { getElementPrimitives } from './elements';
 /** The mean alpha of the grain texture. */
 const GRAIN_COVERAGE = 0.62;
 
-/** Keeps only the points that are at least `spacingPx` from the last one kept, and both ends. */
-function getCenterLine(stroke: Stroke, spacingPx: number): LinePrimitive {
+/** In image pixels: how far a drawn center line and a drawn outline may be from the exact ones. */
+const CENTER_LINE_TOLERANCE = 0.25;
+const OUTLINE_TOLERANCE = 0.1;
+/** In image pixels. A smaller gap between dashes would close up. */
+const MIN_DASH_GAP = 2;
+
+function getCenterLine(stroke: Stroke, pixelScale: number): LinePrimitive {
   const { points, color, blend, dashOffsetPx } = stroke;
-  const lastOffset = points.length - POINT_STRIDE;
-  let [keptX, keptY] = points;
-  const values = [keptX, keptY];
-  for (let offset = POINT_STRIDE; offset < lastOffset; offset += POINT_STRIDE) {
-    if (Math.abs(points[offset] - keptX) + Math.abs(points[offset + 1] - keptY) < spacingPx)
-      continue;
-    keptX = points[offset];
-    keptY = points[offset + 1];
-    values.push(keptX, keptY);
-  }
-  values.push(points[lastOffset], points[lastOffset + 1]);
+  const values = thinPolyline(points, POINT_STRIDE, CENTER_LINE_TOLERANCE / pixelScale);
   const opacity = stroke.opacity * (PENS[stroke.pen].passes[0].grain ? GRAIN_COVERAGE : 1);
   const widthPx = stroke.widthMm * PX_PER_MM;
   const line: LinePrimitive = { type: 'line', polylines: [values], widthPx, color, opacity, blend };
   const dashPx = getDashPx(stroke);
-  if (!dashPx || lastOffset === 0) return line;
-  // A gap below `spacingPx` would close up, so the whole pattern is stretched.
-  const stretch = Math.max(1, spacingPx / dashPx[1]);
+  if (!dashPx || points.length === POINT_STRIDE) return line;
+  const stretch = Math.max(1, MIN_DASH_GAP / pixelScale / dashPx[1]);
   return { ...line, dashPx: dashPx.map((length) => length * stretch), dashOffsetPx };
 }
 
@@ -43,8 +38,16 @@ export function getVisiblePrimitives(
   scale: SheetScale,
   pixelScale: number,
 ): Primitive[] {
-  if (element.kind === 'stroke' && element.widthMm * PX_PER_MM * pixelScale < 1) {
-    return [getCenterLine(element, 2 / pixelScale)];
-  }
-  return getElementPrimitives(element, scale);
+  if (element.kind !== 'stroke') return getElementPrimitives(element, scale);
+  const widthPx = element.widthMm * PX_PER_MM;
+  if (widthPx * pixelScale < 1) return [getCenterLine(element, pixelScale)];
+  const tolerancePx = OUTLINE_TOLERANCE / pixelScale;
+  return getElementPrimitives(element, scale).map((primitive) =>
+    primitive.type === 'fill'
+      ? {
+          ...primitive,
+          contours: primitive.contours.map((values) => thinPolyline(values, 2, tolerancePx)),
+        }
+      : primitive,
+  );
 }

@@ -102,7 +102,7 @@ export function decodePoints(text: string): Float32Array {
     const xCode = codes[offset++];
     const yCode = codes[offset++];
     const packedCode = codes[offset++];
-    let pressureCode = packedCode % PRESSURE_RADIX;
+    let pressureCode = packedCode & (PRESSURE_RADIX - 1);
     const timeCode = (packedCode - pressureCode) / PRESSURE_RADIX;
     if (pressureCode === PRESSURE_ESCAPE) pressureCode = codes[offset++];
 

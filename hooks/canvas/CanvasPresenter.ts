@@ -29,7 +29,8 @@ export class CanvasPresenter {
   lastStrokeSerial = 0;
   private readonly sceneBuilder: SceneBuilder;
   private readonly floatingImage = new FloatingImage();
-  private readonly unsubscribe: () => void;
+  private readonly unsubscribeFromChanges: () => void;
+  private readonly unsubscribeFromCommits: () => void;
   private frameRequest: number | null = null;
   private settleTimer: ReturnType<typeof setTimeout> | null = null;
   private hasPreview = false;
@@ -52,10 +53,14 @@ export class CanvasPresenter {
       },
       activeLayerId,
     );
-    this.unsubscribe = editor.subscribeToChanges((operations) => {
+    this.unsubscribeFromChanges = editor.subscribeToChanges((operations) => {
       this.sceneBuilder.applyEdit(operations);
       this.requestFrame();
     });
+    // The microtask runs once the tool that committed has also updated its preview.
+    this.unsubscribeFromCommits = editor.subscribeToCommits(() =>
+      queueMicrotask(() => this.presentRequestedFrame()),
+    );
   }
 
   setActiveLayer(layerId: string): void {
@@ -84,20 +89,25 @@ export class CanvasPresenter {
 
   requestFrame(): void {
     if (this.isDisposed) return;
-    this.frameRequest ??= requestAnimationFrame(() => {
-      this.frameRequest = null;
-      this.presentFrame();
-    });
+    this.frameRequest ??= requestAnimationFrame(() => this.presentRequestedFrame());
   }
 
   dispose(): void {
     this.isDisposed = true;
-    this.unsubscribe();
+    this.unsubscribeFromChanges();
+    this.unsubscribeFromCommits();
     if (this.frameRequest !== null) cancelAnimationFrame(this.frameRequest);
     this.sceneBuilder.dispose();
     this.floatingImage.clear();
     scheduleOnUI(showScene, this.state, null, Infinity);
     scheduleOnUI(showPreview, this.state, null);
+  }
+
+  private presentRequestedFrame(): void {
+    if (this.frameRequest === null || this.isDisposed) return;
+    cancelAnimationFrame(this.frameRequest);
+    this.frameRequest = null;
+    this.presentFrame();
   }
 
   private presentFrame(): void {

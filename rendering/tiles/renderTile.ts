@@ -1,4 +1,11 @@
-import { ClipOp, Skia, type SkImage, type SkSurface } from '@shopify/react-native-skia';
+import {
+  BlendMode,
+  ClipOp,
+  Skia,
+  type SkCanvas,
+  type SkImage,
+  type SkSurface,
+} from '@shopify/react-native-skia';
 
 import type { SheetEditor } from '@/core/document/SheetEditor';
 import { expandBounds, intersectBounds } from '@/core/geometry/bounds';
@@ -32,7 +39,14 @@ function needsMultiplier(plane: Plane, content: readonly LayerContent[]): boolea
   return content.some((layer) => layer.blend === 'multiply' || hasMultiplyInk(layer.elements));
 }
 
-/** Renders a tile, pausing after each element. Given a damaged tile, draws only its damage. */
+function copyImage(canvas: SkCanvas, image: SkImage): void {
+  const paint = Skia.Paint();
+  paint.setBlendMode(BlendMode.Src);
+  canvas.drawImage(image, 0, 0, paint);
+  paint.dispose();
+}
+
+/** Renders a tile, pausing after each batch of elements. Given a damaged tile, draws only its damage. */
 export function* renderTile(
   renderer: TileRenderer,
   plane: Plane,
@@ -61,9 +75,9 @@ export function* renderTile(
     const canvas = surface.getCanvas();
     // An abandoned pass leaves its groups open.
     canvas.restoreToCount(1);
-    canvas.clear(Skia.Color(backdrop));
     const base = isMultiplierPass ? previous?.multiplier : previous?.color;
-    if (damage && base) canvas.drawImage(base, 0, 0);
+    if (damage && base) copyImage(canvas, base);
+    else canvas.clear(Skia.Color(backdrop));
     canvas.save();
     canvas.scale(pixelScale, pixelScale);
     canvas.translate(-tileBounds.minX, -tileBounds.minY);
