@@ -1,16 +1,57 @@
+import { PNG } from 'pngjs';
+
+import { createElementEdit } from '@/core/document/operations';
+import { OPEN_PDF, RENDER_PDF } from '@/core/mediaWorker/pdfRequests';
+import {
+  CLOSE_VIDEO,
+  FINISH_VIDEO,
+  PATCH_VIDEO,
+  START_VIDEO,
+} from '@/core/mediaWorker/videoRequests';
+import { createDispatcher } from '@/media-worker/createDispatcher';
+import { createRoute } from '@/media-worker/Handler';
+import { createMediaWorker } from '@/services/mediaWorker/createMediaWorker';
 import { createExportJob, createLayerWith, createLine } from '@/testing/createExportFixture';
+import { createImageUnderlay, createLibraryFixture } from '@/testing/createLibraryFixture';
 import { createPdfSheet } from '@/testing/createPdfExport';
+import { createTestTimeline, createTimedLine } from '@/testing/createRecordingFixture';
+import { createRectangle, createTestFill } from '@/testing/createTestFill';
 import { createTestSheet } from '@/testing/createToolDriver';
-import { runWithPhoneGlobals } from '@/testing/phoneGlobals';
+import { createTestNote, createTestRoom, L_READINGS } from '@/testing/draftingFixtures';
+import { runAfterEntry, runWithPhoneGlobals } from '@/testing/phoneGlobals';
 import { readPdfText } from '@/testing/poppler';
+import { createTestInkResources } from '@/testing/skia';
 
 import { EXPORT_FORMATS } from './export/exportFormats';
+import { importImage } from './images/importImage';
+import { openPdfFile } from './pdfImport/openPdfFile';
+import { exportVideo } from './video/exportVideo';
 
-/** Runs `task` as the phone does after index.ts has installed its polyfill. */
-function runAfterEntry(task) {
-  return runWithPhoneGlobals(() => {
-    jest.isolateModules(() => jest.requireActual('@/utils/installTextDecoder'));
-    return task();
+const PNG_BYTES = new Uint8Array(PNG.sync.write(new PNG({ width: 4, height: 3 })));
+const ELEMENTS = [
+  createLine({ pen: 'pencil' }, [500, 500, 900, 500]),
+  createTestNote('Кухня', { id: 'cyrillic', order: 1 }),
+  createTestNote('厨房', { id: 'chinese', order: 2 }),
+  createTestRoom(L_READINGS, { order: 3 }),
+  createTestFill([createRectangle(0, 0, 300, 300)], { hatch: 'brick', order: 4 }),
+];
+
+/** The real client and protocol. Each reply is a request, its result and, optionally, its output. */
+function createWorker(replies) {
+  const routes = replies.map(([request, result, output]) =>
+    createRoute(request, async () => ({
+      async default(_, { writeOutput }) {
+        if (output) await writeOutput(output);
+        return result;
+      },
+    })),
+  );
+  return createMediaWorker({
+    addInput: async (url) => ({ url, remove: async () => {} }),
+    startPage(listener) {
+      listener.onLoad();
+      return { send: createDispatcher(routes, listener.onMessage), stop() {} };
+    },
   });
 }
 
@@ -28,9 +69,11 @@ it("cannot decode Latin-1 without the entry's polyfill", async () => {
 it.each(EXPORT_FORMATS)('loads and runs the $label exporter', async ({ loadExporter }) => {
   const sheet = createTestSheet({
     paper: { widthMm: 297, heightMm: 210 },
-    layers: [createLayerWith([createLine({}, [500, 500, 900, 500])])],
+    underlay: createImageUnderlay('asset'),
+    layers: [createLayerWith(ELEMENTS)],
   });
-  const job = createExportJob([sheet], { dpi: 30, pageOptions: { hasTitleBlock: true } });
+  const pageOptions = { hasTitleBlock: true };
+  const job = createExportJob([sheet], { dpi: 30, asset: PNG_BYTES, pageOptions });
   let byteCount = 0;
 
   await runAfterEntry(async () => {
@@ -55,4 +98,64 @@ it('copies a page of an imported PDF', async () => {
   });
 
   expect(readPdfText(pdf)).toContain('Ground floor');
+});
+
+it('imports an image', async () => {
+  const { files, fileContents, library } = await createLibraryFixture();
+  fileContents.set('picked', PNG_BYTES);
+  const imageDecoder = {
+    normalizeImage: async () => ({ bytes: PNG_BYTES, widthPx: 4, heightPx: 3 }),
+  };
+  const file = { uri: 'picked', type: 'image', name: 'Plan', byteCount: PNG_BYTES.length };
+
+  const actual = await runAfterEntry(() => importImage(file, { files, library, imageDecoder }));
+
+  expect(actual).toMatchObject({ widthPx: 4, heightPx: 3 });
+});
+
+describe('through the media worker', () => {
+  // The client's idle timer would keep Jest running.
+  beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+  afterEach(() => jest.useRealTimers());
+
+  it('opens a PDF and renders its page', async () => {
+    const { files } = await createLibraryFixture();
+    const pages = [{ paper: { widthMm: 297, heightMm: 210 }, label: 'A-101' }];
+    const mediaWorker = createWorker([
+      [OPEN_PDF, { status: 'ready', pages, isRewritten: false }],
+      [RENDER_PDF, null, PNG_BYTES],
+    ]);
+    const file = { uri: 'picked', name: 'Tender.pdf', byteCount: 1 };
+    const { signal } = new AbortController();
+
+    const actual = await runAfterEntry(async () => {
+      const pdf = await openPdfFile(file, { files, mediaWorker }, { password: '', signal });
+      return pdf.renderThumbnail(1, signal);
+    });
+
+    expect(actual).toEqual(PNG_BYTES);
+  });
+
+  it('exports a video', async () => {
+    const expected = Uint8Array.of(1, 2, 3);
+    const sheet = createTestSheet();
+    const edit = createElementEdit(sheet.layers[0].id, [], [createTimedLine(100)]);
+    const job = {
+      timeline: await createTestTimeline(sheet, [edit]),
+      speed: 16,
+      content: { resources: createTestInkResources() },
+      mediaWorker: createWorker([
+        [START_VIDEO, null],
+        [PATCH_VIDEO, null],
+        [FINISH_VIDEO, null, expected],
+        [CLOSE_VIDEO, null],
+      ]),
+      onProgress() {},
+    };
+    const append = jest.fn();
+
+    await runAfterEntry(() => exportVideo(job, append));
+
+    expect(append.mock.calls).toEqual([[expected]]);
+  });
 });

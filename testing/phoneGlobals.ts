@@ -22,7 +22,11 @@ const PHONE_GLOBALS = new Set([...HERMES_GLOBALS, ...REACT_NATIVE_AND_EXPO_GLOBA
 
 /** Methods that Node has and that not every supported Hermes does. */
 const MISSING_MEMBERS: [object, string[]][] = [
+  [Array, ['fromAsync']],
   [Array.prototype, ['toSorted']],
+  [ArrayBuffer.prototype, ['resize', 'transfer']],
+  // React Native's polyfill predates this method.
+  [AbortSignal.prototype, ['throwIfAborted']],
   [Object.getPrototypeOf(Uint8Array.prototype), ['toSorted', 'toReversed', 'with']],
   [Intl, ['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter']],
 ];
@@ -62,4 +66,12 @@ export async function runWithPhoneGlobals<Result>(task: () => Promise<Result>) {
   } finally {
     restorers.forEach((restore) => restore());
   }
+}
+
+/** Runs `task` as a phone does once index.ts has installed its polyfill. */
+export function runAfterEntry<Result>(task: () => Promise<Result>) {
+  return runWithPhoneGlobals(() => {
+    jest.isolateModules(() => jest.requireActual('@/utils/installTextDecoder'));
+    return task();
+  });
 }

@@ -1,7 +1,7 @@
 import { createMemoryFileStore } from '@/dev/fakes/createMemoryFileStore';
 import { createExportJob, createLayerWith, createLine } from '@/testing/createExportFixture';
 import { createTestSheet } from '@/testing/createToolDriver';
-import { runWithPhoneGlobals } from '@/testing/phoneGlobals';
+import { runAfterEntry } from '@/testing/phoneGlobals';
 
 import { EXPORT_FORMATS } from './exportFormats';
 import { writeExportFile } from './writeExportFile';
@@ -12,11 +12,7 @@ it.each(EXPORT_FORMATS)("writes a set as $label with only a phone's globals", as
   const job = createExportJob(sheets, { dpi: 72, pageOptions: { hasTitleBlock: true } });
   const files = createMemoryFileStore();
 
-  const { path } = await runWithPhoneGlobals(() => {
-    // As the production entry does.
-    jest.isolateModules(() => jest.requireActual('@/utils/installTextDecoder'));
-    return writeExportFile(format, job, files);
-  });
+  const { path } = await runAfterEntry(() => writeExportFile(format, job, files));
 
   const signature = String.fromCharCode(...(await files.read(path)).subarray(0, 2));
   expect(signature).toBe(format.isMultiPage ? '%P' : 'PK');
