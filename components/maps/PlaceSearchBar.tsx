@@ -109,6 +109,11 @@ const styles = StyleSheet.create({
     fontFamily: FONT_FAMILIES.regular,
     fontSize: FONT_SIZES.body,
   },
-  results: { flexGrow: 0, borderRadius: RADIUS.md, backgroundColor: COLORS.surface },
-  credit: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  results: {
+    flexGrow: 0,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.md,
+    backgroundColor: COLORS.surface,
+  },
+  credit: { paddingVertical: SPACING.sm },
 });
