@@ -74,7 +74,8 @@ function drawBlock(canvas: SkCanvas, project: Project, column: number, row: numb
   if (isAvenue[1]) fillArea(0, 0, 1, 0.1, COLORS.avenue);
   if (isRiver) {
     const bridgeWidth = isAvenue[0] ? 0.1 : 0;
-    return fillArea(bridgeWidth, 0.1, 1 - bridgeWidth, 0.9, COLORS.water);
+    // Overlaps the next block, so that no seam shows.
+    return fillArea(bridgeWidth, 0.1, 1.02 - bridgeWidth, 0.9, COLORS.water);
   }
   const isPark = getRandom() < 0.12;
   fillArea(0.1, 0.1, 0.9, 0.9, COLORS.casing);

@@ -1,4 +1,5 @@
 import {
+  Color,
   DoubleSide,
   Group,
   InstancedMesh,
@@ -12,6 +13,10 @@ import {
 } from 'three';
 
 import { assertTriangleCount } from '@/core/models/modelFiles';
+
+/** Lightens every color, so that a black surface still shows its form, and the ink drawn over it. */
+const WHITE_FRACTION = 0.15;
+const WHITE = new Color('white');
 
 export function getCornerCount({ index, attributes }: BufferGeometry): number {
   return index?.count ?? attributes.position?.count ?? 0;
@@ -32,7 +37,7 @@ function getWorldMatrices(mesh: Mesh): Matrix4[] {
 function createMatteMaterial(source: Material): Material {
   const { color, map, emissive, emissiveMap } = source as Partial<MeshStandardMaterial>;
   return new MeshLambertMaterial({
-    color: color ?? 'white',
+    color: color?.clone().lerp(WHITE, WHITE_FRACTION) ?? WHITE,
     // A texture in another file has no image.
     map: map?.image ? map : null,
     emissive: emissive ?? 'black',
