@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ScaleRequired } from '@/components/canvas/tools/ScaleRequired';
 import { ToolLabelContext } from '@/components/canvas/tools/ToolOptions';
 import { useActiveTool } from '@/components/canvas/tools/useActiveTool';
 import { FloatingBar } from '@/components/ui/FloatingBar';
 import { useControlsState } from '@/hooks/canvas/CanvasControls';
+import { useCanvasState } from '@/hooks/canvas/CanvasSession';
 import { useCanvasLayout } from '@/hooks/canvas/useCanvasLayout';
 
 import { GroupTools } from './GroupTools';
@@ -21,7 +23,8 @@ interface BottomBarsProps {
  */
 export function BottomBars({ isHidden, onHeightChange }: BottomBarsProps): ReactElement {
   const { form } = useCanvasLayout();
-  const { id, label, Component } = useActiveTool();
+  const { id, label, needsScale, Component } = useActiveTool();
+  const hasScale = useCanvasState((state) => state.sheet.scaleRatio !== null);
   const areOptionsVisible = useControlsState((state) => state.areOptionsVisible);
   return (
     <View
@@ -35,7 +38,7 @@ export function BottomBars({ isHidden, onHeightChange }: BottomBarsProps): React
       >
         {form !== 'tablet' && <GroupTools isRail={false} />}
         <ToolLabelContext value={label}>
-          <Component key={id} />
+          {needsScale && !hasScale ? <ScaleRequired /> : <Component key={id} />}
         </ToolLabelContext>
       </FloatingBar>
       {form !== 'tablet' && <ToolBar isVertical={false} />}

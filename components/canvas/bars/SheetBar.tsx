@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ScalePanel } from '@/components/canvas/scale/ScalePanel';
 import { AppText } from '@/components/ui/AppText';
@@ -17,16 +17,24 @@ import { useCanvasLayout } from '@/hooks/canvas/useCanvasLayout';
 
 import { SheetPager } from './SheetPager';
 
+/** On a narrower tablet, two names would both be cut to a few letters. */
+const MIN_WIDTH_WITH_PROJECT_NAME = 1000;
+
 function Breadcrumb(): ReactElement {
+  const { width } = useWindowDimensions();
   const { projectId } = useCanvasSession();
   const projectName = useLibraryState(({ projects }) => projects[projectId]?.name);
   const sheetName = useCanvasState(({ sheet }) => sheet.name);
   return (
     <>
-      <AppText variant="compactLabel" color="textMuted" numberOfLines={1} style={styles.name}>
-        {projectName}
-      </AppText>
-      <Icon name="chevron-right" size={18} color="textMuted" />
+      {width >= MIN_WIDTH_WITH_PROJECT_NAME && (
+        <>
+          <AppText variant="compactLabel" color="textMuted" numberOfLines={1} style={styles.name}>
+            {projectName}
+          </AppText>
+          <Icon name="chevron-right" size={18} color="textMuted" />
+        </>
+      )}
       <AppText role="heading" variant="compactLabel" numberOfLines={1} style={styles.name}>
         {sheetName}
       </AppText>
