@@ -52,11 +52,7 @@ export function CanvasScreen({ route }: StackScreenProps<RootStackParams, 'Canva
           style={styles.spinner}
         />
       ) : (
-        <EmptyState
-          icon="file-alert-outline"
-          title="Couldn't open this sheet"
-          message={openSheet.message}
-        >
+        <EmptyState icon="file-alert-outline" title="Sheet unavailable" message={openSheet.message}>
           <Button label="Try again" onPress={openSheet.retry} />
         </EmptyState>
       )}

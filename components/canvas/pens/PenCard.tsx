@@ -44,7 +44,7 @@ export function PenCard({ kind }: { kind: PenKind }): ReactElement {
       style={[styles.card, kind === pen && styles.selected]}
     >
       <View style={styles.sample}>
-        <PrimitivesPreview primitives={primitives} bounds={SAMPLE_BOUNDS} width={148} height={26} />
+        <PrimitivesPreview primitives={primitives} bounds={SAMPLE_BOUNDS} width={148} height={25} />
       </View>
       <AppText
         variant="caption"
@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
   },
   selected: { borderColor: COLORS.link },
   sample: { alignItems: 'center' },
-  label: { marginTop: -SPACING.xs, paddingHorizontal: SPACING.sm },
+  label: { marginTop: -SPACING.xs, paddingBottom: 2, paddingHorizontal: SPACING.sm },
   badge: { position: 'absolute', right: SPACING.xs, bottom: SPACING.xs },
 });
