@@ -1,7 +1,7 @@
 import { Canvas, Picture, type SkCanvas } from '@shopify/react-native-skia';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAnimatedReaction, useDerivedValue, type SharedValue } from 'react-native-reanimated';
+import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
 import {
   createLens,
@@ -9,6 +9,7 @@ import {
   type CameraPose,
   type Lens,
 } from '@/core/camera/projection';
+import { useFrameDisposal } from '@/hooks/app/useFrameDisposal';
 import { recordPicture } from '@/rendering/skiaGeometry';
 
 interface PoseCanvasProps {
@@ -27,13 +28,7 @@ export function PoseCanvas({ pose, draw }: PoseCanvasProps): ReactElement {
         draw(canvas, currentPose, createLens(size, TYPICAL_FOCAL_LENGTH_MM));
     });
   });
-  // An old frame outlives one more frame, for a reader on the JS thread.
-  useAnimatedReaction(
-    () => frame.get(),
-    (current, previous) => {
-      if (previous && previous !== current) requestAnimationFrame(() => previous.dispose());
-    },
-  );
+  useFrameDisposal(frame);
   const picture = useMemo(() => <Picture picture={frame} />, [frame]);
   return (
     <View

@@ -1,10 +1,11 @@
 import { Canvas, FilterMode, Image, MipmapMode, type SkImage } from '@shopify/react-native-skia';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { COLORS, RADIUS, SPACING } from '@/constants/theme';
+import { useFrameDisposal } from '@/hooks/app/useFrameDisposal';
 import type { Player } from '@/hooks/recording/Player';
 
 const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
@@ -20,13 +21,7 @@ export function PlaybackView({ player }: { player: Player }): ReactElement {
     void player.run((image) => frame.set(image), controller.signal);
     return () => controller.abort();
   }, [player, frame]);
-  // An old frame outlives one more frame, in which Skia may still draw it.
-  useAnimatedReaction(
-    () => frame.get(),
-    (current, previous) => {
-      if (previous && previous !== current) requestAnimationFrame(() => previous.dispose());
-    },
-  );
+  useFrameDisposal(frame);
 
   return (
     <View style={styles.panel}>

@@ -6,6 +6,7 @@ import { useAnimatedReaction, useDerivedValue, type DerivedValue } from 'react-n
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useApp, useSettings } from '@/hooks/app/useApp';
+import { useFrameDisposal } from '@/hooks/app/useFrameDisposal';
 import { drawFrame } from '@/rendering/frame/drawFrame';
 import { drawGuides } from '@/rendering/guides/drawGuides';
 import { recordPicture } from '@/rendering/skiaGeometry';
@@ -73,13 +74,7 @@ export function useCanvasSurface(layout: CanvasSurfaceLayout): CanvasSurfaceLogi
     });
   });
 
-  // An old frame holds on to its tiles. It outlives one more frame, for a reader on the JS thread.
-  useAnimatedReaction(
-    () => frame.get(),
-    (current, previous) => {
-      if (previous && previous !== current) requestAnimationFrame(() => previous.dispose());
-    },
-  );
+  useFrameDisposal(frame);
 
   const gesture = useMemo(
     () => createCanvasGesture(frameState, handleEvent),
