@@ -1,6 +1,6 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 
 import { NAVIGATION_THEME } from '@/components/app/libraryThemes';
 import { IncomingPdfListener } from '@/components/pdf/IncomingPdfListener';
@@ -12,7 +12,6 @@ import { PerspectiveFinderScreen } from './camera/PerspectiveFinderScreen';
 import { SketchWalkScreen } from './camera/SketchWalkScreen';
 import { DeleteAccountScreen } from './auth/DeleteAccountScreen';
 import { SignInScreen } from './auth/SignInScreen';
-import { CanvasScreen } from './canvas/CanvasScreen';
 import { ExportScreen } from './export/ExportScreen';
 import { MapPickerScreen } from './maps/MapPickerScreen';
 import { ModelViewScreen } from './models/ModelViewScreen';
@@ -30,6 +29,12 @@ import { UpgradeScreen } from './tiers/UpgradeScreen';
 import { WelcomeScreen } from './welcome/WelcomeScreen';
 
 const Stack = createStackNavigator<RootStackParams>();
+
+/** The canvas's tools and stencil artwork are evaluated when the first sheet opens. */
+function loadCanvasScreen(): ComponentType {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- getComponent is synchronous.
+  return require('./canvas/CanvasScreen').CanvasScreen;
+}
 
 export function RootNavigator(): ReactElement {
   const { hasSeenWelcome } = useApp().settingsStore.getState();
@@ -54,7 +59,11 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Templates" component={TemplatesScreen} />
         <Stack.Screen name="PdfManager" component={PdfManagerScreen} />
         {/* A stroke that starts at the edge of the screen must not leave the canvas. */}
-        <Stack.Screen name="Canvas" component={CanvasScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen
+          name="Canvas"
+          getComponent={loadCanvasScreen}
+          options={{ gestureEnabled: false }}
+        />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>

@@ -75,16 +75,20 @@ export function createInkResources(fontFiles: FontFiles): InkResources {
     registerFont(fontProvider, family, bytes);
     return family;
   });
+  let grainShaders: GrainShaders | undefined;
   return {
     fontFiles,
     fonts: { regular: createFont('regular'), bold: createFont('bold'), mono: createFont('mono') },
     fontProvider,
     fallbackFamilies,
-    grainShaders: {
-      fine: createGrainShader('fine'),
-      coarse: createGrainShader('coarse'),
-      dust: createGrainShader('dust'),
-      wash: createGrainShader('wash'),
+    // The textures are generated on first use, which keeps them out of the launch.
+    get grainShaders() {
+      return (grainShaders ??= {
+        fine: createGrainShader('fine'),
+        coarse: createGrainShader('coarse'),
+        dust: createGrainShader('dust'),
+        wash: createGrainShader('wash'),
+      });
     },
   };
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
@@ -14,8 +14,15 @@ interface PageGridProps {
   onTogglePage: (pageNumber: number) => void;
 }
 
-/** Mounts only the rows near the screen, so only their pages are decoded. */
-export function PageGrid({ pdf, selectedPages, onTogglePage }: PageGridProps): ReactElement {
+/**
+ * Mounts only the rows near the screen, so only their pages are decoded. It is memoized because its
+ * parent renders for each page that an import stores.
+ */
+export const PageGrid = memo(function PageGrid({
+  pdf,
+  selectedPages,
+  onTogglePage,
+}: PageGridProps): ReactElement {
   const [width, setWidth] = useState(0);
   const columnCount = Math.max(2, Math.floor(width / TARGET_CARD_WIDTH));
   const cardWidth = (width - 2 * SPACING.lg - (columnCount - 1) * SPACING.md) / columnCount;
@@ -43,7 +50,7 @@ export function PageGrid({ pdf, selectedPages, onTogglePage }: PageGridProps): R
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { flex: 1 },

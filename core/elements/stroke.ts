@@ -21,13 +21,17 @@ import { createElementSchema } from './schemas';
 /** An erased stroke leaves no piece that is smaller than this in both directions. */
 const MIN_PIECE_SIZE_PX = 0.25;
 
+function quantizeCoordinate(valuePx: number): number {
+  // Adding 0 turns -0 into 0.
+  return Math.round(valuePx * POINT_STEPS_PER_PX) / POINT_STEPS_PER_PX + 0;
+}
+
 /** Rounds to the stored precision, so that a saved stroke equals the one in memory. */
 function quantizePoints(values: ArrayLike<number>): Float32Array {
   const points = new Float32Array(values.length);
-  // Adding 0 turns -0 into 0.
   for (let index = 0; index < values.length; index += POINT_STRIDE) {
-    points[index] = Math.round(values[index] * POINT_STEPS_PER_PX) / POINT_STEPS_PER_PX + 0;
-    points[index + 1] = Math.round(values[index + 1] * POINT_STEPS_PER_PX) / POINT_STEPS_PER_PX + 0;
+    points[index] = quantizeCoordinate(values[index]);
+    points[index + 1] = quantizeCoordinate(values[index + 1]);
     points[index + 2] = Math.round(values[index + 2] * PRESSURE_STEPS) / PRESSURE_STEPS;
     points[index + 3] = Math.round(values[index + 3]);
   }
@@ -106,14 +110,14 @@ export const strokeDefinition: ElementDefinition<Stroke> = {
     })),
 
   transform(stroke, [a, b, c, d, e, f]) {
-    const values = Float64Array.from(stroke.points);
-    for (let index = 0; index < values.length; index += POINT_STRIDE) {
-      const x = values[index];
-      const y = values[index + 1];
-      values[index] = a * x + c * y + e;
-      values[index + 1] = b * x + d * y + f;
+    const points = stroke.points.slice();
+    for (let index = 0; index < points.length; index += POINT_STRIDE) {
+      const x = points[index];
+      const y = points[index + 1];
+      points[index] = quantizeCoordinate(a * x + c * y + e);
+      points[index + 1] = quantizeCoordinate(b * x + d * y + f);
     }
-    return { ...stroke, points: quantizePoints(values) };
+    return { ...stroke, points };
   },
 
   erase(stroke, { start, end, radius }) {

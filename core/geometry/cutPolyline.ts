@@ -1,6 +1,8 @@
 import type { Point } from '@/types/geometry';
 
+import { expandBounds, getPointBounds } from './bounds';
 import { getCapsuleInterval } from './capsule';
+import { getSegmentsWithin } from './segments';
 
 /**
  * Returns the pieces of a polyline farther than `radius` from the segment `start`–`end`, or null
@@ -15,6 +17,9 @@ export function cutPolyline(
   radius: number,
 ): number[][] | null {
   const lastOffset = values.length - stride;
+  const reach = expandBounds(getPointBounds([start, end]), radius);
+  if (lastOffset > 0 && getSegmentsWithin(values, stride, reach).length === 0) return null;
+
   const pieces: number[][] = [];
   let piece: number[] = [];
   let isCut = false;

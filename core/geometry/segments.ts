@@ -1,4 +1,4 @@
-import type { Point } from '@/types/geometry';
+import type { Bounds, Point } from '@/types/geometry';
 
 import { interpolatePoint } from './points';
 
@@ -17,4 +17,26 @@ export function getSegmentIntersection([a, b]: LineSegment, [c, d]: LineSegment)
 /** The segments between consecutive `points`. */
 export function getSegments(points: readonly Point[]): LineSegment[] {
   return points.slice(1).map((point, index) => [points[index], point]);
+}
+
+/** The segments whose boxes meet the bounds. `values` holds x and y at the start of every `stride` values. */
+export function getSegmentsWithin(
+  values: ArrayLike<number>,
+  stride: number,
+  { minX, minY, maxX, maxY }: Bounds,
+): LineSegment[] {
+  const segments: LineSegment[] = [];
+  for (let offset = stride; offset < values.length; offset += stride) {
+    const fromX = values[offset - stride];
+    const fromY = values[offset - stride + 1];
+    const x = values[offset];
+    const y = values[offset + 1];
+    if ((fromX < minX && x < minX) || (fromX > maxX && x > maxX)) continue;
+    if ((fromY < minY && y < minY) || (fromY > maxY && y > maxY)) continue;
+    segments.push([
+      { x: fromX, y: fromY },
+      { x, y },
+    ]);
+  }
+  return segments;
 }

@@ -3,7 +3,11 @@ import type { SheetEditor } from '@/core/document/SheetEditor';
 import { getElementDefinition } from '@/core/elements/elements';
 import { expandBounds, getPointBounds } from '@/core/geometry/bounds';
 import { getDistance } from '@/core/geometry/points';
-import { getSegmentIntersection, type LineSegment } from '@/core/geometry/segments';
+import {
+  getSegmentIntersection,
+  getSegmentsWithin,
+  type LineSegment,
+} from '@/core/geometry/segments';
 import type { SheetElement } from '@/types/elements';
 import type { Bounds, SheetPoint } from '@/types/geometry';
 
@@ -19,28 +23,6 @@ function findNearbyElements(editor: SheetEditor, bounds: Bounds): SheetElement[]
     .flatMap((layer) => editor.findElements(layer.id, bounds).slice(-MAX_ELEMENT_COUNT))
     .slice(-MAX_ELEMENT_COUNT)
     .reverse();
-}
-
-/** `values` holds x and y at the start of every `stride` values. */
-function getSegmentsWithin(
-  values: ArrayLike<number>,
-  stride: number,
-  { minX, minY, maxX, maxY }: Bounds,
-): LineSegment[] {
-  const segments: LineSegment[] = [];
-  for (let offset = stride; offset < values.length; offset += stride) {
-    const fromX = values[offset - stride];
-    const fromY = values[offset - stride + 1];
-    const x = values[offset];
-    const y = values[offset + 1];
-    if ((fromX < minX && x < minX) || (fromX > maxX && x > maxX)) continue;
-    if ((fromY < minY && y < minY) || (fromY > maxY && y > maxY)) continue;
-    segments.push([
-      { x: fromX, y: fromY },
-      { x, y },
-    ]);
-  }
-  return segments;
 }
 
 function getElementSegments(element: SheetElement, bounds: Bounds): LineSegment[] {

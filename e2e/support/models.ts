@@ -18,7 +18,7 @@ export function createTextFile(name: string, text: string) {
 }
 
 /** Each box is its minimum and its maximum corner, with z up. */
-function createObjFile(name: string, boxes: number[][]) {
+export function createObjFile(name: string, boxes: number[][]) {
   const lines = boxes.flatMap(([x0, y0, z0, x1, y1, z1]) => [
     ...[z0, z1].flatMap((z) =>
       [`${x0} ${y0}`, `${x1} ${y0}`, `${x1} ${y1}`, `${x0} ${y1}`].map((xy) => `v ${xy} ${z}`),

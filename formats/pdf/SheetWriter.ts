@@ -16,6 +16,9 @@ import type { OptionalContent } from './OptionalContent';
 import type { PdfResources } from './PdfResources';
 import { writePrimitive } from './writePrimitive';
 
+/** Each report renders the Export screen. */
+const ELEMENTS_PER_PROGRESS_REPORT = 250;
+
 /** Turns the sheets of one document into forms in sheet pixels. */
 export class SheetWriter {
   /** By asset id, so that sheets over one image share it. */
@@ -28,14 +31,28 @@ export class SheetWriter {
   ) {}
 
   /** Returns a form of the visible underlay and layers within `bounds`, without a PDF page. */
-  async writeSheet(sheet: Sheet, bounds: Bounds): Promise<PDFRef> {
+  async writeSheet(
+    sheet: Sheet,
+    bounds: Bounds,
+    onProgress: (fraction: number) => void,
+  ): Promise<PDFRef> {
     const form = new FormWriter(this.resources.context);
+    const layers = sheet.layers.filter((layer) => layer.visible && layer.elements.length > 0);
+    const elementCount = layers.flatMap((layer) => layer.elements.flat()).length;
+    let visitedCount = 0;
+    const onElement = (): void => {
+      if (++visitedCount % ELEMENTS_PER_PROGRESS_REPORT === 0)
+        onProgress(visitedCount / elementCount);
+    };
+
     if (sheet.underlay?.visible && !isPdfSheet(sheet)) {
       form.paintObject(await this.writeUnderlay(sheet.underlay, bounds), {});
     }
-    for (const layer of sheet.layers) {
-      if (!layer.visible || layer.elements.length === 0) continue;
-      const ref = await runInSlices(this.writeLayer(sheet, layer, bounds), this.job.signal);
+    for (const layer of layers) {
+      const ref = await runInSlices(
+        this.writeLayer(sheet, layer, bounds, onElement),
+        this.job.signal,
+      );
       const state = this.resources.getGraphicsState(layer.opacity / 100, layer.blend);
       form.paintObject(ref, { state });
     }
@@ -55,10 +72,16 @@ export class SheetWriter {
     return form.finish(bounds, { OC: this.optionalContent.getGroup('Underlay') });
   }
 
-  private *writeLayer(sheet: Sheet, layer: Layer, bounds: Bounds): Generator<void, PDFRef> {
+  private *writeLayer(
+    sheet: Sheet,
+    layer: Layer,
+    bounds: Bounds,
+    onElement: () => void,
+  ): Generator<void, PDFRef> {
     const form = new FormWriter(this.resources.context);
     const elements = layer.elements.flat();
     for (const element of elements) {
+      onElement();
       if (!doBoundsIntersect(getElementBounds(element, sheet), bounds)) continue;
       for (const primitive of getElementPrimitives(element, sheet)) {
         writePrimitive(form, primitive, this.resources);

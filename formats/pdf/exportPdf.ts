@@ -41,14 +41,12 @@ export const exportPdf: Exporter = async (job, append) => {
     throwIfAborted(job.signal);
     const sheet = await job.content.loadSheet(layout.source.sheetId);
     const sheetPage = (await originalPages.addPage(layout)) ?? createPage(document, layout);
-    paintPage(
-      sheetPage,
-      layout,
-      await sheetWriter.writeSheet(sheet, layout.sheetBounds),
-      resources,
-    );
+    const reportProgress = (fraction: number): void =>
+      job.onProgress((index + fraction) / job.pages.length);
+    const sheetRef = await sheetWriter.writeSheet(sheet, layout.sheetBounds, reportProgress);
+    paintPage(sheetPage, layout, sheetRef, resources);
     addMeasureViewport(sheetPage, layout);
-    job.onProgress((index + 1) / job.pages.length);
+    reportProgress(1);
   }
 
   await resources.embedFonts();

@@ -8,7 +8,7 @@ import { writeText } from './writeText';
 
 /** Paths are written in whole steps of 5 µm: integers format faster than fractions, and are shorter. */
 const STEPS_PER_PX = 20;
-const SCALE_TO_STEPS = `${formatNumbers([1 / STEPS_PER_PX, 0, 0, 1 / STEPS_PER_PX, 0, 0])} cm`;
+const SCALE_TO_STEPS = formatNumbers([1 / STEPS_PER_PX, 0, 0, 1 / STEPS_PER_PX]);
 
 const LINE_CAPS = { butt: 0, round: 1 } as const;
 const ROUND_JOIN = 1;
@@ -22,12 +22,15 @@ function formatLengths(lengthsPx: readonly number[]): string {
   return formatNumbers(lengthsPx.map((lengthPx) => lengthPx * STEPS_PER_PX));
 }
 
+/** Coordinates count from the path's start, since compressing their digits is most of an export's time. */
 function formatPath(polylines: readonly Coordinates[], isClosed: boolean): string {
-  const operators: string[] = [SCALE_TO_STEPS];
+  const originX = Math.round(polylines[0]?.[0] ?? 0);
+  const originY = Math.round(polylines[0]?.[1] ?? 0);
+  const operators = [`${SCALE_TO_STEPS} ${originX} ${originY} cm`];
   for (const values of polylines) {
     for (let index = 0; index < values.length; index += 2) {
-      const x = Math.round(values[index] * STEPS_PER_PX);
-      const y = Math.round(values[index + 1] * STEPS_PER_PX);
+      const x = Math.round((values[index] - originX) * STEPS_PER_PX);
+      const y = Math.round((values[index + 1] - originY) * STEPS_PER_PX);
       operators.push(`${x} ${y} ${index === 0 ? 'm' : 'l'}`);
     }
     if (isClosed) operators.push('h');

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { createPdfSheets } from '@/core/pdf/pdfSheets';
 import type { PdfFile } from '@/formats/pdfImport/openPdfFile';
@@ -44,6 +44,16 @@ export function usePdfImport(
   const isAllSelected = selectedPages.size === allPages.length;
 
   useEffect(() => () => controllerRef.current?.abort(), []);
+
+  const togglePage = useCallback(
+    (pageNumber: number) =>
+      setSelectedPages((previous) => {
+        const pages = new Set(previous);
+        if (!pages.delete(pageNumber)) pages.add(pageNumber);
+        return pages;
+      }),
+    [],
+  );
 
   function showSheets(targetId: string, sheets: readonly Sheet[]): void {
     const params = { projectId: targetId };
@@ -109,11 +119,6 @@ export function usePdfImport(
     importPages,
     cancelImport: () => controllerRef.current?.abort(),
     toggleAllPages: () => setSelectedPages(new Set(isAllSelected ? [] : allPages)),
-    togglePage: (pageNumber) =>
-      setSelectedPages((previous) => {
-        const pages = new Set(previous);
-        if (!pages.delete(pageNumber)) pages.add(pageNumber);
-        return pages;
-      }),
+    togglePage,
   };
 }

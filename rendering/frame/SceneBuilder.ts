@@ -5,7 +5,7 @@ import type { SheetEditor } from '@/core/document/SheetEditor';
 import { getPaperBounds } from '@/core/document/sheetBounds';
 import { expandBounds } from '@/core/geometry/bounds';
 import type { InkResources } from '@/rendering/InkResources';
-import type { LayerAppearance } from '@/rendering/saveLayerGroup';
+import { saveLayerGroup, type LayerAppearance } from '@/rendering/saveLayerGroup';
 import { recordPicture } from '@/rendering/skiaGeometry';
 import { getInkTileSpan, getLevel } from '@/rendering/tiles/InkTile';
 import { InkTiles } from '@/rendering/tiles/InkTiles';
@@ -119,6 +119,16 @@ export class SceneBuilder {
   drawUnderlay(canvas: SkCanvas, view: SheetView): void {
     const { underlay } = this.options.editor.sheet;
     if (underlay?.visible) this.underlay?.cache.draw(canvas, underlay, view);
+  }
+
+  /** Draws the visible layers from the tiles on hand. */
+  drawInkTiles(canvas: SkCanvas): void {
+    const { inkTiles, planes, addresses } = this;
+    inkTiles.draw(canvas, planes.below, addresses);
+    saveLayerGroup(canvas, planes.activeAppearance, true);
+    inkTiles.draw(canvas, planes.active, addresses);
+    canvas.restore();
+    inkTiles.draw(canvas, planes.above, addresses);
   }
 
   /** Works until `deadlineMs`. `scene` is null when the last one is still the one to show. */

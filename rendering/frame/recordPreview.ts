@@ -18,6 +18,9 @@ import { drawReadout } from './drawReadout';
 import type { FloatingImage } from './FloatingImage';
 import type { SceneBuilder } from './SceneBuilder';
 
+/** More elements than this would cost a frame at each move, and none of them could be aimed at. */
+const MAX_SHARP_ELEMENT_COUNT = 150;
+
 /** A tool's preview, in sheet coordinates. The receiver disposes of the pictures. */
 export interface PreviewPictures {
   readonly ink: SkPicture;
@@ -44,6 +47,8 @@ function drawSharpSheet(canvas: SkCanvas, view: SheetView, options: PreviewOptio
   const layers = sheet.layers
     .filter((layer) => layer.visible)
     .map((layer) => ({ ...layer, elements: editor.findElements(layer.id, view.bounds) }));
+  const elementCount = layers.reduce((sum, layer) => sum + layer.elements.length, 0);
+  if (elementCount > MAX_SHARP_ELEMENT_COUNT) return sceneBuilder.drawInkTiles(canvas);
   Array.from(drawLayers(canvas, layers, { resources, scale: sheet, pixelScale: view.pixelScale }));
 }
 
