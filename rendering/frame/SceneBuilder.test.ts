@@ -124,3 +124,11 @@ it('pans a sheet of 10,000 strokes without reading any of them again', () => {
   for (let x = 3000; x >= 0; x -= 100) panTo(x);
   expect(findElements).not.toHaveBeenCalled();
 });
+
+it('draws the same ink from its tiles as from its scene', async () => {
+  const layers = [{}, { opacity: 50 }, {}].map((properties) => createInkedLayer(properties));
+  const { builder, scene } = openSheet(layers, 1);
+  const actual = await renderPixels(SIZE, SIZE, (canvas) => builder.drawInkTiles(canvas));
+  const expected = await renderScene(scene);
+  expect(Buffer.compare(actual.bytes, expected.bytes)).toBe(0);
+});
