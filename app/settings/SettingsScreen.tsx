@@ -59,7 +59,7 @@ export function SettingsScreen(): ReactElement {
         <View>
           <SwitchRow
             label="Left-handed layout"
-            description="Mirrors the tool rail and panels on a tablet"
+            description="Mirrors the side controls and panels"
             value={settings.isLeftHanded}
             onChange={(isLeftHanded) => settingsStore.setState({ isLeftHanded })}
           />

@@ -9,7 +9,7 @@ import { COLORS, FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/theme';
 import { useApp, useLibraryState } from '@/hooks/app/useApp';
 
 /** Leaves each screen's header usable. */
-const BANNER_TOP = 64;
+const BANNER_TOP = 76;
 
 /** Stays above every screen until the unsaved work is stored. */
 export function SaveErrorBanner(): ReactElement | null {

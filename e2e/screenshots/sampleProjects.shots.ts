@@ -1,7 +1,7 @@
 import { closePanel, openLayers, selectTool, waitForCanvas } from '../support/canvas';
 import { openExport } from '../support/export';
 import { test } from '../support/fixtures';
-import { continueOffline, tapButton } from '../support/projects';
+import { continueOffline, getButton, tapButton } from '../support/projects';
 import { saveScreenshots } from '../support/screenshots';
 
 const VIEWPORTS = {
@@ -15,7 +15,12 @@ for (const size of ['phone', 'tablet'] as const) {
     await page.setViewportSize(VIEWPORTS[size]);
     await openApp({ tier: 'pro', hasSampleProjects: true });
     await continueOffline(page);
+    await page.getByRole('img', { name: 'Preview of South elevation' }).waitFor();
+    await saveScreenshots(page, 'sample-projects', [size]);
     await tapButton(page, 'Open Orchard House');
+    await getButton(page, 'Open South elevation')
+      .getByRole('img', { name: /^Preview of/ })
+      .waitFor();
     await saveScreenshots(page, 'sample-project', [size]);
     await tapButton(page, 'Open Ground floor');
     await tapButton(page, 'Dismiss hints');
