@@ -1,3 +1,5 @@
+'worklet';
+
 /**
  * Returns x and y of the points that a polyline needs to stay within `tolerance` of `values`, which
  * holds them at the start of every `stride` values. Both ends are kept.

@@ -3,6 +3,7 @@
 import { Skia, type SkCanvas, type SkPathBuilder } from '@shopify/react-native-skia';
 
 import { POINT_STRIDE } from '@/constants/sheet';
+import { thinPolyline } from '@/core/geometry/thinPolyline';
 import { RUN_SEGMENT_COUNT } from '@/core/pens/outline';
 import { createPassPrimitive, getPassPolylines, getRunPolylines } from '@/core/pens/passes';
 import { PENS, type PenPass } from '@/core/pens/pens';
@@ -15,6 +16,9 @@ import {
 import { drawPathPrimitive } from '@/rendering/drawPath';
 import type { GrainShaders } from '@/rendering/InkResources';
 import { addPolylines } from '@/rendering/skiaGeometry';
+
+/** In screen points. Every frame fills the finished runs again, at a cost per vertex. */
+const FINISHED_RUN_TOLERANCE = 0.06;
 
 /** A stroke that the UI thread draws until the tiles include it. */
 export interface LiveStroke {
@@ -59,8 +63,14 @@ export function extendLiveStroke(stroke: LiveStroke, sample: PointerSample): voi
   appendSample(input, sample);
   while (input.values.length / POINT_STRIDE > stroke.tailIndex + RUN_SEGMENT_COUNT + 1) {
     const ends = { hasStart: stroke.tailIndex === 0, hasEnd: false };
-    getRunPolylines(input.style, input.values, stroke.tailIndex, ends).forEach((polylines, index) =>
-      addRun(finishedRuns[index], passes[index], polylines, ends.hasStart),
+    getRunPolylines(input.style, input.values, stroke.tailIndex, ends).forEach(
+      (polylines, index) => {
+        const thinned = polylines.map((values) =>
+          thinPolyline(values, 2, FINISHED_RUN_TOLERANCE / input.zoom),
+        );
+        const isBody = passes[index].shape === 'body';
+        addRun(finishedRuns[index], passes[index], isBody ? thinned : polylines, ends.hasStart);
+      },
     );
     stroke.tailIndex += RUN_SEGMENT_COUNT;
   }
