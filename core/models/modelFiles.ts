@@ -1,7 +1,8 @@
 import type { ModelFormat } from '@/types/models';
 import { UserFacingError } from '@/utils/UserFacingError';
 
-const MAX_BYTE_COUNT = 100 * 1024 ** 2;
+import { detectModelFormat } from './detectModelFormat';
+
 const MAX_TRIANGLE_COUNT = 2_000_000;
 
 const FORMATS: readonly ModelFormat[] = ['glb', 'gltf', 'obj', 'stl', 'dae'];
@@ -19,21 +20,26 @@ const EXPORT_ADVICE = new Map([
   ['3dm', "Rhino files can't be opened. In Rhino, choose File > Export and save as GLB or OBJ."],
 ]);
 
-/** Throws a UserFacingError that says what to export instead. */
-export function getModelFormat(fileName: string): ModelFormat {
-  const extension = fileName.slice(fileName.lastIndexOf('.') + 1).toLowerCase();
-  const format = FORMATS.find((candidate) => candidate === extension);
+/** Starts with a letter or is "3dm", so that "House v1.2" has none. */
+const EXTENSION_PATTERN = /\.(3?[a-z][a-z\d]{1,3})$/i;
+
+/**
+ * Reads the file only when its name has no extension. Rejects with a UserFacingError that says what
+ * to export instead.
+ */
+export async function getModelFormat(
+  fileName: string,
+  readBytes: () => Promise<Uint8Array>,
+): Promise<ModelFormat> {
+  const extension = EXTENSION_PATTERN.exec(fileName)?.[1].toLowerCase() ?? '';
+  const format = extension
+    ? FORMATS.find((candidate) => candidate === extension)
+    : detectModelFormat(await readBytes());
   if (format) return format;
   throw new UserFacingError(
     EXPORT_ADVICE.get(extension) ??
       "This type of file can't be opened. Export the model as GLB, glTF, OBJ, STL or DAE.",
   );
-}
-
-export function assertModelByteCount(byteCount: number): void {
-  if (byteCount <= MAX_BYTE_COUNT) return;
-  const megabyteCount = Math.ceil(byteCount / 1024 ** 2);
-  throw new UserFacingError(`This model is ${megabyteCount} MB. The limit is 100 MB.`);
 }
 
 export function assertTriangleCount(triangleCount: number): void {

@@ -1,10 +1,11 @@
+import { assertFileByteCount } from '@/core/files/assertFileByteCount';
 import {
   OPEN_MODEL,
   RENDER_MODEL,
   type ModelInfo,
   type RenderOptions,
 } from '@/core/mediaWorker/modelRequests';
-import { assertModelByteCount, getModelFormat } from '@/core/models/modelFiles';
+import { getModelFormat } from '@/core/models/modelFiles';
 import type { AssetAccess } from '@/formats/images/imageUnderlaySource';
 import type { MediaWorker } from '@/services/mediaWorker/MediaWorker';
 import type { ModelFormat, ModelSource } from '@/types/models';
@@ -30,9 +31,8 @@ async function locateFile(
 ): Promise<{ uri: string; format: ModelFormat }> {
   if ('file' in source) {
     const { uri, name, byteCount } = source.file;
-    const format = getModelFormat(name);
-    if (byteCount !== null) assertModelByteCount(byteCount);
-    return { uri, format };
+    assertFileByteCount('model', byteCount);
+    return { uri, format: await getModelFormat(name, () => files.readUri(uri)) };
   }
   const path = library.getAssetPath(source.saved.assetId);
   if (!(await files.exists(path))) {

@@ -1,7 +1,7 @@
 import { Box3, Vector3 } from 'three';
 
+import { assertFileByteCount } from '@/core/files/assertFileByteCount';
 import type { ModelInfo, ModelParams } from '@/core/mediaWorker/modelRequests';
-import { assertModelByteCount } from '@/core/models/modelFiles';
 import { readInput } from '@/media-worker/readInput';
 import { UserFacingError } from '@/utils/UserFacingError';
 
@@ -24,7 +24,7 @@ export async function loadModel({ url, format }: ModelParams): Promise<LoadedMod
   current = null;
 
   const bytes = await readInput(url);
-  assertModelByteCount(bytes.length);
+  assertFileByteCount('model', bytes.length);
   const { root, declaredUnits } = await parseModel(bytes.buffer, format);
   const { surfaces, triangleCount } = collectSurfaces(root);
   surfaces.updateMatrixWorld(true);
