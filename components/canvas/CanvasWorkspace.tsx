@@ -26,12 +26,13 @@ function OpenPanel(): ReactElement | null {
 }
 
 function WorkspaceContent(): ReactElement {
-  const { form, handSide, margins, barInsets, scaleBarPosition } = useCanvasLayout();
+  const { form, handSide, areBarsStacked, margins, barInsets, scaleBarPosition } =
+    useCanvasLayout();
   const { insets, isBesidePanel } = useBarFrame();
   const [bottomBarsHeight, setBottomBarsHeight] = useState(0);
   const barsTop = margins.bottom + bottomBarsHeight;
-  // On an upright phone the bars span the screen, and their height depends on the tool.
-  const scaleBarBottom = form === 'portrait' ? barsTop + SPACING.md : scaleBarPosition.bottom;
+  // Stacked bars leave no room beside them, and their height depends on the tool.
+  const scaleBarBottom = areBarsStacked ? barsTop + SPACING.md : scaleBarPosition.bottom;
   useSnackbarClearance(barsTop);
 
   return (

@@ -100,6 +100,7 @@ export function Panel({ title, header, actions, scrollRef, children }: PanelProp
       <Animated.ScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
+        style={!isSheet && styles.dockedScroll}
         contentContainerStyle={styles.body}
       >
         {children}
@@ -111,6 +112,7 @@ export function Panel({ title, header, actions, scrollRef, children }: PanelProp
 const styles = StyleSheet.create({
   panel: { ...FLOATING_SHADOW, position: 'absolute', backgroundColor: COLORS.surface },
   docked: { width: DOCKED_WIDTH, paddingTop: SPACING.sm, borderRadius: RADIUS.lg },
+  dockedScroll: { borderBottomLeftRadius: RADIUS.lg, borderBottomRightRadius: RADIUS.lg },
   sheet: {
     left: 0,
     right: 0,

@@ -14,12 +14,17 @@ export const BAR_PITCH = TOUCH_TARGET_SIZE + 2 * SPACING.xs + SPACING.sm;
 /** Below this width, eight buttons need the side margins. */
 const MIN_WIDTH_WITH_MARGINS = 376;
 
+/** Between the margins: the tool bar, and the narrowest options row that holds its controls. */
+const MIN_SIDE_BY_SIDE_WIDTH = 716;
+
 export interface CanvasLayout {
   /** "portrait" and "landscape" are a phone's. */
   readonly form: 'portrait' | 'landscape' | 'tablet';
   /** The side of the drawing hand, which docked panels take. The tool rail takes the other. */
   readonly handSide: 'left' | 'right';
   readonly isNarrow: boolean;
+  /** Whether a phone's tool options are above its tool bar, and not beside it. */
+  readonly areBarsStacked: boolean;
   /** From the screen's edges to the bars, safe area included. */
   readonly margins: EdgeInsets;
   /** The area that the bars cover. */
@@ -45,11 +50,15 @@ export function useCanvasLayout(): CanvasLayout {
       left: safeArea.left + horizontal,
     };
     const railWidth = isTablet ? BAR_PITCH : 0;
-    const bottom = margins.bottom + (form === 'portrait' ? 2 : 1) * BAR_PITCH;
+    const areBarsStacked =
+      form === 'portrait' ||
+      (form === 'landscape' && width - margins.left - margins.right < MIN_SIDE_BY_SIDE_WIDTH);
+    const bottom = margins.bottom + (areBarsStacked ? 2 : 1) * BAR_PITCH;
     return {
       form,
       handSide: isLeftHanded ? 'left' : 'right',
       isNarrow,
+      areBarsStacked,
       margins,
       barInsets: {
         top: margins.top + BAR_PITCH,

@@ -22,14 +22,18 @@ interface BottomBarsProps {
  * in the tree in every layout, so turning the device or hiding the options loses none of its state.
  */
 export function BottomBars({ isHidden, onHeightChange }: BottomBarsProps): ReactElement {
-  const { form } = useCanvasLayout();
+  const { form, areBarsStacked } = useCanvasLayout();
   const { id, label, needsScale, Component } = useActiveTool();
   const hasScale = useCanvasState((state) => state.sheet.scaleRatio !== null);
   const areOptionsVisible = useControlsState((state) => state.areOptionsVisible);
   return (
     <View
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
-      style={[styles.bars, form === 'landscape' && styles.sideBySide, isHidden && styles.hidden]}
+      style={[
+        styles.bars,
+        form === 'landscape' && !areBarsStacked && styles.sideBySide,
+        isHidden && styles.hidden,
+      ]}
     >
       <FloatingBar
         role="toolbar"
