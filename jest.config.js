@@ -66,6 +66,7 @@ module.exports = {
       testEnvironment: 'node',
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
       transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+      setupFiles: ['<rootDir>/testing/server/disableKeepAlive.ts'],
       testRegex: SERVER_TEST_PATTERN,
       testPathIgnorePatterns: ['/node_modules/'],
     },
