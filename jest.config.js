@@ -23,6 +23,8 @@ const ES_MODULE_PACKAGES = [
 const SERVER_TEST_PATTERN = '\\.server\\.test\\.ts$';
 
 const common = {
+  // Looking up a global in Jest's sandbox is slow enough to dominate a loop over pixels.
+  sandboxInjectedGlobals: ['Math'],
   testPathIgnorePatterns: ['/node_modules/', SERVER_TEST_PATTERN],
   moduleNameMapper: {
     '\\.html$': '<rootDir>/testing/htmlAsset.js',
