@@ -9,7 +9,7 @@ import { CorruptRecordError, NewerVersionError } from './recordText';
 
 export type RecordKind = 'project' | AccountRecordKind;
 
-const RECORD_KINDS: readonly RecordKind[] = ['project', ...ACCOUNT_RECORD_KINDS];
+export const RECORD_KINDS: readonly RecordKind[] = ['project', ...ACCOUNT_RECORD_KINDS];
 
 export interface RecordAddress {
   readonly kind: RecordKind;

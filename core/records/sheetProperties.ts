@@ -19,8 +19,10 @@ export const opacitySchema = Joi.number().integer().min(0).max(100);
 
 export const unitsSchema = Joi.valid('mm', 'cm', 'm', 'in', 'ft');
 
+export const UNDERLAY_TYPES = ['image', 'photo', 'pdfPage', 'map', 'model3d', 'template'];
+
 const UNDERLAY_KEYS: Record<keyof Underlay, Joi.Schema> = {
-  type: Joi.valid('image', 'photo', 'pdfPage', 'map', 'model3d', 'template'),
+  type: Joi.valid(...UNDERLAY_TYPES),
   name: Joi.string().allow(''),
   assetId: hashSchema,
   pdfPage: Joi.number().integer().min(1).optional(),

@@ -14,7 +14,7 @@ function encodeDocument(collection: Collection, document: DocumentData): Documen
   return { ...document, value };
 }
 
-function decodeDocument<Name extends Collection>(
+export function decodeDocument<Name extends Collection>(
   collection: Name,
   data: DocumentData,
 ): Documents[Name] {
