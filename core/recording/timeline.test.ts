@@ -52,3 +52,8 @@ it('conceals a layer that was hidden when it was deleted', async () => {
   const operations = [createEdit([], [first]), createLayerUpdate(layer, { visible: false })];
   expect(await createTestTimeline(sheet, operations, createTestSheet())).toBeNull();
 });
+
+it('holds the finished drawing for a quarter of a short playback', async () => {
+  const { steps, durationMs } = await createTestTimeline(sheet, [createEdit([], [first])]);
+  expect([steps[0].endMs, durationMs]).toEqual([1500, 2000]);
+});

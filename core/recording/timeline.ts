@@ -13,8 +13,8 @@ import { getStrokeDurationMs } from './strokeProgress';
 /** Keeps the first frame free of edits, and two edits from sharing a frame. */
 const MIN_PAUSE_MS = 50;
 const MAX_PAUSE_MS = 500;
-/** How long the finished drawing stays. */
-const END_HOLD_MS = 1000;
+/** The finished drawing stays this long, but for at most a quarter of a short playback. */
+const MAX_END_HOLD_MS = 1000;
 
 export interface LayerStroke {
   readonly layerId: string;
@@ -85,5 +85,6 @@ export function* createTimeline(
   const editedBounds = uniteAllBounds(steps.map((step) => step.changedBounds));
   if (!editedBounds) return null;
   const bounds = uniteAllBounds([editedBounds, getContentBounds(startSheet)]) ?? editedBounds;
-  return { startSheet, steps, durationMs: endMs + END_HOLD_MS, bounds };
+  const durationMs = endMs + Math.min(MAX_END_HOLD_MS, endMs / 3);
+  return { startSheet, steps, durationMs, bounds };
 }

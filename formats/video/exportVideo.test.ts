@@ -23,7 +23,7 @@ it('sends only the frames that change', async () => {
   await exportVideo(job, jest.fn());
   const patches = requests.filter(({ type }) => type === 'patchVideo');
   expect(patches.map(({ frameIndex }) => frameIndex)).toEqual([0, 3, 4, 5, 6, 7, 8, 9]);
-  expect(requests.at(-2)).toMatchObject({ type: 'finishVideo', frameCount: 15 });
+  expect(requests.at(-2)).toMatchObject({ type: 'finishVideo', frameCount: 12 });
 });
 
 it('releases the encoder when it is cancelled', async () => {
