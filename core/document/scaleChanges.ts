@@ -1,6 +1,6 @@
 import { POINT_STRIDE, PX_PER_MM } from '@/constants/sheet';
 import { getElementPrimitives, rescaleElement } from '@/core/elements/elements';
-import { getCoordinateBounds, uniteBounds } from '@/core/geometry/bounds';
+import { getCoordinateBounds, getLongSide, uniteBounds } from '@/core/geometry/bounds';
 import { transformPoint } from '@/core/geometry/matrix';
 import { transformPerspectiveGuide } from '@/core/guides/perspectiveGuide';
 import { getPxPerUnit } from '@/core/units/scale';
@@ -61,10 +61,6 @@ export function reinterpretScale(
 function getResizeMatrix({ paper }: Sheet, factor: number): Matrix {
   const { maxX, maxY } = paper ? getPaperBounds(paper) : { maxX: 0, maxY: 0 };
   return [factor, 0, 0, factor, (maxX / 2) * (1 - factor), (maxY / 2) * (1 - factor)];
-}
-
-function getLongSide({ minX, minY, maxX, maxY }: Bounds): number {
-  return Math.max(maxX - minX, maxY - minY);
 }
 
 /** Stroke points are 32-bit floats on a fixed grid, so an extreme resize would destroy them. */

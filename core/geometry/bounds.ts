@@ -76,3 +76,7 @@ export function intersectBounds(first: Bounds, second: Bounds): Bounds {
     maxY: Math.min(first.maxY, second.maxY),
   };
 }
+
+export function getLongSide({ minX, minY, maxX, maxY }: Bounds): number {
+  return Math.max(maxX - minX, maxY - minY);
+}

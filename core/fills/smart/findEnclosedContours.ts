@@ -1,12 +1,12 @@
 import { createContours, simplifyRing } from '@/core/fills/contours';
-import { expandBounds, getPointBounds, intersectBounds } from '@/core/geometry/bounds';
+import { expandBounds, getLongSide, getPointBounds, intersectBounds } from '@/core/geometry/bounds';
 import type { Bounds, Point, SheetPoint, Size } from '@/types/geometry';
 import type { Coordinates } from '@/types/primitives';
 import { runInSlices } from '@/utils/runInSlices';
 import { UserFacingError } from '@/utils/UserFacingError';
 
 import { findRegion } from './findRegion';
-import { getLongSide, removeMarks } from './removeMarks';
+import { removeMarks } from './removeMarks';
 import {
   getBackgroundTone,
   LINE_TONE_FRACTION,

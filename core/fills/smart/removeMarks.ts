@@ -1,7 +1,12 @@
 import { areaD } from 'clipper2-ts';
 
 import { PX_PER_MM } from '@/constants/sheet';
-import { doBoundsIntersect, expandBounds, getPointBounds } from '@/core/geometry/bounds';
+import {
+  doBoundsIntersect,
+  expandBounds,
+  getLongSide,
+  getPointBounds,
+} from '@/core/geometry/bounds';
 import { getDistance } from '@/core/geometry/points';
 import { getSegments } from '@/core/geometry/segments';
 import { getPxPerUnit } from '@/core/units/scale';
@@ -12,10 +17,6 @@ const MIN_THICKNESS_PX = PX_PER_MM;
 const MIN_REAL_THICKNESS_MM = 60;
 
 const MAX_LETTER_SIZE_PX = 15 * PX_PER_MM;
-
-export function getLongSide({ minX, minY, maxX, maxY }: Bounds): number {
-  return Math.max(maxX - minX, maxY - minY);
-}
 
 /** The width of a strip, and half the side of a square. */
 function getMeanThickness(ring: Point[]): number {
