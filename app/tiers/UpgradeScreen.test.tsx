@@ -15,7 +15,10 @@ const mockNavigation = {
   isFocused: () => true,
   addListener: jest.fn(),
 };
-jest.mock('@react-navigation/native', () => ({ useNavigation: () => mockNavigation }));
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useNavigation: () => mockNavigation,
+}));
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => () => null);
 
 const USER = { id: 'ana' };

@@ -1,4 +1,6 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RecordingIndicator } from '@/components/recording/RecordingIndicator';
@@ -9,6 +11,7 @@ import {
   type CanvasControls,
 } from '@/hooks/canvas/CanvasControls';
 import { useBarFrame } from '@/hooks/canvas/useBarFrame';
+import { useBottomBarsTop } from '@/hooks/canvas/useBottomBarsTop';
 import { useCanvasLayout } from '@/hooks/canvas/useCanvasLayout';
 import { useSnackbarClearance } from '@/hooks/canvas/useSnackbarClearance';
 
@@ -25,22 +28,27 @@ function OpenPanel(): ReactElement | null {
   return useControlsState((state) => state.panel);
 }
 
-function WorkspaceContent(): ReactElement {
-  const { form, handSide, areBarsStacked, margins, barInsets, scaleBarPosition } =
-    useCanvasLayout();
-  const { insets, isBesidePanel } = useBarFrame();
-  const [bottomBarsHeight, setBottomBarsHeight] = useState(0);
-  const barsTop = margins.bottom + bottomBarsHeight;
-  // Stacked bars leave no room beside them, and their height depends on the tool.
-  const scaleBarBottom = areBarsStacked ? barsTop + SPACING.md : scaleBarPosition.bottom;
-  useSnackbarClearance(barsTop);
+function FocusedStatusBar(): ReactElement | null {
+  return useIsFocused() ? <StatusBar style="dark" /> : null;
+}
 
+/** Holds what depends on the bottom bars' height, so that a change does not render the bars. */
+function Drawing(): ReactElement {
+  const { areBarsStacked, barInsets, scaleBarPosition } = useCanvasLayout();
+  const barsTop = useBottomBarsTop();
+  // Stacked bars leave no room beside them, and their height depends on the tool.
+  const bottom = areBarsStacked ? barsTop + SPACING.md : scaleBarPosition.bottom;
+  useSnackbarClearance();
+  return <CanvasSurface insets={barInsets} scaleBarPosition={{ ...scaleBarPosition, bottom }} />;
+}
+
+function WorkspaceContent(): ReactElement {
+  const { form, handSide } = useCanvasLayout();
+  const { insets, isBesidePanel } = useBarFrame();
   return (
     <View style={styles.workspace}>
-      <CanvasSurface
-        insets={barInsets}
-        scaleBarPosition={{ ...scaleBarPosition, bottom: scaleBarBottom }}
-      />
+      <FocusedStatusBar />
+      <Drawing />
       <View style={[styles.overlay, insets]}>
         <View style={[styles.topBars, isBesidePanel && handSide === 'right' && styles.endAligned]}>
           {!isBesidePanel && <SheetBar />}
@@ -52,7 +60,7 @@ function WorkspaceContent(): ReactElement {
           <GestureHints />
         </View>
         {form === 'portrait' && <ViewBar />}
-        <BottomBars isHidden={isBesidePanel} onHeightChange={setBottomBarsHeight} />
+        <BottomBars isHidden={isBesidePanel} />
       </View>
       {form === 'tablet' && <ToolRail />}
       <OpenPanel />

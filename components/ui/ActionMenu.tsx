@@ -21,10 +21,35 @@ export interface MenuAction {
   readonly isDestructive?: boolean;
 }
 
+function MenuItem({ action, onClose }: { action: MenuAction; onClose: () => void }): ReactElement {
+  const { label, icon, isChecked, isLocked, isDisabled, isDestructive } = action;
+  return (
+    <Touchable
+      role="menuitem"
+      aria-label={label}
+      aria-checked={isChecked}
+      disabled={isDisabled}
+      style={styles.item}
+      onPress={() => {
+        onClose();
+        action.onPress();
+      }}
+    >
+      <Icon name={icon} size={22} color={isDestructive ? 'error' : 'textMuted'} />
+      <AppText color={isDestructive ? 'error' : 'text'} style={styles.label}>
+        {label}
+      </AppText>
+      {isChecked && <Icon name="check" size={20} color="link" />}
+      {isLocked && <LockBadge />}
+    </Touchable>
+  );
+}
+
 interface ActionMenuProps {
   label: string;
   icon?: IconName;
-  actions: readonly MenuAction[];
+  /** A function is called only while the menu is open. */
+  actions: readonly MenuAction[] | (() => readonly MenuAction[]);
 }
 
 /** An icon button that opens a menu. */
@@ -34,6 +59,7 @@ export function ActionMenu({
   actions,
 }: ActionMenuProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const closeMenu = (): void => setIsOpen(false);
   // Paper's Menu animates closed when it mounts hidden, and that closes a menu opened meanwhile.
   return (
     <View>
@@ -45,35 +71,13 @@ export function ActionMenu({
           </Portal>
           <Menu
             visible
-            onDismiss={() => setIsOpen(false)}
+            onDismiss={closeMenu}
             anchorPosition="bottom"
             contentStyle={styles.menu}
             anchor={<View style={styles.anchor} />}
           >
-            {actions.map((action) => (
-              <Touchable
-                key={action.label}
-                role="menuitem"
-                aria-label={action.label}
-                aria-checked={action.isChecked}
-                disabled={action.isDisabled}
-                style={styles.item}
-                onPress={() => {
-                  setIsOpen(false);
-                  action.onPress();
-                }}
-              >
-                <Icon
-                  name={action.icon}
-                  size={22}
-                  color={action.isDestructive ? 'error' : 'textMuted'}
-                />
-                <AppText color={action.isDestructive ? 'error' : 'text'} style={styles.label}>
-                  {action.label}
-                </AppText>
-                {action.isChecked && <Icon name="check" size={20} color="link" />}
-                {action.isLocked && <LockBadge />}
-              </Touchable>
+            {(typeof actions === 'function' ? actions() : actions).map((action) => (
+              <MenuItem key={action.label} action={action} onClose={closeMenu} />
             ))}
           </Menu>
         </View>

@@ -87,7 +87,9 @@ function ConfirmationDialog(props: NonNullable<FeedbackState['confirmation']>): 
 
 export function FeedbackHost(): ReactElement {
   const { store } = useApp().feedback;
-  const { message, confirmation, prompt } = useStore(store);
+  const message = useStore(store, (state) => state.message);
+  const prompt = useStore(store, (state) => state.prompt);
+  const confirmation = useStore(store, (state) => state.confirmation);
   return (
     <>
       {message && <Snackbar message={message} />}

@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 
 import { COLORS } from '@/constants/theme';
 
@@ -12,6 +12,10 @@ interface IconProps {
 }
 
 /** Decorative: the control around it carries the accessibility label. */
-export function Icon({ name, size = 24, color = 'text' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 24,
+  color = 'text',
+}: IconProps): ReactElement {
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={COLORS[color]} />;
-}
+});

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 
 import { COLORS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { clamp } from '@/utils/clamp';
@@ -8,6 +9,7 @@ import { clamp } from '@/utils/clamp';
 import { AppText } from './AppText';
 
 const THUMB_SIZE = 20;
+const TRACK_HEIGHT = 4;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** A screen reader crosses the whole range in at most this many swipes. */
 const MAX_SWIPE_COUNT = 20;
@@ -30,13 +32,14 @@ interface SliderProps {
 /** Fills the width of a row. */
 export function Slider(props: SliderProps): ReactElement {
   const { label, caption, min, max, formatValue, onChange, onCommit } = props;
-  const [width, setWidth] = useState(0);
+  // Not state: the thumb is positioned in percent, so a layout needs no render.
+  const width = useSharedValue(0);
   const [draggedValue, setDraggedValue] = useState<number | null>(null);
   const value = draggedValue ?? props.value;
-  const travel = Math.max(1, width - THUMB_SIZE);
-  const thumbOffset = (travel * (clamp(value, min, max) - min)) / (max - min);
+  const thumbOffset = `${(100 * (clamp(value, min, max) - min)) / (max - min)}%` as const;
 
   function getValueAt(x: number): number {
+    const travel = Math.max(1, width.get() - THUMB_SIZE);
     return Math.round(min + clamp((x - THUMB_SIZE / 2) / travel, 0, 1) * (max - min));
   }
 
@@ -83,13 +86,13 @@ export function Slider(props: SliderProps): ReactElement {
           onAccessibilityAction={({ nativeEvent }) =>
             commitStep(nativeEvent.actionName === 'increment' ? 1 : -1)
           }
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          onLayout={({ nativeEvent }) => width.set(nativeEvent.layout.width)}
           style={styles.touchArea}
         >
           <View style={styles.track}>
             <View style={[styles.fill, { width: thumbOffset }]} />
+            <View style={[styles.thumb, { left: thumbOffset }]} />
           </View>
-          <View style={[styles.thumb, { left: thumbOffset }]} />
         </View>
       </GestureDetector>
       <AppText
@@ -114,14 +117,16 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   track: {
-    height: 4,
+    height: TRACK_HEIGHT,
     marginHorizontal: THUMB_SIZE / 2,
     borderRadius: 2,
     backgroundColor: COLORS.textDisabled,
   },
-  fill: { height: 4, borderRadius: 2, backgroundColor: COLORS.link },
+  fill: { height: TRACK_HEIGHT, borderRadius: 2, backgroundColor: COLORS.link },
   thumb: {
     position: 'absolute',
+    top: (TRACK_HEIGHT - THUMB_SIZE) / 2,
+    marginLeft: -THUMB_SIZE / 2,
     width: THUMB_SIZE,
     height: THUMB_SIZE,
     borderRadius: THUMB_SIZE / 2,

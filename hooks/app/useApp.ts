@@ -15,6 +15,8 @@ import type { Settings } from '@/storage/settings/Settings';
 import type { Underlay } from '@/types/document';
 import type { RootStackParams } from '@/types/navigation';
 
+import { useStoreWhileFocused } from './useStoreWhileFocused';
+
 /** Replaced when the user changes. The screens stay mounted and see the new session. */
 export interface App extends Omit<Session, 'activate' | 'deactivate'> {
   readonly services: Services;
@@ -37,7 +39,7 @@ export function useApp(): App {
 }
 
 export function useLibraryState<T>(select: (state: LibraryState) => T): T {
-  return useStore(useApp().library.store, select);
+  return useStoreWhileFocused(useApp().library.store, select);
 }
 
 export function useSettings<T>(select: (settings: Settings) => T): T {

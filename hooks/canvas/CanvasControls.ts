@@ -12,6 +12,8 @@ interface ControlsState {
   readonly panel: ReactElement | null;
   /** The one edge that the open panel covers, once it has been measured. */
   readonly panelInsets: Partial<EdgeInsets> | null;
+  /** Null until it has been measured. */
+  readonly bottomBarsHeight: number | null;
 }
 
 /** The state of the bars and panels around one open sheet. */
@@ -33,6 +35,7 @@ export function createCanvasControls(): CanvasControls {
     areOptionsVisible: true,
     panel: null,
     panelInsets: null,
+    bottomBarsHeight: null,
   }));
   const openPanel: CanvasControls['openPanel'] = (panel) => store.setState({ panel });
   const closePanel = (): void => store.setState({ panel: null, panelInsets: null });

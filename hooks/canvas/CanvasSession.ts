@@ -1,12 +1,14 @@
 import { createContext, useContext } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import { useStore, type StoreApi } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { SheetEditor } from '@/core/document/SheetEditor';
 import type { Tool } from '@/core/tools/Tool';
 import type { CanvasState } from '@/storage/canvas/canvasStore';
 import type { SheetRecorder } from '@/storage/recordings/SheetRecorder';
 import type { Bounds, Size, Viewport } from '@/types/geometry';
+import type { SheetScale } from '@/types/units';
 
 import type { FrameState } from './frameState';
 import type { GuideController } from './guides/GuideController';
@@ -57,4 +59,9 @@ export function useCanvasSession(): CanvasSession {
 
 export function useCanvasState<T>(select: (state: CanvasState) => T): T {
   return useStore(useCanvasSession().store, select);
+}
+
+/** Renders for a change of ratio or units, and for no other edit. */
+export function useSheetScale(): SheetScale {
+  return useCanvasState(useShallow(({ sheet: { scaleRatio, units } }) => ({ scaleRatio, units })));
 }

@@ -8,8 +8,10 @@ import { useIsTablet } from '@/hooks/app/useIsTablet';
 
 import type { EdgeInsets } from './CanvasSession';
 
+/** A floating bar of one row. */
+export const BAR_HEIGHT = TOUCH_TARGET_SIZE + 2 * SPACING.xs;
 /** A floating bar and the gap after it. */
-export const BAR_PITCH = TOUCH_TARGET_SIZE + 2 * SPACING.xs + SPACING.sm;
+export const BAR_PITCH = BAR_HEIGHT + SPACING.sm;
 
 /** Below this width, eight buttons need the side margins. */
 const MIN_WIDTH_WITH_MARGINS = 376;

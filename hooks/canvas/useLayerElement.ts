@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { createElementEdit, getLayer } from '@/core/document/operations';
 import type { Sheet } from '@/types/document';
 import type { SheetElement } from '@/types/elements';
@@ -14,6 +12,7 @@ interface LayerElement<T> {
 }
 
 function findElement(sheet: Sheet, layerId: string, id?: string): SheetElement | undefined {
+  if (id === undefined) return undefined;
   const hasId = (element: SheetElement): boolean => element.id === id;
   const chunk = getLayer(sheet, layerId).elements.find((elements) => elements.some(hasId));
   return chunk?.find(hasId);
@@ -22,17 +21,19 @@ function findElement(sheet: Sheet, layerId: string, id?: string): SheetElement |
 /** The committed version of `original`, which the user may drag or undo while a panel edits it. */
 export function useLayerElement<T extends SheetElement>(original: T | null): LayerElement<T> {
   const { editor, store, requireEditableLayer } = useCanvasSession();
-  const sheet = useCanvasState((state) => state.sheet);
-  const layerId = useCanvasState((state) => state.activeLayerId);
   const id = original?.id;
+  const element = useCanvasState(({ sheet, activeLayerId }) =>
+    findElement(sheet, activeLayerId, id),
+  );
   return {
-    element: useMemo(() => (findElement(sheet, layerId, id) as T) ?? null, [sheet, layerId, id]),
+    element: (element as T | undefined) ?? null,
     saveElement(replacement) {
       if (!requireEditableLayer()) return false;
       const { activeLayerId } = store.getState();
       const current = findElement(editor.sheet, activeLayerId, id);
       if (!current && !replacement) return true;
-      const [removed, added] = [current, replacement].map((element) => (element ? [element] : []));
+      const removed = current ? [current] : [];
+      const added = replacement ? [replacement] : [];
       editor.apply([createElementEdit(activeLayerId, removed, added)]);
       return true;
     },

@@ -1,3 +1,5 @@
+import { useShallow } from 'zustand/react/shallow';
+
 import { useAppNavigation, useLibraryState } from '@/hooks/app/useApp';
 
 import { useCanvasSession } from './CanvasSession';
@@ -12,7 +14,10 @@ interface SheetPager {
 export function useSheetPager(): SheetPager {
   const navigation = useAppNavigation();
   const { projectId, editor } = useCanvasSession();
-  const sheetIds = useLibraryState(({ projects }) => projects[projectId]?.sheetIds) ?? [];
+  // Every autosave replaces the array.
+  const sheetIds = useLibraryState(
+    useShallow(({ projects }) => projects[projectId]?.sheetIds ?? []),
+  );
   return {
     sheetNumber: sheetIds.indexOf(editor.sheet.id) + 1,
     sheetCount: sheetIds.length,

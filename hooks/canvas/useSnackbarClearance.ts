@@ -6,13 +6,15 @@ import { useApp } from '@/hooks/app/useApp';
 
 import { useControlsState } from './CanvasControls';
 import { useBarFrame } from './useBarFrame';
+import { useBottomBarsTop } from './useBottomBarsTop';
 import { BAR_PITCH, useCanvasLayout } from './useCanvasLayout';
 
-/** Keeps the snackbar off the bars and the open panel. `barsTop` is from the screen's bottom. */
-export function useSnackbarClearance(barsTop: number): void {
+/** Keeps the snackbar off the bars and the open panel. */
+export function useSnackbarClearance(): void {
   const { store } = useApp().feedback;
   const { form, handSide } = useCanvasLayout();
   const { insets } = useBarFrame();
+  const barsTop = useBottomBarsTop();
   const panelInsets = useControlsState((state) => state.panelInsets);
 
   useFocusEffect(

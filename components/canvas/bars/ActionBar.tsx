@@ -6,31 +6,20 @@ import { FloatingBar } from '@/components/ui/FloatingBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAppNavigation } from '@/hooks/app/useApp';
 import { useCanvasControls, useIsPanelOpen } from '@/hooks/canvas/CanvasControls';
-import { useCanvasSession, useCanvasState } from '@/hooks/canvas/CanvasSession';
+import { useCanvasSession } from '@/hooks/canvas/CanvasSession';
 
+import { RedoButton, UndoButton } from './HistoryButtons';
 import { ViewButtons } from './ViewButtons';
 
 export function ActionBar({ hasViewButtons }: { hasViewButtons: boolean }): ReactElement {
   const navigation = useAppNavigation();
   const { projectId, editor } = useCanvasSession();
   const { togglePanel } = useCanvasControls();
-  const canUndo = useCanvasState((state) => state.canUndo);
-  const canRedo = useCanvasState((state) => state.canRedo);
   const areLayersOpen = useIsPanelOpen(LayersPanel);
   return (
     <FloatingBar>
-      <IconButton
-        icon="undo-variant"
-        label="Undo"
-        isDisabled={!canUndo}
-        onPress={() => editor.undo()}
-      />
-      <IconButton
-        icon="redo-variant"
-        label="Redo"
-        isDisabled={!canRedo}
-        onPress={() => editor.redo()}
-      />
+      <UndoButton />
+      <RedoButton />
       {hasViewButtons && <ViewButtons />}
       <IconButton
         icon="layers-outline"

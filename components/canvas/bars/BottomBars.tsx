@@ -5,30 +5,29 @@ import { ScaleRequired } from '@/components/canvas/tools/ScaleRequired';
 import { ToolLabelContext } from '@/components/canvas/tools/ToolOptions';
 import { useActiveTool } from '@/components/canvas/tools/useActiveTool';
 import { FloatingBar } from '@/components/ui/FloatingBar';
-import { useControlsState } from '@/hooks/canvas/CanvasControls';
+import { useCanvasControls, useControlsState } from '@/hooks/canvas/CanvasControls';
 import { useCanvasState } from '@/hooks/canvas/CanvasSession';
+import { BOTTOM_BARS_GAP } from '@/hooks/canvas/useBottomBarsTop';
 import { useCanvasLayout } from '@/hooks/canvas/useCanvasLayout';
 
 import { GroupTools } from './GroupTools';
 import { ToolBar } from './ToolBar';
 
-interface BottomBarsProps {
-  isHidden: boolean;
-  onHeightChange: (height: number) => void;
-}
-
 /**
  * The active tool's options and, on a phone, the tool bar. The tool's component keeps its position
  * in the tree in every layout, so turning the device or hiding the options loses none of its state.
  */
-export function BottomBars({ isHidden, onHeightChange }: BottomBarsProps): ReactElement {
+export function BottomBars({ isHidden }: { isHidden: boolean }): ReactElement {
+  const { store } = useCanvasControls();
   const { form, areBarsStacked } = useCanvasLayout();
   const { id, label, needsScale, Component } = useActiveTool();
   const hasScale = useCanvasState((state) => state.sheet.scaleRatio !== null);
   const areOptionsVisible = useControlsState((state) => state.areOptionsVisible);
   return (
     <View
-      onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) =>
+        store.setState({ bottomBarsHeight: nativeEvent.layout.height })
+      }
       style={[
         styles.bars,
         form === 'landscape' && !areBarsStacked && styles.sideBySide,
@@ -51,7 +50,7 @@ export function BottomBars({ isHidden, onHeightChange }: BottomBarsProps): React
 }
 
 const styles = StyleSheet.create({
-  bars: { alignItems: 'center', gap: 6, pointerEvents: 'box-none' },
+  bars: { alignItems: 'center', gap: BOTTOM_BARS_GAP, pointerEvents: 'box-none' },
   sideBySide: { flexDirection: 'row-reverse', alignItems: 'flex-end', justifyContent: 'center' },
   // The rows bring their own padding, so the bar vanishes for a tool without options.
   options: {

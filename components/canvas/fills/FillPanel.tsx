@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { formatFillArea, getInteriorPoint } from '@/core/fills/fillLabel';
 import { useSettings } from '@/hooks/app/useApp';
-import { useCanvasState } from '@/hooks/canvas/CanvasSession';
+import { useSheetScale } from '@/hooks/canvas/CanvasSession';
 import { useRevealPoints } from '@/hooks/canvas/useRevealPoints';
 import { useFillEditor } from '@/hooks/fills/useFillEditor';
 
@@ -18,7 +18,7 @@ const TABS = ['Hatch', 'Color'].map((label) => ({ value: label, label }));
 
 export function FillPanel({ fillId }: { fillId: string }): ReactElement | null {
   const fillEditor = useFillEditor(fillId);
-  const sheet = useCanvasState((state) => state.sheet);
+  const scale = useSheetScale();
   const recentColors = useSettings((settings) => settings.recentColors);
   const [tab, setTab] = useState('Hatch');
   const contours = fillEditor?.fill.contours;
@@ -48,7 +48,7 @@ export function FillPanel({ fillId }: { fillId: string }): ReactElement | null {
     </>
   );
   return (
-    <Panel title={formatFillArea(fill, sheet) ?? 'Not to scale'} actions={actions}>
+    <Panel title={formatFillArea(fill, scale) ?? 'Not to scale'} actions={actions}>
       <ListRow label="Name" value={fill.name || 'Add a name'} onPress={renameFill} />
       <SegmentedControl label="Fill style" segments={TABS} value={tab} onChange={setTab} />
       {tab === 'Hatch' ? (

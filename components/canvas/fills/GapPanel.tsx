@@ -7,7 +7,7 @@ import { PX_PER_MM } from '@/constants/sheet';
 import { formatSheetLength } from '@/core/units/formatLength';
 import { getPxPerUnit, isImperial } from '@/core/units/scale';
 import { useApp, useSettings } from '@/hooks/app/useApp';
-import { useCanvasState } from '@/hooks/canvas/CanvasSession';
+import { useSheetScale } from '@/hooks/canvas/CanvasSession';
 
 /** On paper: a doorway of 1.5 m at 1:50. */
 const MAX_GAP_MM = 30;
@@ -15,7 +15,7 @@ const MAX_GAP_MM = 30;
 export function GapPanel(): ReactElement {
   const { settingsStore } = useApp();
   const gapMm = useSettings((settings) => settings.fillGapMm);
-  const { scaleRatio, units } = useCanvasState((state) => state.sheet);
+  const { scaleRatio, units } = useSheetScale();
 
   function formatGap(valueMm: number): string {
     if (scaleRatio === null) return `${Math.round((100 * valueMm) / MAX_GAP_MM)}%`;

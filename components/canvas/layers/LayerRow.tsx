@@ -2,7 +2,7 @@ import { useCallback, type ReactElement } from 'react';
 
 import type { MenuAction } from '@/components/ui/ActionMenu';
 import { createLayerUpdate } from '@/core/document/operations';
-import { useCanvasState } from '@/hooks/canvas/CanvasSession';
+import { useCanvasState, useSheetScale } from '@/hooks/canvas/CanvasSession';
 import { useLayerActions } from '@/hooks/canvas/useLayerActions';
 import { renderElementsPreview, type PreviewOptions } from '@/rendering/previewImages';
 import type { Layer } from '@/types/document';
@@ -12,17 +12,16 @@ import { OpacitySlider } from './OpacitySlider';
 
 const BLEND_LABELS = { normal: 'Normal', multiply: 'Multiply' } as const;
 
-export function LayerRow({ layer }: { layer: Layer }): ReactElement {
+function ExistingLayerRow({ layer }: { layer: Layer }): ReactElement {
   const { id, elements, blend, opacity } = layer;
   const commands = useLayerActions();
   const isActive = useCanvasState((state) => state.activeLayerId === id);
   const index = useCanvasState(({ sheet }) => sheet.layers.findIndex((other) => other.id === id));
   const layerCount = useCanvasState(({ sheet }) => sheet.layers.length);
-  const scaleRatio = useCanvasState(({ sheet }) => sheet.scaleRatio);
-  const units = useCanvasState(({ sheet }) => sheet.units);
+  const scale = useSheetScale();
   const renderThumbnail = useCallback(
-    (options: PreviewOptions) => renderElementsPreview(elements, { scaleRatio, units }, options),
-    [elements, scaleRatio, units],
+    (options: PreviewOptions) => renderElementsPreview(elements, scale, options),
+    [elements, scale],
   );
 
   const isMultiply = blend === 'multiply';
@@ -81,4 +80,10 @@ export function LayerRow({ layer }: { layer: Layer }): ReactElement {
       )}
     </LayerCard>
   );
+}
+
+/** Renders nothing between the deletion of its layer and the sortable list's next update. */
+export function LayerRow({ layerId }: { layerId: string }): ReactElement | null {
+  const layer = useCanvasState(({ sheet }) => sheet.layers.find(({ id }) => id === layerId));
+  return layer ? <ExistingLayerRow layer={layer} /> : null;
 }

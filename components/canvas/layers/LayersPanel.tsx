@@ -1,29 +1,30 @@
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
+import { useShallow } from 'zustand/react/shallow';
 
 import { Panel } from '@/components/canvas/Panel';
 import { IconButton } from '@/components/ui/IconButton';
 import { SPACING } from '@/constants/theme';
 import { useCanvasState } from '@/hooks/canvas/CanvasSession';
 import { useLayerActions } from '@/hooks/canvas/useLayerActions';
-import type { Layer } from '@/types/document';
 
 import { LayerRow } from './LayerRow';
 import { UnderlayRow } from './UnderlayRow';
 
-function renderRow({ item }: { item: Layer }): ReactElement {
-  return <LayerRow layer={item} />;
+function renderRow({ item }: { item: string }): ReactElement {
+  return <LayerRow layerId={item} />;
 }
 
 export function LayersPanel(): ReactElement {
-  const layers = useCanvasState(({ sheet }) => sheet.layers);
+  const layerIdsFromTop = useCanvasState(
+    useShallow(({ sheet }) => sheet.layers.map(({ id }) => id).reverse()),
+  );
   const underlay = useCanvasState(({ sheet }) => sheet.underlay);
   const { addLayer, moveLayer } = useLayerActions();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const layersFromTop = useMemo(() => [...layers].reverse(), [layers]);
 
   return (
     <Panel
@@ -35,7 +36,7 @@ export function LayersPanel(): ReactElement {
         <Sortable.Grid
           customHandle
           columns={1}
-          data={layersFromTop}
+          data={layerIdsFromTop}
           renderItem={renderRow}
           scrollableRef={scrollRef}
           overDrag="vertical"
@@ -44,7 +45,7 @@ export function LayersPanel(): ReactElement {
           itemEntering={null}
           itemExiting={null}
           onDragEnd={({ key, fromIndex, toIndex }) => {
-            if (fromIndex !== toIndex) moveLayer(key, layers.length - 1 - toIndex);
+            if (fromIndex !== toIndex) moveLayer(key, layerIdsFromTop.length - 1 - toIndex);
           }}
         />
         {underlay && <UnderlayRow underlay={underlay} />}

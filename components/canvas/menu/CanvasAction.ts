@@ -16,8 +16,8 @@ interface CanvasActionContext {
 }
 
 /**
- * Describes an item of the More menu, or returns null where it does not apply. It runs at every
- * edit, so it must be cheap. Without `feature`, the item shows a lock badge and opens Upgrade.
+ * Describes an item of the More menu, or returns null where it does not apply. It runs when the
+ * menu opens. On a tier without `feature`, the item shows a lock badge and opens Upgrade.
  */
 export type CanvasAction = (
   context: CanvasActionContext,

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { getRoomStatus } from '@/core/rooms/roomStatus';
 import { useAnnouncement } from '@/hooks/app/useAnnouncement';
 import { useCanvasControls } from '@/hooks/canvas/CanvasControls';
-import { useCanvasState } from '@/hooks/canvas/CanvasSession';
+import { useSheetScale } from '@/hooks/canvas/CanvasSession';
 import { useRoomEditor, type RoomScale } from '@/hooks/canvas/rooms/useRoomEditor';
 import type { Room } from '@/types/drafting';
 
@@ -76,7 +76,7 @@ function ScaledRoomPanel({ original, scale, onOpen }: ScaledRoomPanelProps): Rea
 /** Measures `original`, and closes if an undo takes the sheet's scale away. */
 export function RoomPanel({ original }: { original: Room }): ReactElement | null {
   const { openPanel, closePanel } = useCanvasControls();
-  const { scaleRatio, units } = useCanvasState((state) => state.sheet);
+  const { scaleRatio, units } = useSheetScale();
   const openRoom = useCallback(
     (room: Room) => openPanel(<RoomPanel key={room.id} original={room} />),
     [openPanel],

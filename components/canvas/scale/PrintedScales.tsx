@@ -8,7 +8,7 @@ import { COLORS, RADIUS, SPACING } from '@/constants/theme';
 import type { PrintedScale } from '@/core/pdf/findPrintedScales';
 import { formatRatio } from '@/core/units/formatScale';
 import { isImperial } from '@/core/units/scale';
-import { useCanvasState } from '@/hooks/canvas/CanvasSession';
+import { useSheetScale } from '@/hooks/canvas/CanvasSession';
 import { useScaleSetup } from '@/hooks/canvas/useScaleSetup';
 import { usePrintedScales } from '@/hooks/pdf/usePrintedScales';
 import type { Underlay } from '@/types/document';
@@ -28,7 +28,7 @@ interface PrintedScalesProps {
 
 /** Offers the scales that a PDF page states. None is applied until it is tapped. */
 export function PrintedScales({ underlay, onCalibrate }: PrintedScalesProps): ReactElement {
-  const { scaleRatio, units } = useCanvasState((state) => state.sheet);
+  const { scaleRatio, units } = useSheetScale();
   const { chooseRatio } = useScaleSetup();
   const printed = usePrintedScales(underlay);
   const scales = printed.status === 'ready' ? printed.value : [];

@@ -10,7 +10,7 @@ import { SPACING } from '@/constants/theme';
 import type { FramedSelection, SelectionEditor } from '@/core/selection/SelectionEditor';
 import { formatSheetSize } from '@/core/selection/selectionFrame';
 import { useCanvasControls } from '@/hooks/canvas/CanvasControls';
-import { useCanvasState } from '@/hooks/canvas/CanvasSession';
+import { useSheetScale } from '@/hooks/canvas/CanvasSession';
 import { useClipboard } from '@/hooks/selection/useClipboard';
 import { useSelectionActions } from '@/hooks/selection/useSelectionActions';
 import { formatCount } from '@/utils/formatCount';
@@ -34,7 +34,7 @@ function getSelectionName({ elements }: FramedSelection): string {
 export function SelectionBar(props: SelectionBarProps): ReactElement {
   const { selectionEditor, selection, toolButton } = props;
   const { openPanel } = useCanvasControls();
-  const sheet = useCanvasState((state) => state.sheet);
+  const scale = useSheetScale();
   const { duplicateSelection, deleteSelection, saveAsStencil } =
     useSelectionActions(selectionEditor);
   const { canPaste, copySelection, pasteClip } = useClipboard(selectionEditor);
@@ -62,7 +62,7 @@ export function SelectionBar(props: SelectionBarProps): ReactElement {
             {getSelectionName(selection)}
           </AppText>
           <AppText variant="readout" color="measurement" numberOfLines={1}>
-            {formatSheetSize(selection.frame, sheet)}
+            {formatSheetSize(selection.frame, scale)}
           </AppText>
         </View>
         <View style={styles.buttons}>

@@ -6,7 +6,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { getShapeSizes, setShapeSize } from '@/core/shapes/shapeSizes';
 import { getPxPerUnit } from '@/core/units/scale';
 import { useCanvasControls } from '@/hooks/canvas/CanvasControls';
-import { useCanvasState } from '@/hooks/canvas/CanvasSession';
+import { useSheetScale } from '@/hooks/canvas/CanvasSession';
 import { useLayerElement } from '@/hooks/canvas/useLayerElement';
 import { useRevealPoints } from '@/hooks/canvas/useRevealPoints';
 import type { Shape } from '@/types/drafting';
@@ -14,7 +14,7 @@ import type { Shape } from '@/types/drafting';
 /** Takes each size of a shape in turn, and closes after the last. */
 export function ShapeSizePanel({ original }: { original: Shape }): ReactElement | null {
   const { closePanel } = useCanvasControls();
-  const { scaleRatio, units } = useCanvasState((state) => state.sheet);
+  const { scaleRatio, units } = useSheetScale();
   const { element: shape, saveElement } = useLayerElement(original);
   const [sizeIndex, setSizeIndex] = useState(0);
   const sizes = shape ? getShapeSizes(shape) : [];
