@@ -1,7 +1,13 @@
-import { createSheetUpdate } from '@/core/document/operations';
+import { createSheetUpdate, type Operation } from '@/core/document/operations';
 import { getBoundsCorners } from '@/core/geometry/bounds';
-import { getPlacementMatrix, transformPoint } from '@/core/geometry/matrix';
+import {
+  getPlacementMatrix,
+  invertMatrix,
+  multiplyMatrices,
+  transformPoint,
+} from '@/core/geometry/matrix';
 import { flattenPoints, getAngle, getDistance, interpolatePoint } from '@/core/geometry/points';
+import { transformPerspectiveGuide } from '@/core/guides/perspectiveGuide';
 import type { Sheet, Underlay } from '@/types/document';
 import type { Placement, SheetPoint } from '@/types/geometry';
 
@@ -18,7 +24,7 @@ interface UnderlayDrag {
   readonly underlay: Underlay;
 }
 
-function getCorners({ widthPx, heightPx, placement }: Underlay): SheetPoint[] {
+function getUnderlayCorners({ widthPx, heightPx, placement }: Underlay): SheetPoint[] {
   const corners = getBoundsCorners({ minX: 0, minY: 0, maxX: widthPx, maxY: heightPx });
   return corners.map((corner) => transformPoint(corner, getPlacementMatrix(placement)));
 }
@@ -28,7 +34,7 @@ function getHandles(
   underlay: Underlay,
   sheet: Sheet,
 ): { mode: UnderlayDrag['mode']; point: SheetPoint }[] {
-  const corners = getCorners(underlay);
+  const corners = getUnderlayCorners(underlay);
   const resizeCorners = sheet.scaleRatio === null ? corners : [];
   return [
     { mode: 'rotate', point: interpolatePoint(corners[0], corners[1], 0.5) },
@@ -64,6 +70,18 @@ function getDraggedPlacement(drag: UnderlayDrag, point: SheetPoint): Placement {
   return { scale, angleRadians, x: center.x - offset.x, y: center.y - offset.y };
 }
 
+/** The vanishing points describe the underlay's picture, so they keep their position in it. */
+function createPlacementUpdate(sheet: Sheet, underlay: Underlay, placement: Placement): Operation {
+  const matrix = multiplyMatrices(
+    getPlacementMatrix(placement),
+    invertMatrix(getPlacementMatrix(underlay.placement)),
+  );
+  return createSheetUpdate(sheet, {
+    underlay: { ...underlay, placement },
+    ...(sheet.perspective && { perspective: transformPerspectiveGuide(sheet.perspective, matrix) }),
+  });
+}
+
 /** Moves, rotates and resizes the underlay. */
 export function createUnderlayTool(): Tool {
   let drag: UnderlayDrag | null = null;
@@ -72,8 +90,8 @@ export function createUnderlayTool(): Tool {
     if (!drag) return;
     editor.cancelDraft();
     if (getDistance(point, drag.downPoint) === 0) return;
-    const underlay = { ...drag.underlay, placement: getDraggedPlacement(drag, point) };
-    editor.applyDraft([createSheetUpdate(editor.sheet, { underlay })]);
+    const placement = getDraggedPlacement(drag, point);
+    editor.applyDraft([createPlacementUpdate(editor.sheet, drag.underlay, placement)]);
   }
 
   return {
@@ -99,7 +117,7 @@ export function createUnderlayTool(): Tool {
       const { underlay } = sheet;
       if (!underlay) return {};
       const handles = getHandles(underlay, sheet);
-      const outline = createOverlayLine([flattenPoints(getCorners(underlay))], 1.5 / zoom);
+      const outline = createOverlayLine([flattenPoints(getUnderlayCorners(underlay))], 1.5 / zoom);
       const degrees = (underlay.placement.angleRadians * 180) / Math.PI;
       const text = `${(((degrees % 360) + 360) % 360).toFixed(1)}°`;
       return {
