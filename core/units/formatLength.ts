@@ -26,7 +26,7 @@ function formatSixteenths(total: number): string {
 }
 
 /** Rounds a decimal half up: 1.005 × 100 is 100.49999999999999 in binary. */
-function countSteps(value: number, stepsPerUnit: number): number {
+export function countSteps(value: number, stepsPerUnit: number): number {
   return Math.round(Math.abs(value) * stepsPerUnit + 1e-7);
 }
 
