@@ -6,7 +6,7 @@ import { addVector, getVectorLength, transformVector } from '@/core/geometry/vec
 import { cutOpening, getWallContours } from '@/core/rooms/openings';
 import { getRoomOutline } from '@/core/rooms/outline';
 import { getRoomPrimitives } from '@/core/rooms/roomPrimitives';
-import { layOutWalls, type WallLayout } from '@/core/rooms/wallLayout';
+import { getWallLayouts } from '@/core/rooms/wallLayout';
 import type { Room, Wall } from '@/types/drafting';
 import type { Matrix } from '@/types/geometry';
 
@@ -17,10 +17,6 @@ const wallSchema = Joi.object({
   vector: pointSchema,
   openings: Joi.array().items(Joi.array().items(coordinateSchema.optional()).length(2).optional()),
 });
-
-function getWallLayouts(room: Room): WallLayout[] {
-  return layOutWalls(room, getRoomOutline(room));
-}
 
 function transformWall(wall: Wall, matrix: Matrix): Wall {
   const vector = transformVector(wall.vector, matrix);

@@ -26,6 +26,18 @@ function getCrossSection(layout: WallLayout, fraction: number): [SheetPoint, She
   return [inner, addVector(inner, layout.outward, layout.thicknessPx)];
 }
 
+/** The ends of each part of an inside face that lies between openings. */
+export function getSolidFaces(
+  walls: readonly Wall[],
+  layouts: readonly WallLayout[],
+): SheetPoint[][] {
+  return layouts.flatMap((layout, index) =>
+    getSolidSpans(walls[index], layout).map((span) =>
+      span.map((fraction) => interpolatePoint(layout.start, layout.end, fraction)),
+    ),
+  );
+}
+
 /** One contour for each unbroken run of walls, so that no seam shows at a mitre. */
 export function getWallContours(
   walls: readonly Wall[],

@@ -12,7 +12,7 @@ import {
 import type { Room } from '@/types/drafting';
 import type { Point, SheetPoint } from '@/types/geometry';
 
-import type { RoomOutline } from './outline';
+import { getRoomOutline, type RoomOutline } from './outline';
 
 /** Walls that are nearer than 20° to parallel meet without a mitre, which would be a long spike. */
 const MAX_MITRE_COSINE = Math.cos(Math.PI / 9);
@@ -83,4 +83,8 @@ export function layOutWalls(room: Room, { corners, state }: RoomOutline): WallLa
       isAtReflexCorner: isReflexCorner(previous, face) || isReflexCorner(face, next),
     };
   });
+}
+
+export function getWallLayouts(room: Room): WallLayout[] {
+  return layOutWalls(room, getRoomOutline(room));
 }

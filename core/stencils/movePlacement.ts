@@ -8,8 +8,7 @@ import {
   getVector,
   resizeVector,
 } from '@/core/geometry/vectors';
-import { getRoomOutline } from '@/core/rooms/outline';
-import { layOutWalls, type WallLayout } from '@/core/rooms/wallLayout';
+import { getWallLayouts, type WallLayout } from '@/core/rooms/wallLayout';
 import type { ToolContext } from '@/core/tools/Tool';
 import type { StencilPlacement } from '@/types/elements';
 import type { SheetPoint } from '@/types/geometry';
@@ -39,9 +38,7 @@ function findNearestWall(
   return editor.sheet.layers
     .filter((layer) => layer.visible)
     .flatMap((layer) => editor.findElements(layer.id, bounds))
-    .flatMap((element) =>
-      element.kind === 'room' ? layOutWalls(element, getRoomOutline(element)) : [],
-    )
+    .flatMap((element) => (element.kind === 'room' ? getWallLayouts(element) : []))
     .map((wall) => {
       const offset = getVector(wall.start, point);
       const alongPx = getDotProduct(offset, resizeVector(getVector(wall.start, wall.end), 1));

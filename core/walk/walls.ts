@@ -4,6 +4,8 @@ import { POINT_STRIDE, PX_PER_MM } from '@/constants/sheet';
 import { getElementPrimitives } from '@/core/elements/elements';
 import { transformPoint } from '@/core/geometry/matrix';
 import { getDistance } from '@/core/geometry/points';
+import { getSolidFaces } from '@/core/rooms/openings';
+import { getWallLayouts } from '@/core/rooms/wallLayout';
 import type { Sheet } from '@/types/document';
 import type { SheetElement } from '@/types/elements';
 import type { Matrix, Point } from '@/types/geometry';
@@ -28,6 +30,7 @@ function readPoints(values: ArrayLike<number>, stride: number): Point[] {
 /** Dimensions, annotations, stencils and fills are not walls. */
 function getWallLines(element: SheetElement, sheet: Sheet): Point[][] {
   if (element.kind === 'stroke') return [readPoints(element.points, POINT_STRIDE)];
+  if (element.kind === 'room') return getSolidFaces(element.walls, getWallLayouts(element));
   if (element.kind !== 'shape' || ['arrow', 'cloud'].includes(element.form)) return [];
   return getElementPrimitives(element, sheet)
     .filter((primitive) => primitive.type === 'line')

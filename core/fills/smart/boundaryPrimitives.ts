@@ -1,7 +1,6 @@
 import { getVisiblePrimitives } from '@/core/elements/visiblePrimitives';
 import { getWallContours } from '@/core/rooms/openings';
-import { getRoomOutline } from '@/core/rooms/outline';
-import { layOutWalls } from '@/core/rooms/wallLayout';
+import { getWallLayouts } from '@/core/rooms/wallLayout';
 import type { PenKind, SheetElement } from '@/types/elements';
 import type { Primitive } from '@/types/primitives';
 import type { SheetScale } from '@/types/units';
@@ -24,7 +23,7 @@ export function getBoundaryPrimitives(
   pixelScale: number,
 ): Primitive[] {
   if (element.kind === 'room') {
-    const contours = getWallContours(element.walls, layOutWalls(element, getRoomOutline(element)));
+    const contours = getWallContours(element.walls, getWallLayouts(element));
     return [{ ...BOUNDARY_INK, type: 'fill', contours, fillRule: 'nonzero' }];
   }
   if (!BOUNDARY_KINDS.includes(element.kind)) return [];
