@@ -11,6 +11,11 @@ it('wraps a long line between words', () => {
   expect(getTexts(note)).toEqual(['Replace the', 'window frame']);
 });
 
+it('moves a long word to the next line instead of splitting it', () => {
+  const note = createTestNote('New waterproofing', { maxLineLength: 14 });
+  expect(getTexts(note)).toEqual(['New', 'waterproofing']);
+});
+
 it('stays readable, and on the mirrored side, when flipped left to right', () => {
   const note = createTestNote('Oak', { leaderTip: { x: 0, y: 50 } });
   expect(noteDefinition.transform(note, [-1, 0, 0, 1, 500, 0])).toMatchObject({

@@ -9,7 +9,10 @@ function splitLine(text: string, fitsLine: FitsLine): [line: string, rest: strin
     line += character;
   }
   const spaceIndex = text.lastIndexOf(' ', line.length);
-  const endIndex = spaceIndex > line.length / 2 ? spaceIndex : line.length;
+  const [nextWord] = text.slice(spaceIndex + 1).split(' ', 1);
+  // A word that must be split anyway fills the rest of a line that is under half full.
+  const isWordBreak = spaceIndex > line.length / 2 || (spaceIndex > 0 && fitsLine(nextWord));
+  const endIndex = isWordBreak ? spaceIndex : line.length;
   return [text.slice(0, endIndex), text.slice(endIndex).trimStart()];
 }
 
