@@ -70,3 +70,10 @@ it('reports a tap on a fill', () => {
   tapPoints([200, 200]);
   expect(onFillTap).toHaveBeenCalledWith(driver.getElements()[0]);
 });
+
+it("gives the magnifier the marker of a corner's snap target", () => {
+  const { driver, tapPoints } = setUp();
+  tapPoints([0, 0]);
+  driver.pointerDown(400, 2);
+  expect(driver.getPreview().marker.length).toBeGreaterThan(0);
+});

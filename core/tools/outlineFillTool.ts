@@ -86,8 +86,8 @@ export function createOutlineFillTool(options: OutlineFillOptions): OutlineFillT
         createOverlayLine([values], 1.5 / zoom),
         ...(corners.length > 0 ? getHandlePrimitives(corners[0], zoom) : []),
         ...corners.map(({ x, y }) => createOverlayLine([[x, y, x, y]], 6 / zoom)),
-        ...(corner?.snapper.getMarker() ?? []),
       ],
+      marker: corner?.snapper.getMarker(),
       magnifierPoint: corner?.point,
       readout: hasReadout
         ? {
