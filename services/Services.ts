@@ -18,6 +18,7 @@ import type { Motion } from './motion/Motion';
 import type { Network } from './network/Network';
 import type { Permissions } from './permissions/Permissions';
 import type { Pickers } from './pickers/Pickers';
+import type { Pointers } from './pointers/Pointers';
 import type { Sharing } from './sharing/Sharing';
 import type { SyncClient } from './sync/SyncClient';
 
@@ -43,6 +44,7 @@ export interface Services {
   readonly network: Network;
   readonly permissions: Permissions;
   readonly pickers: Pickers;
+  readonly pointers: Pointers;
   readonly sharing: Sharing;
   /** Returns the store of the account that `client` belongs to. */
   createMediaStore(client: SyncClient): MediaStore;

@@ -16,6 +16,7 @@ import { createDeviceMotion } from './motion/createDeviceMotion';
 import { createDeviceNetwork } from './network/createDeviceNetwork';
 import { createDevicePermissions } from './permissions/createDevicePermissions';
 import { createDevicePickers } from './pickers/createDevicePickers';
+import { createDevicePointers } from './pointers/createDevicePointers';
 import { createServerServices, type ServerServices } from './server/createServerServices';
 import type { Services } from './Services';
 import { createDeviceSharing } from './sharing/createDeviceSharing';
@@ -45,6 +46,7 @@ export function createDeviceServices(server: ServerServices = createServerServic
     network: createDeviceNetwork(),
     permissions: createDevicePermissions(),
     pickers: createDevicePickers(),
+    pointers: createDevicePointers(),
     sharing: createDeviceSharing(files),
     createMediaStore: (client) => createBlobMediaStore(client, hashing),
   };

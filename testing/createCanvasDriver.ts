@@ -30,12 +30,18 @@ export function createCanvasDriver({ tier = 'pro', sheet = createTestSheet() } =
   session.setLayout({ width: 800, height: 800 }, { top: 0, right: 0, bottom: 0, left: 0 });
   session.viewport.set(viewport);
   session.trackViewport(viewport);
-  const { handlers } = createCanvasGesture(session.frameState, session.handleEvent);
+  const gesturesByPointerKind = Object.fromEntries(
+    ['any', 'stylus', 'finger'].map((pointerKind) => [
+      pointerKind,
+      createCanvasGesture(session.frameState, session.handleEvent, pointerKind),
+    ]),
+  );
 
   const createSender =
-    (handler) =>
-    async (x, y, { id = 0, isStylus = false } = {}) => {
+    (handlerName) =>
+    async (x, y, { id = 0, isStylus = false, pointerKind = 'any' } = {}) => {
       const pointerType = isStylus ? PointerType.STYLUS : PointerType.TOUCH;
+      const handler = gesturesByPointerKind[pointerKind].handlers[handlerName];
       copyToUiRuntime(handler)({ pointerType, changedTouches: [{ id, x, y }] });
       await jest.advanceTimersByTimeAsync(10);
     };
@@ -43,10 +49,10 @@ export function createCanvasDriver({ tier = 'pro', sheet = createTestSheet() } =
   const driver = {
     app,
     session,
-    pointerDown: createSender(handlers.onTouchesDown),
-    pointerMove: createSender(handlers.onTouchesMove),
-    pointerUp: createSender(handlers.onTouchesUp),
-    pointerCancel: createSender(handlers.onTouchesCancelled),
+    pointerDown: createSender('onTouchesDown'),
+    pointerMove: createSender('onTouchesMove'),
+    pointerUp: createSender('onTouchesUp'),
+    pointerCancel: createSender('onTouchesCancelled'),
     /** One point is a tap. */
     async drag(...points: [number, number][]) {
       await driver.pointerDown(...points[0]);

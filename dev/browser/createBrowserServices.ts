@@ -6,6 +6,7 @@ import { createSampleMapTiles } from '@/dev/fakes/createSampleMapTiles';
 import { createBundledFonts } from '@/services/fonts/createBundledFonts';
 import { createBlobMediaStore } from '@/services/media/createBlobMediaStore';
 import { createMediaWorker } from '@/services/mediaWorker/createMediaWorker';
+import { SingleGestureArea } from '@/services/pointers/SingleGestureArea';
 import type { Services } from '@/services/Services';
 
 import { createBrowserAuth } from './createBrowserAuth';
@@ -58,6 +59,7 @@ export function createBrowserServices(): Services {
       openSystemSettings: async () => void controls.events.push('permissions:openSystemSettings'),
     },
     pickers: createBrowserPickers(),
+    pointers: { PointerArea: SingleGestureArea },
     sharing: createBrowserSharing(files),
     createMediaStore: (client) =>
       createFakeMediaStore(controls, createBlobMediaStore(client, hashing)),
