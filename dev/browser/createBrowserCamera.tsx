@@ -36,6 +36,7 @@ export function createBrowserCamera(motion: Motion, controls: PreviewControls): 
       takePhoto: async () => ({
         uri: canvasRef.current?.toDataURL('image/jpeg') ?? '',
         focalLengthMm: TYPICAL_FOCAL_LENGTH_MM,
+        isSideways: false,
       }),
     }));
     useEffect(() => {

@@ -43,6 +43,16 @@ it('stops the camera and the sensors when the screen loses focus', async () => {
   expect([result.current.isRunning, listeners.size]).toEqual([false, 0]);
 });
 
+it('cannot capture after regaining focus until the camera has started again', async () => {
+  const { result, rerender } = await renderSession();
+  act(() => result.current.handleCameraReady());
+  for (const isFocused of [false, true]) {
+    useIsFocused.mockReturnValue(isFocused);
+    rerender();
+  }
+  expect(result.current.canCapture).toBe(false);
+});
+
 it('does not ask for the camera on a device without sensors', async () => {
   const { result, permissions } = await renderSession({ hasSensors: false });
   expect(result.current.status).toBe('noSensors');

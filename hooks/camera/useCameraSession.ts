@@ -49,9 +49,14 @@ export function useCameraSession({
   useEffect(() => tracking.subscribe((state) => pose.set(getPose(state))), [tracking, pose]);
   useEffect(() => {
     if (!isRunning) return;
-    return motion.subscribe((sample) =>
+    const unsubscribe = motion.subscribe((sample) =>
       tracking.setState((state) => applyMotionSample(state, sample)),
     );
+    return () => {
+      unsubscribe();
+      // The viewfinder has unmounted, and the next one cannot capture until it reports ready.
+      setCameraState((state) => (state === 'ready' ? 'starting' : state));
+    };
   }, [isRunning, motion, tracking]);
 
   return {

@@ -1,3 +1,4 @@
+import { getPhotoPose } from '@/core/camera/getPhotoPose';
 import type { CameraPose } from '@/core/camera/projection';
 import { getPose } from '@/core/camera/tracking';
 import { createSheet } from '@/core/document/createSheet';
@@ -38,7 +39,7 @@ export function useCapture(
   { projectId, namePrefix }: { projectId: string; namePrefix: string },
   createView: (shot: Shot, context: TaskContext) => Promise<PerspectiveView>,
 ): Capture {
-  const { library, settingsStore, feedback } = useApp();
+  const { library, services, settingsStore, feedback } = useApp();
   const addSheets = useAddSheets(projectId);
   const { progress, runTask, cancelTask } = useCancellableTask();
 
@@ -47,7 +48,10 @@ export function useCapture(
     if (!pose || !viewfinderRef.current) throw new Error('The camera is still starting.');
     const photo = await viewfinderRef.current.takePhoto();
     const name = getSeriesName(namePrefix, library.store.getState().sheets[projectId]);
-    const { underlay, vanishingPoints } = await createView({ ...photo, name, pose }, context);
+    const shot = { ...photo, name, pose: getPhotoPose(pose, photo.isSideways) };
+    const { underlay, vanishingPoints } = await createView(shot, context).finally(() =>
+      services.incomingDocuments.discard(photo),
+    );
     throwIfAborted(context.signal);
     const units = settingsStore.getState().defaultUnits;
     const perspective = createPerspectiveGuide(vanishingPoints);

@@ -10,7 +10,7 @@ type ModelFileState =
   | { readonly status: 'failed'; readonly message: string }
   | { readonly status: 'ready'; readonly file: ModelFile };
 
-/** Keeps the model open while the component is mounted. */
+/** Keeps the model open while the component is mounted, and then removes its temporary copies. */
 export function useModelFile(source: ModelSource): ModelFileState {
   const { services, library } = useApp();
   const [state, setState] = useState<ModelFileState>({ status: 'opening' });
@@ -32,6 +32,11 @@ export function useModelFile(source: ModelSource): ModelFileState {
       opening.then((file) => file.close()).catch(() => undefined);
     };
   }, [source, services, library]);
+
+  const pickedFile = 'file' in source ? source.file : null;
+  useEffect(() => {
+    if (pickedFile) return () => void services.incomingDocuments.discard(pickedFile);
+  }, [pickedFile, services]);
 
   return state;
 }

@@ -4,6 +4,8 @@ export interface CapturedPhoto {
   readonly uri: string;
   /** The 35 mm equivalent, or null when the camera does not report it. */
   readonly focalLengthMm: number | null;
+  /** Whether the photo is a quarter turn from the interface, as while rotation is locked. */
+  readonly isSideways: boolean;
 }
 
 export interface ViewfinderHandle {

@@ -23,7 +23,7 @@ export async function importImageSheet(
     { ...file, type, name },
     { ...services, library },
     { signal, onProgress: (fraction) => showProgress(PROGRESS_TITLE, fraction) },
-  );
+  ).finally(() => services.incomingDocuments.discard(file));
   const units = settingsStore.getState().defaultUnits;
   return createSheet({ name, underlay, units, scaleRatio: null });
 }
