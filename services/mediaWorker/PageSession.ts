@@ -3,6 +3,8 @@ import { UserFacingError } from '@/utils/UserFacingError';
 
 import type { MediaWorkerHost, PageConnection } from './MediaWorker';
 
+const TIMEOUT_TICK_MS = 1000;
+
 type PageEvent = PageMessage | { kind: 'load' };
 
 /** One run of the page, from its start until it exits or is stopped. */
@@ -36,14 +38,17 @@ export class PageSession {
 
   /** Returns the next event. Stops the page and rejects when none arrives in `timeoutMs`. */
   async receive(timeoutMs: number): Promise<PageEvent> {
-    const timer = setTimeout(
-      () => this.stop(new UserFacingError('This took too long and was stopped. Try again.')),
-      timeoutMs,
-    );
+    // Counts ticks, because a single timer would expire while the system has the app suspended.
+    let remainingMs = timeoutMs;
+    const timer = setInterval(() => {
+      remainingMs -= TIMEOUT_TICK_MS;
+      if (remainingMs > 0) return;
+      this.stop(new UserFacingError('This took too long and was stopped. Try again.'));
+    }, TIMEOUT_TICK_MS);
     if (this.isRunning && this.events.length === 0) {
       await new Promise<void>((resolve) => (this.notifyReceiver = resolve));
     }
-    clearTimeout(timer);
+    clearInterval(timer);
     const event = this.events.shift();
     if (!event) throw this.exitError;
     return event;

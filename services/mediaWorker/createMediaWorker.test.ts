@@ -108,6 +108,15 @@ it('stops a page that exceeds the timeout', async () => {
   expect(pages[0].stop).toHaveBeenCalled();
 });
 
+it('does not count the time for which the app was suspended', async () => {
+  const { worker, pages } = createWorker(waitForever);
+  void worker.request({ ...REQUEST, timeoutMs: 60_000 }, 0);
+  await jest.advanceTimersByTimeAsync(0);
+  // On resuming, each overdue timer fires once.
+  jest.runOnlyPendingTimers();
+  expect(pages[0].stop).not.toHaveBeenCalled();
+});
+
 it('runs the next request on a new page after the process has ended', async () => {
   const { worker, pages } = createWorker(async (value) => (value === 1 ? waitForever() : value));
   const responses = Promise.allSettled([worker.request(REQUEST, 1), worker.request(REQUEST, 2)]);
