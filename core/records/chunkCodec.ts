@@ -6,7 +6,7 @@ import { decodePoints, encodePoints } from './pointCodec';
 import {
   CorruptRecordError,
   NewerVersionError,
-  parseRecord,
+  parseIntactRecord,
   serializeRecord,
   stringifyAscii,
   validateRecord,
@@ -85,14 +85,14 @@ export function encodeChunk(elements: readonly SheetElement[]): EncodedChunk {
 }
 
 /**
- * joi validates only the first stroke of each style. The chunks of one sheet share `validStyles`,
- * which collects the JSON of the styles that have passed.
+ * `blobs` must be known to be intact. joi validates only the first stroke of each style: the chunks
+ * of one sheet share `validStyles`, which collects the JSON of the styles that have passed.
  */
 export function decodeChunk(
   blobs: readonly string[],
   validStyles = new Set<string>(),
 ): SheetElement[] {
-  const { styles, items } = parseRecord(blobs.join(''), CHUNK_VERSION);
+  const { styles, items } = parseIntactRecord(blobs.join(''), CHUNK_VERSION);
   if (!Array.isArray(styles) || !Array.isArray(items) || items.length === 0) {
     throw new CorruptRecordError('A chunk needs styles and at least one item');
   }
@@ -110,7 +110,8 @@ export function decodeChunk(
       throw new CorruptRecordError(`Bad styleIndex ${styleIndex} or points in stroke ${id}`);
     }
     validateStrokeIdentity(id, order);
-    const stroke = { ...style, id, order, points: decodePoints(points) };
+    // In an interpreter, adding keys to a spread costs several times as much.
+    const stroke = Object.assign({}, style, { id, order, points: decodePoints(points) });
     if (!validStyles.has(styleJsons[styleIndex])) {
       validateElement(stroke);
       validStyles.add(styleJsons[styleIndex]);

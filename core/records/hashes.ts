@@ -2,7 +2,9 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import Joi from 'joi';
 
-export const hashSchema = Joi.string().pattern(/^[0-9a-f]{64}$/);
+export const HASH_PATTERN = /^[0-9a-f]{64}$/;
+
+export const hashSchema = Joi.string().pattern(HASH_PATTERN);
 
 export function hashBytes(bytes: Uint8Array): string {
   return bytesToHex(sha256(bytes));

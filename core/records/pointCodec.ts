@@ -1,4 +1,4 @@
-import { fromByteArray, toByteArray } from 'base64-js';
+import { fromByteArray } from 'base64-js';
 
 import {
   MAX_STROKE_POINT_COUNT,
@@ -70,16 +70,17 @@ export function encodePoints(points: Float32Array): string {
   return fromByteArray(Uint8Array.from(bytes));
 }
 
-function readVarints(bytes: Uint8Array): number[] {
+/** `bytes` has one character for each byte. */
+function readVarints(bytes: string): number[] {
   const values: number[] = [];
   let valueCount = 0;
   for (let offset = 0, { length } = bytes; offset < length; offset++) {
-    let value = bytes[offset];
+    let value = bytes.charCodeAt(offset);
     if (value >= 128) {
       value -= 128;
       let byte = 128;
       for (let weight = 128; byte >= 128; weight *= 128) {
-        byte = bytes[++offset];
+        byte = bytes.charCodeAt(++offset);
         value += (byte % 128) * weight;
       }
       // A read past the end makes the value NaN.
@@ -92,7 +93,7 @@ function readVarints(bytes: Uint8Array): number[] {
 
 /** Runs for every point of an opened sheet, so it inlines the zigzag decoding: Hermes does not. */
 export function decodePoints(text: string): Float32Array {
-  const codes = readVarints(toByteArray(text));
+  const codes = readVarints(atob(text));
   if (!isValidPointCount(codes[0])) throw new CorruptRecordError(`Bad pointCount ${codes[0]}`);
   const length = codes[0] * POINT_STRIDE;
   const points = new Float32Array(length);

@@ -13,9 +13,8 @@ export class NewerVersionError extends Error {
   override name = 'NewerVersionError';
 }
 
-/** Detects a torn or damaged value. Without a JIT it is many times faster than SHA-256. */
-function computeChecksum(text: string): string {
-  return (computeCrc32(text) >>> 0).toString(16).padStart(CHECKSUM_LENGTH, '0');
+function formatChecksum(crc: number): string {
+  return (crc >>> 0).toString(16).padStart(CHECKSUM_LENGTH, '0');
 }
 
 /** JSON in ASCII only, so its length is its size in bytes and it can be split at any index. */
@@ -26,19 +25,30 @@ export function stringifyAscii(value: unknown): string {
   );
 }
 
-/** Returns a checksum followed by the JSON of `content` and its format version. */
-export function serializeRecord(version: number, content: object): string {
+/** Returns a CRC-32 followed by the JSON of `content` and its format version. */
+export function serializeRecord(
+  version: number,
+  content: object,
+  computeCrc: (json: string) => number = computeCrc32,
+): string {
   const json = stringifyAscii({ version, ...content });
-  return computeChecksum(json) + json;
+  return formatChecksum(computeCrc(json)) + json;
 }
 
 /** Returns the content of `text`, which the caller must validate. */
 export function parseRecord(text: string, supportedVersion: number): Record<string, unknown> {
-  const json = text.slice(CHECKSUM_LENGTH);
-  if (text.slice(0, CHECKSUM_LENGTH) !== computeChecksum(json)) {
+  if (!text.startsWith(formatChecksum(computeCrc32(text.slice(CHECKSUM_LENGTH))))) {
     throw new CorruptRecordError(`The checksum of a record of ${text.length} bytes does not match`);
   }
-  const { version, ...content } = JSON.parse(json) as Record<string, unknown>;
+  return parseIntactRecord(text, supportedVersion);
+}
+
+/** Like `parseRecord`, for `text` that a hash or an enclosing checksum has shown to be intact. */
+export function parseIntactRecord(text: string, supportedVersion: number): Record<string, unknown> {
+  const { version, ...content } = JSON.parse(text.slice(CHECKSUM_LENGTH)) as Record<
+    string,
+    unknown
+  >;
   if (version === supportedVersion) return content;
   const message = `version must be ${supportedVersion}, got ${String(version)}`;
   const isNewer = typeof version === 'number' && version > supportedVersion;

@@ -3,7 +3,8 @@ import Joi from 'joi';
 import { blendSchema } from '@/core/elements/schemas';
 import type { LayerProperties } from '@/types/document';
 
-import { hashSchema } from './hashes';
+import { createIncrementalCrc32 } from './createIncrementalCrc32';
+import { HASH_PATTERN } from './hashes';
 import { parseRecord, serializeRecord, validateRecord } from './recordText';
 import { idSchema, opacitySchema } from './sheetProperties';
 
@@ -28,18 +29,41 @@ export const LAYER_PROPERTY_KEYS: Record<keyof LayerProperties, Joi.Schema> = {
   blend: blendSchema,
 };
 
+/** Hash lists are immutable, so an autosave validates only those of its new chunks. */
+const validHashLists = new WeakSet<object>();
+
+function isHash(value: unknown): boolean {
+  return typeof value === 'string' && HASH_PATTERN.test(value);
+}
+
+/** Replaces `items`, with which joi takes 15 ms for a sheet of 50,000 strokes without a JIT. */
+function validateChunks(chunks: readonly object[]): readonly object[] {
+  chunks.forEach((hashes, index) => {
+    if (validHashLists.has(hashes)) return;
+    if (!Array.isArray(hashes) || hashes.length === 0 || !hashes.every(isHash)) {
+      throw new RangeError(`chunks[${index}] must be a non-empty array of hashes`);
+    }
+    validHashLists.add(hashes);
+  });
+  return chunks;
+}
+
 const LAYER_KEYS: Record<keyof LayerManifest, Joi.Schema> = {
   ...LAYER_PROPERTY_KEYS,
   id: idSchema,
-  chunks: Joi.array().items(Joi.array().items(hashSchema).min(1)),
+  chunks: Joi.array().custom(validateChunks),
 };
 
 const manifestSchema = Joi.object<SheetManifest>({
   layers: Joi.array().items(Joi.object(LAYER_KEYS)).min(1),
 });
 
+/** New ink goes at the end of its layer, so consecutive manifests mostly begin alike. */
+const computeManifestCrc = createIncrementalCrc32();
+
 export function encodeManifest(manifest: SheetManifest): string {
-  return serializeRecord(MANIFEST_VERSION, validateRecord(manifestSchema, manifest));
+  const validManifest = validateRecord(manifestSchema, manifest);
+  return serializeRecord(MANIFEST_VERSION, validManifest, computeManifestCrc);
 }
 
 export function decodeManifest(blob: string): SheetManifest {

@@ -9,7 +9,7 @@ import {
 } from '@/core/records/sheetManifest';
 import type { BlobStore } from '@/storage/records/BlobStore';
 import type { Layer, Sheet } from '@/types/document';
-import type { SheetElement } from '@/types/elements';
+import type { ElementList, SheetElement } from '@/types/elements';
 
 type Elements = readonly SheetElement[];
 
@@ -52,10 +52,11 @@ export class SheetStore {
     return this.blobs.remove(hashes);
   }
 
-  private readManifest(manifestHash: string): Promise<SheetManifest> {
-    return this.blobs.read([manifestHash], ([blob]) => decodeManifest(blob));
+  private async readManifest(manifestHash: string): Promise<SheetManifest> {
+    return decodeManifest(await this.blobs.read(manifestHash));
   }
 
+  /** Garbage collection must retain `entry` until this resolves. */
   async read(entry: SheetEntry): Promise<Sheet> {
     const { manifestHash, layerCount, contentVersion, recordings, ...properties } = entry;
     const manifest = await this.readManifest(manifestHash);
@@ -73,10 +74,8 @@ export class SheetStore {
   /** Writes the new chunks, then the manifest. The sheet changes once a project lists the entry. */
   async write({ id, name, layers, ...appearance }: Sheet): Promise<SheetEntry> {
     const layerManifests: LayerManifest[] = [];
-    for (const { elements: elementList, ...layerProperties } of layers) {
-      const chunks: StoredChunk[] = [];
-      for (const elements of elementList) chunks.push(...(await this.writeElements(elements)));
-      layerManifests.push({ ...layerProperties, chunks: chunks.map((chunk) => chunk.hashes) });
+    for (const { elements, ...layerProperties } of layers) {
+      layerManifests.push({ ...layerProperties, chunks: await this.writeElementList(elements) });
     }
     const [manifestHash] = await this.blobs.add([encodeManifest({ layers: layerManifests })]);
     const contentHash = hashText(manifestHash + JSON.stringify(appearance));
@@ -84,19 +83,28 @@ export class SheetStore {
     return { id, name, ...appearance, layerCount: layers.length, contentVersion, manifestHash };
   }
 
-  private readChunk(hashes: readonly string[], validStyles: Set<string>): Promise<Elements> {
-    return this.blobs.read(hashes, (blobs) => {
-      const chunk = createStoredChunk(decodeChunk(blobs, validStyles), hashes, blobs);
-      this.chunksByElements.set(chunk.elements, [chunk]);
-      this.chunksByFirstElement.set(chunk.elements[0], chunk);
-      return chunk.elements;
-    });
+  private async readChunk(hashes: readonly string[], validStyles: Set<string>): Promise<Elements> {
+    const blobs = await Promise.all(hashes.map((hash) => this.blobs.readRetained(hash)));
+    const chunk = createStoredChunk(decodeChunk(blobs, validStyles), hashes, blobs);
+    this.chunksByElements.set(chunk.elements, [chunk]);
+    this.chunksByFirstElement.set(chunk.elements[0], chunk);
+    return chunk.elements;
+  }
+
+  /** An unchanged chunk costs two lookups, and no promise. */
+  private async writeElementList(elementList: ElementList): Promise<LayerManifest['chunks']> {
+    const hashLists: (readonly string[])[] = [];
+    for (const elements of elementList) {
+      const cachedChunks = this.chunksByElements.get(elements);
+      const chunks = cachedChunks?.every(this.isStored)
+        ? cachedChunks
+        : await this.writeElements(elements);
+      for (const { hashes } of chunks) hashLists.push(hashes);
+    }
+    return hashLists;
   }
 
   private async writeElements(elements: Elements): Promise<readonly StoredChunk[]> {
-    const cachedChunks = this.chunksByElements.get(elements);
-    if (cachedChunks?.every((chunk) => this.isStored(chunk))) return cachedChunks;
-
     const chunks: StoredChunk[] = [];
     for (let remaining = elements; remaining.length > 0;) {
       const chunk = this.findLeadingChunk(remaining) ?? (await this.writeLeadingChunk(remaining));
@@ -123,7 +131,6 @@ export class SheetStore {
   }
 
   /** Undo can bring back elements whose blobs have been collected since. */
-  private isStored(chunk: StoredChunk): boolean {
-    return chunk.hashes.every((hash) => this.blobs.isIntact(hash));
-  }
+  private readonly isStored = ({ hashes }: StoredChunk): boolean =>
+    hashes.every((hash) => this.blobs.isIntact(hash));
 }

@@ -85,12 +85,8 @@ export class RecordingStore {
   async read({ start, logBlobHashes }: RecordingEntry): Promise<Recording> {
     const startSheet = await this.context.sheets.read(start);
     const segments: string[] = [];
-    for (const hash of logBlobHashes) segments.push(await this.readSegment(hash));
+    for (const hash of logBlobHashes) segments.push(await this.context.blobs.read(hash));
     return { startSheet, steps: await runInSlices(decodeSteps(segments.join(''), startSheet)) };
-  }
-
-  private readSegment(hash: string): Promise<string> {
-    return this.context.blobs.read([hash], ([segment]) => segment);
   }
 
   private async writeRecording(
@@ -100,7 +96,7 @@ export class RecordingStore {
     const { stepCount = 0, logBlobHashes = [], assetIds = [] } = stored ?? {};
     const newSteps = steps.slice(stepCount);
     const lastHash = logBlobHashes.at(-1);
-    const lastSegment = lastHash ? await this.readSegment(lastHash) : '';
+    const lastSegment = lastHash ? await this.context.blobs.read(lastHash) : '';
     const segments = splitText(lastSegment + newSteps.map(encodeStep).join(''), SEGMENT_BYTE_COUNT);
     const hashes = await this.context.blobs.add(segments);
     return {

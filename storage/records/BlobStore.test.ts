@@ -1,4 +1,5 @@
 import { createMemoryKeyValueStore } from '@/dev/fakes/createMemoryKeyValueStore';
+import { NODE_HASHING } from '@/testing/sync/SyncDevice';
 
 import { BlobStore } from './BlobStore';
 
@@ -22,4 +23,16 @@ it('rewrites a blob that a failed write left only in the read cache', async () =
   await blobs.write(BLOBS).catch(() => blobs.write(BLOBS));
 
   expect(diskValues.get('blobs/hash')).toBe('blob');
+});
+
+it.each([
+  ['a changed character', 'blab'],
+  ['a truncated value', 'blo'],
+  ['an emptied value', ''],
+])('reports %s as damaged', async (_, damagedValue) => {
+  const values = new Map<string, string>();
+  const blobs = new BlobStore(createMemoryKeyValueStore(values), 'blobs/', NODE_HASHING);
+  const [hash] = await blobs.add(['blob']);
+  values.set(`blobs/${hash}`, damagedValue);
+  await expect(blobs.read(hash)).rejects.toThrow('damaged');
 });

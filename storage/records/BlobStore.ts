@@ -8,7 +8,7 @@ import { writeValues } from './storageErrors';
 
 /** Immutable ASCII values, each named by its SHA-256. */
 export class BlobStore {
-  /** Blobs that were written or decoded during this launch. Any other key may hold a torn value. */
+  /** Blobs that were written or verified during this launch. Any other key may hold a torn value. */
   private readonly intactHashes = new Set<string>();
   /** After a failed write, AsyncStorage on iOS returns the value from memory as if it were on disk. */
   private readonly unconfirmedHashes = new Set<string>();
@@ -23,31 +23,36 @@ export class BlobStore {
     return this.intactHashes.has(hash);
   }
 
-  /** The text may be torn. */
-  async readText(hash: string): Promise<string | null> {
+  /** The native SHA-256 is many times faster than any checksum in JavaScript without a JIT. */
+  computeHash(blob: string): Promise<string> {
+    return this.hashing.computeSha256(utf8ToBytes(blob));
+  }
+
+  /** Resolves to null for a blob that is missing, or that does not match `hash`. */
+  async find(hash: string): Promise<string | null> {
     if (this.unconfirmedHashes.has(hash)) return null;
-    const [text] = await this.keyValue.getMany(this.getKeys([hash]));
-    return text;
+    const [blob] = await this.keyValue.getMany(this.getKeys([hash]));
+    if (blob !== null && (await this.computeHash(blob)) === hash) return blob;
+    this.intactHashes.delete(hash);
+    return null;
   }
 
-  /** Passes the blobs to `decode`, which must throw when they are corrupt. */
-  async read<T>(hashes: readonly string[], decode: (blobs: string[]) => T): Promise<T> {
-    const values = await this.keyValue.getMany(this.getKeys(hashes));
-    hashes.forEach((hash) => this.intactHashes.delete(hash));
-    const blobs = values.map((value, index) => {
-      if (value === null) throw new CorruptRecordError(`Blob ${hashes[index]} is missing`);
-      return value;
-    });
-    const result = decode(blobs);
-    hashes.forEach((hash) => this.intactHashes.add(hash));
-    return result;
+  /** Garbage collection must retain `hash` until this resolves, since it then counts as intact. */
+  async readRetained(hash: string): Promise<string> {
+    const blob = await this.read(hash);
+    this.intactHashes.add(hash);
+    return blob;
   }
 
-  /** Writes `blobs` and resolves to their hashes. SHA-256 in JavaScript would triple a save's time. */
+  async read(hash: string): Promise<string> {
+    const blob = await this.find(hash);
+    if (blob === null) throw new CorruptRecordError(`Blob ${hash} is missing or damaged`);
+    return blob;
+  }
+
+  /** Writes `blobs` and resolves to their hashes. */
   async add(blobs: readonly string[]): Promise<string[]> {
-    const hashes = await Promise.all(
-      blobs.map((blob) => this.hashing.computeSha256(utf8ToBytes(blob))),
-    );
+    const hashes = await Promise.all(blobs.map((blob) => this.computeHash(blob)));
     await this.write(new Map(hashes.map((hash, index) => [hash, blobs[index]])));
     return hashes;
   }

@@ -1,23 +1,8 @@
-import { utf8ToBytes } from '@noble/hashes/utils.js';
-
 import { CorruptRecordError } from '@/core/records/recordText';
 import { BATCH_BYTE_COUNT, MAX_BATCH_BLOB_COUNT } from '@/core/sync/limits';
 import type { TransferredBlob } from '@/core/sync/protocol';
 import type { SyncClient } from '@/services/sync/SyncClient';
 import type { LibraryContext } from '@/storage/projects/LibraryContext';
-
-async function hasHash({ hashing }: LibraryContext, text: string, hash: string): Promise<boolean> {
-  return (await hashing.computeSha256(utf8ToBytes(text))) === hash;
-}
-
-/** Resolves to null for a blob that is missing, or that an interrupted write has torn. */
-export async function readVerifiedBlob(
-  context: LibraryContext,
-  hash: string,
-): Promise<string | null> {
-  const text = await context.blobs.readText(hash);
-  return text !== null && (await hasHash(context, text, hash)) ? text : null;
-}
 
 export async function uploadBlobs(
   context: LibraryContext,
@@ -27,8 +12,7 @@ export async function uploadBlobs(
   let blobs: TransferredBlob[] = [];
   let byteCount = 0;
   for (const [index, hash] of hashes.entries()) {
-    const data = await context.blobs.readText(hash);
-    if (!data) throw new CorruptRecordError(`Blob ${hash} is missing`);
+    const data = await context.blobs.read(hash);
     blobs.push({ hash, encoding: 'utf8', data });
     byteCount += data.length;
     const isFull = byteCount >= BATCH_BYTE_COUNT || blobs.length === MAX_BATCH_BLOB_COUNT;
@@ -47,8 +31,7 @@ export async function downloadBlobs(
 ): Promise<boolean> {
   const missingHashes = new Set<string>();
   for (const hash of hashes) {
-    const isPresent =
-      context.blobs.isIntact(hash) || (await readVerifiedBlob(context, hash)) !== null;
+    const isPresent = context.blobs.isIntact(hash) || (await context.blobs.find(hash)) !== null;
     if (!isPresent) missingHashes.add(hash);
   }
   while (missingHashes.size > 0) {
@@ -58,7 +41,8 @@ export async function downloadBlobs(
     }));
     if (blobs.length === 0) return false;
     for (const { hash, data } of blobs) {
-      const isExpected = missingHashes.delete(hash) && (await hasHash(context, data, hash));
+      const isExpected =
+        missingHashes.delete(hash) && (await context.blobs.computeHash(data)) === hash;
       if (!isExpected) throw new CorruptRecordError(`Downloaded blob ${hash} has the wrong hash`);
     }
     const textsByHash = new Map(blobs.map(({ hash, data }) => [hash, data]));

@@ -1,8 +1,6 @@
 import type { LibraryContext } from '@/storage/projects/LibraryContext';
 import type { LocalRecord } from '@/storage/records/LocalRecord';
 
-import { readVerifiedBlob } from './blobTransfer';
-
 async function copyContent(
   source: LibraryContext,
   target: LibraryContext,
@@ -10,7 +8,7 @@ async function copyContent(
 ): Promise<void> {
   const { blobHashes, assetIds } = await source.listAvailableReferences(record);
   for (const hash of blobHashes) {
-    const text = await readVerifiedBlob(source, hash);
+    const text = await source.blobs.find(hash);
     if (text !== null) await target.blobs.write(new Map([[hash, text]]));
   }
   for (const assetId of assetIds) {
