@@ -1,4 +1,5 @@
 interface CacheEntry {
+  /** May change while the entry is cached. */
   readonly byteCount: number;
   dispose(): void;
 }
@@ -6,7 +7,6 @@ interface CacheEntry {
 /** A least-recently-used cache that owns its entries and keeps them within a byte budget. */
 export class ImageCache<T extends CacheEntry> {
   private readonly entries = new Map<string, T>();
-  private byteCount = 0;
 
   constructor(private readonly maxByteCount: number) {}
 
@@ -14,10 +14,10 @@ export class ImageCache<T extends CacheEntry> {
     return this.entries.get(key);
   }
 
-  set(key: string, entry: T): void {
+  set(key: string, entry: T): T {
     this.delete(key);
     this.entries.set(key, entry);
-    this.byteCount += entry.byteCount;
+    return entry;
   }
 
   values(): Iterable<T> {
@@ -34,8 +34,11 @@ export class ImageCache<T extends CacheEntry> {
       const entry = this.entries.get(key);
       if (entry && this.entries.delete(key)) this.entries.set(key, entry);
     }
-    for (const key of this.entries.keys()) {
-      if (this.byteCount <= this.maxByteCount || usedKeys.has(key)) return;
+    let byteCount = 0;
+    for (const entry of this.entries.values()) byteCount += entry.byteCount;
+    for (const [key, entry] of this.entries) {
+      if (byteCount <= this.maxByteCount || usedKeys.has(key)) return;
+      byteCount -= entry.byteCount;
       this.delete(key);
     }
   }
@@ -44,7 +47,6 @@ export class ImageCache<T extends CacheEntry> {
     const entry = this.entries.get(key);
     if (!entry) return;
     this.entries.delete(key);
-    this.byteCount -= entry.byteCount;
     entry.dispose();
   }
 }

@@ -1,29 +1,20 @@
-import {
-  BlendMode,
-  FilterMode,
-  MipmapMode,
-  Skia,
-  type SkCanvas,
-  type SkImage,
-} from '@shopify/react-native-skia';
+import { BlendMode, type SkCanvas } from '@shopify/react-native-skia';
 
 import { uniteBounds } from '@/core/geometry/bounds';
-import { getSkiaRect } from '@/rendering/skiaGeometry';
 import type { SheetElement } from '@/types/elements';
 import type { Bounds } from '@/types/geometry';
 
 import type { Plane } from './planes';
+import { BITMAP_BYTE_COUNT, INK_TILE_SIZE, type TileBitmap } from './TileBitmap';
 import { getTileBounds, type TileAddress } from './tileGrid';
 
-export const INK_TILE_SIZE = 512;
-
-const IMAGE_BYTE_COUNT = INK_TILE_SIZE ** 2 * 4;
 /** Charged to the budget for an empty tile, which bounds their number. */
 const MIN_BYTE_COUNT = 64 * 1024;
-const IMAGE_RECT = { x: 0, y: 0, width: INK_TILE_SIZE, height: INK_TILE_SIZE };
+/** In image pixels: how far anti-aliasing reaches beyond an element's bounds. */
+const ANTI_ALIAS_MARGIN = 2;
 
 /** Image pixels per sheet pixel. Levels are half an octave apart. */
-export function getLevelScale(level: number): number {
+function getLevelScale(level: number): number {
   return 2 ** (level / 2);
 }
 
@@ -37,7 +28,7 @@ export function getInkTileSpan(level: number): number {
   return INK_TILE_SIZE / getLevelScale(level);
 }
 
-interface Damage {
+export interface Damage {
   readonly bounds: Bounds;
   /** Set when the only changes are these new elements on top of all others. */
   readonly appended: readonly SheetElement[] | null;
@@ -45,24 +36,35 @@ interface Damage {
 
 /**
  * A plane's pixels in one square. Any stack of normal and multiply ink maps a backdrop b to
- * b × multiplier + color, so a tile with multiply ink holds both as opaque images. Any other tile
- * holds only a translucent `color`, and an empty tile holds neither.
+ * b × multiplier + color, so a tile with multiply ink holds both as opaque bitmaps. Any other tile
+ * holds only a translucent `color`, and one that has never had ink holds neither.
  */
 export class InkTile {
   readonly bounds: Bounds;
-  readonly byteCount: number;
-  /** What edits have changed since the images were rendered. */
-  damage: Damage | null = null;
+  /** Image pixels per sheet pixel. */
+  readonly pixelScale: number;
+  /** ANTI_ALIAS_MARGIN in sheet pixels. */
+  readonly margin: number;
+  color: TileBitmap | null = null;
+  multiplier: TileBitmap | null = null;
+  /** What is left to render. Null when the tile is up to date. */
+  damage: Damage | null;
+  /** False until the first rendering has finished. */
+  isDrawable = false;
 
   constructor(
     readonly plane: Plane,
     address: TileAddress,
-    readonly color: SkImage | null,
-    readonly multiplier: SkImage | null,
   ) {
     this.bounds = getTileBounds(address, getInkTileSpan(address.level));
-    const imageCount = Number(color !== null) + Number(multiplier !== null);
-    this.byteCount = Math.max(MIN_BYTE_COUNT, imageCount * IMAGE_BYTE_COUNT);
+    this.pixelScale = getLevelScale(address.level);
+    this.margin = ANTI_ALIAS_MARGIN / this.pixelScale;
+    this.damage = { bounds: this.bounds, appended: null };
+  }
+
+  get byteCount(): number {
+    const bitmapCount = Number(this.color !== null) + Number(this.multiplier !== null);
+    return Math.max(MIN_BYTE_COUNT, bitmapCount * BITMAP_BYTE_COUNT);
   }
 
   addDamage(bounds: Bounds, appendedElement: SheetElement | null): void {
@@ -73,32 +75,23 @@ export class InkTile {
     };
   }
 
-  /** Draws on a canvas in sheet coordinates. */
+  /** Shows the rendered damage. */
+  publish(): void {
+    this.color?.publish();
+    this.multiplier?.publish();
+    this.damage = null;
+    this.isDrawable = true;
+  }
+
+  /** Draws the last published pixels on a canvas in sheet coordinates. */
   draw(canvas: SkCanvas): void {
-    if (this.multiplier) this.drawImage(canvas, this.multiplier, BlendMode.Modulate);
-    if (!this.color) return;
-    this.drawImage(canvas, this.color, this.multiplier ? BlendMode.Plus : BlendMode.SrcOver);
+    const { color, multiplier, bounds } = this;
+    multiplier?.draw(canvas, bounds, BlendMode.Modulate);
+    color?.draw(canvas, bounds, multiplier?.isPublished ? BlendMode.Plus : BlendMode.SrcOver);
   }
 
   dispose(): void {
     this.color?.dispose();
     this.multiplier?.dispose();
-  }
-
-  private drawImage(canvas: SkCanvas, image: SkImage, blendMode: BlendMode): void {
-    const paint = Skia.Paint();
-    // Anti-aliased edges would show as seams between tiles.
-    paint.setAntiAlias(false);
-    if (blendMode !== BlendMode.SrcOver) paint.setBlendMode(blendMode);
-    const target = getSkiaRect(this.bounds);
-    canvas.drawImageRectOptions(
-      image,
-      IMAGE_RECT,
-      target,
-      FilterMode.Linear,
-      MipmapMode.None,
-      paint,
-    );
-    paint.dispose();
   }
 }

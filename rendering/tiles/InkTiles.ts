@@ -9,16 +9,15 @@ import {
 import type { SheetEditor } from '@/core/document/SheetEditor';
 import { getElementBounds } from '@/core/elements/elements';
 import { doBoundsIntersect, expandBounds } from '@/core/geometry/bounds';
-import { createSurface } from '@/rendering/createSurface';
 import type { InkResources } from '@/rendering/InkResources';
 import { getSkiaRect } from '@/rendering/skiaGeometry';
 import type { SheetElement } from '@/types/elements';
 import type { Bounds } from '@/types/geometry';
 
 import { ImageCache } from './ImageCache';
-import { getInkTileSpan, INK_TILE_SIZE, type InkTile } from './InkTile';
+import { getInkTileSpan, InkTile } from './InkTile';
 import type { Plane } from './planes';
-import { ANTI_ALIAS_MARGIN, renderTile, type TileRenderer } from './renderTile';
+import { renderTile, type TileRenderer } from './renderTile';
 import { getTileAddresses, getTileBounds, getTileKey, type TileAddress } from './tileGrid';
 
 /** With the underlay's 48 MB, the 128 MB that tiles may use. */
@@ -35,10 +34,10 @@ function getCacheKey(plane: Plane, address: TileAddress): string {
 export class InkTiles {
   private readonly cache = new ImageCache<InkTile>(MAX_BYTE_COUNT);
   private readonly renderer: TileRenderer;
-  private job: { readonly key: string; readonly steps: Generator<void, unknown> } | null = null;
+  private job: { readonly tile: InkTile; readonly steps: Generator<void, void> } | null = null;
 
   constructor(editor: SheetEditor, resources: InkResources) {
-    this.renderer = { editor, resources, surface: createSurface(INK_TILE_SIZE, INK_TILE_SIZE) };
+    this.renderer = { editor, resources };
   }
 
   /** Drops the tiles of all other planes. */
@@ -85,7 +84,7 @@ export class InkTiles {
   draw(canvas: SkCanvas, plane: Plane, addresses: readonly TileAddress[]): void {
     if (plane.layers.length === 0) return;
     for (const address of addresses) {
-      const tile = this.cache.get(getCacheKey(plane, address));
+      const tile = this.findDrawable(plane, address);
       if (tile) {
         tile.draw(canvas);
         continue;
@@ -100,7 +99,11 @@ export class InkTiles {
 
   dispose(): void {
     this.retainPlanes([]);
-    this.renderer.surface.dispose();
+  }
+
+  private findDrawable(plane: Plane, address: TileAddress): InkTile | null {
+    const tile = this.cache.get(getCacheKey(plane, address));
+    return tile?.isDrawable ? tile : null;
   }
 
   /** Returns the tiles of the level that covers the largest part of `bounds`. */
@@ -108,9 +111,7 @@ export class InkTiles {
     let best = { tiles: [] as InkTile[], coverage: 0 };
     for (const offset of FALLBACK_LEVEL_OFFSETS) {
       const addresses = getTileAddresses(bounds, level + offset, getInkTileSpan(level + offset));
-      const tiles = addresses.flatMap(
-        (address) => this.cache.get(getCacheKey(plane, address)) ?? [],
-      );
+      const tiles = addresses.flatMap((address) => this.findDrawable(plane, address) ?? []);
       const coverage = tiles.length / addresses.length;
       if (coverage === 1) return tiles;
       if (coverage > best.coverage) best = { tiles, coverage };
@@ -120,9 +121,10 @@ export class InkTiles {
 
   private advanceJob(plane: Plane, address: TileAddress, deadlineMs: number): boolean {
     const key = getCacheKey(plane, address);
-    if (this.job?.key !== key) {
+    const tile = this.cache.get(key) ?? this.cache.set(key, new InkTile(plane, address));
+    if (this.job?.tile !== tile) {
       this.cancelJob();
-      this.job = { key, steps: this.renderIntoCache(plane, address) };
+      this.job = { tile, steps: renderTile(this.renderer, tile) };
     }
     while (performance.now() < deadlineMs) {
       if (this.job.steps.next().done) {
@@ -131,11 +133,6 @@ export class InkTiles {
       }
     }
     return false;
-  }
-
-  private *renderIntoCache(plane: Plane, address: TileAddress): Generator<void, void> {
-    const key = getCacheKey(plane, address);
-    this.cache.set(key, yield* renderTile(this.renderer, plane, address, this.cache.get(key)));
   }
 
   private cancelJob(): void {
@@ -160,8 +157,7 @@ export class InkTiles {
       if (!layers.some((layer) => layer.id === operation.layerId)) continue;
       const isUngrouped =
         layers.length === 1 && layers[0].opacity === 100 && layers[0].blend === 'normal';
-      const margin = ((tile.bounds.maxX - tile.bounds.minX) * ANTI_ALIAS_MARGIN) / INK_TILE_SIZE;
-      const reach = expandBounds(tile.bounds, margin);
+      const reach = expandBounds(tile.bounds, tile.margin);
       for (const bounds of changedBounds) {
         if (doBoundsIntersect(bounds, reach)) tile.addDamage(bounds, isUngrouped ? appended : null);
       }

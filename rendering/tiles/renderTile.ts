@@ -1,11 +1,4 @@
-import {
-  BlendMode,
-  ClipOp,
-  Skia,
-  type SkCanvas,
-  type SkImage,
-  type SkSurface,
-} from '@shopify/react-native-skia';
+import { ClipOp, Skia } from '@shopify/react-native-skia';
 
 import type { SheetEditor } from '@/core/document/SheetEditor';
 import { expandBounds, intersectBounds } from '@/core/geometry/bounds';
@@ -14,22 +7,24 @@ import type { InkResources } from '@/rendering/InkResources';
 import { getSkiaRect } from '@/rendering/skiaGeometry';
 import type { Bounds } from '@/types/geometry';
 
-import { getInkTileSpan, getLevelScale, InkTile } from './InkTile';
+import type { Damage, InkTile } from './InkTile';
 import type { Plane } from './planes';
-import { getTileBounds, type TileAddress } from './tileGrid';
-
-/** In image pixels: how far anti-aliasing reaches beyond an element's bounds. */
-export const ANTI_ALIAS_MARGIN = 2;
+import { TileBitmap } from './TileBitmap';
 
 export interface TileRenderer {
   readonly editor: SheetEditor;
   readonly resources: InkResources;
-  /** Shared by all tiles, so only one is rendered at a time. */
-  readonly surface: SkSurface;
 }
 
-function findContent(editor: SheetEditor, plane: Plane, bounds: Bounds): LayerContent[] {
-  return plane.layers
+function getDamagedArea(tile: InkTile, damage: Damage): Bounds {
+  return intersectBounds(expandBounds(damage.bounds, tile.margin), tile.bounds);
+}
+
+function findContent(editor: SheetEditor, tile: InkTile, damage: Damage): LayerContent[] {
+  const { layers } = tile.plane;
+  if (damage.appended) return [{ ...layers[0], elements: damage.appended }];
+  const bounds = expandBounds(getDamagedArea(tile, damage), tile.margin);
+  return layers
     .map((layer) => ({ ...layer, elements: editor.findElements(layer.id, bounds) }))
     .filter((layer) => layer.elements.length > 0);
 }
@@ -39,65 +34,48 @@ function needsMultiplier(plane: Plane, content: readonly LayerContent[]): boolea
   return content.some((layer) => layer.blend === 'multiply' || hasMultiplyInk(layer.elements));
 }
 
-function copyImage(canvas: SkCanvas, image: SkImage): void {
-  const paint = Skia.Paint();
-  paint.setBlendMode(BlendMode.Src);
-  canvas.drawImage(image, 0, 0, paint);
-  paint.dispose();
+/** Returns whether `content` needed a bitmap that the tile did not have. */
+function addMissingBitmaps(tile: InkTile, content: readonly LayerContent[]): boolean {
+  const isColorMissing = !tile.color && content.length > 0;
+  const isMultiplierMissing = !tile.multiplier && needsMultiplier(tile.plane, content);
+  if (isColorMissing) tile.color = new TileBitmap();
+  if (isMultiplierMissing) tile.multiplier = new TileBitmap();
+  return isColorMissing || isMultiplierMissing;
 }
 
-/** Renders a tile, pausing after each batch of elements. Given a damaged tile, draws only its damage. */
+/** Renders a tile's damage and publishes it, pausing after each batch of elements. */
 export function* renderTile(
-  renderer: TileRenderer,
-  plane: Plane,
-  address: TileAddress,
-  previous?: InkTile,
-): Generator<void, InkTile> {
-  const { editor, resources, surface } = renderer;
-  const pixelScale = getLevelScale(address.level);
-  const margin = ANTI_ALIAS_MARGIN / pixelScale;
-  const tileBounds = getTileBounds(address, getInkTileSpan(address.level));
-  const damage = previous?.color ? previous.damage : null;
-  const area = damage
-    ? intersectBounds(expandBounds(damage.bounds, margin), tileBounds)
-    : tileBounds;
-  const content = damage?.appended
-    ? [{ ...plane.layers[0], elements: damage.appended }]
-    : findContent(editor, plane, expandBounds(area, margin));
-  if (!damage && content.length === 0) return new InkTile(plane, address, null, null);
-
-  const hasMultiplier = needsMultiplier(plane, content) || Boolean(damage && previous?.multiplier);
-  if (damage && hasMultiplier && !previous?.multiplier) {
-    return yield* renderTile(renderer, plane, address);
+  { editor, resources }: TileRenderer,
+  tile: InkTile,
+): Generator<void, void> {
+  if (!tile.damage) return;
+  let { damage } = tile;
+  let content = findContent(editor, tile, damage);
+  // A new bitmap has no pixels to keep. A new tile's damage is its whole area already.
+  if (addMissingBitmaps(tile, content) && tile.isDrawable) {
+    damage = { bounds: tile.bounds, appended: null };
+    content = findContent(editor, tile, damage);
   }
+  // If this rendering is abandoned, the next one must not draw the appended elements twice.
+  tile.damage = { ...damage, appended: null };
 
-  function* renderPass(backdrop: string, isMultiplierPass: boolean): Generator<void, SkImage> {
-    const canvas = surface.getCanvas();
-    // An abandoned pass leaves its groups open.
-    canvas.restoreToCount(1);
-    const base = isMultiplierPass ? previous?.multiplier : previous?.color;
-    if (damage && base) copyImage(canvas, base);
-    else canvas.clear(Skia.Color(backdrop));
+  function* renderPass(bitmap: TileBitmap, backdrop: string): Generator<void, void> {
+    const { pixelScale, bounds } = tile;
+    const canvas = bitmap.startEdit();
     canvas.save();
     canvas.scale(pixelScale, pixelScale);
-    canvas.translate(-tileBounds.minX, -tileBounds.minY);
-    if (damage && !damage.appended) {
-      canvas.clipRect(getSkiaRect(area), ClipOp.Intersect, false);
+    canvas.translate(-bounds.minX, -bounds.minY);
+    if (!damage.appended) {
+      canvas.clipRect(getSkiaRect(getDamagedArea(tile, damage)), ClipOp.Intersect, false);
       canvas.clear(Skia.Color(backdrop));
     }
+    const isMultiplierPass = bitmap === tile.multiplier;
     const options = { resources, scale: editor.sheet, pixelScale, isMultiplierPass };
     yield* drawLayers(canvas, content, options);
     canvas.restore();
-    return surface.makeImageSnapshot();
   }
 
-  const color = yield* renderPass(hasMultiplier ? '#000000' : '#00000000', false);
-  let tile: InkTile | null = null;
-  try {
-    const multiplier = hasMultiplier ? yield* renderPass('#ffffff', true) : null;
-    tile = new InkTile(plane, address, color, multiplier);
-    return tile;
-  } finally {
-    if (!tile) color.dispose();
-  }
+  if (tile.color) yield* renderPass(tile.color, tile.multiplier ? '#000000' : '#00000000');
+  if (tile.multiplier) yield* renderPass(tile.multiplier, '#ffffff');
+  tile.publish();
 }
