@@ -20,8 +20,6 @@ import { createSkiaData } from './createSkiaData';
 /** Text is shaped at this size and scaled by the canvas, so its layout does not depend on zoom. */
 export const REFERENCE_FONT_SIZE = 100;
 
-export type GrainShaders = Readonly<Record<Grain, SkShader>>;
-
 /** The Skia objects that drawing needs. They live as long as the app. */
 export interface InkResources {
   readonly fontFiles: FontFiles;
@@ -29,7 +27,8 @@ export interface InkResources {
   /** Holds each bundled font under its FontName, and the fallbacks. */
   readonly fontProvider: SkTypefaceFontProvider;
   readonly fallbackFamilies: readonly string[];
-  readonly grainShaders: GrainShaders;
+  /** Generates the texture on first use, which keeps it out of the launch. */
+  getGrainShader(grain: Grain): SkShader;
 }
 
 function registerFont(
@@ -75,20 +74,12 @@ export function createInkResources(fontFiles: FontFiles): InkResources {
     registerFont(fontProvider, family, bytes);
     return family;
   });
-  let grainShaders: GrainShaders | undefined;
+  const grainShaders: Partial<Record<Grain, SkShader>> = {};
   return {
     fontFiles,
     fonts: { regular: createFont('regular'), bold: createFont('bold'), mono: createFont('mono') },
     fontProvider,
     fallbackFamilies,
-    // The textures are generated on first use, which keeps them out of the launch.
-    get grainShaders() {
-      return (grainShaders ??= {
-        fine: createGrainShader('fine'),
-        coarse: createGrainShader('coarse'),
-        dust: createGrainShader('dust'),
-        wash: createGrainShader('wash'),
-      });
-    },
+    getGrainShader: (grain) => (grainShaders[grain] ??= createGrainShader(grain)),
   };
 }

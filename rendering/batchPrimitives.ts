@@ -3,6 +3,8 @@ import type { SheetElement } from '@/types/elements';
 import type { Coordinates, LinePrimitive, Primitive } from '@/types/primitives';
 import type { SheetScale } from '@/types/units';
 
+import { hasSamePaint } from './hasSamePaint';
+
 /** Keeps the drawing of one batch well within a frame's budget. */
 const MAX_BATCH_VALUE_COUNT = 2000;
 
@@ -16,45 +18,40 @@ function isHairline(primitive: Primitive, pixelScale: number): primitive is Line
   return primitive.widthPx * pixelScale < 1;
 }
 
-function hasSamePaint(first: LinePrimitive, second: LinePrimitive): boolean {
-  return (
-    first.color === second.color &&
-    first.opacity === second.opacity &&
-    first.blend === second.blend &&
-    first.widthPx === second.widthPx &&
-    first.cap === second.cap
-  );
+function getValueCount(primitive: Primitive): number {
+  if (primitive.type === 'text') return MAX_BATCH_VALUE_COUNT;
+  const polylines = primitive.type === 'fill' ? primitive.contours : primitive.polylines;
+  return polylines.reduce((sum, values) => sum + values.length, 0);
 }
 
 /**
- * Yields the visible primitives of each element, in paint order. Consecutive hairlines of one
- * paint become one primitive, because a path and a paint cost more to create than such a line to draw.
+ * Yields the visible primitives of a few elements at a time, in paint order. Consecutive hairlines
+ * of one paint become one primitive, because a path costs more to create than such a line to draw.
  */
 export function* batchPrimitives(
   elements: readonly SheetElement[],
   scale: SheetScale,
   pixelScale: number,
 ): Generator<Primitive[], void> {
-  let batch: LineBatch | null = null;
+  let batch: Primitive[] = [];
+  let lastLine: LineBatch | null = null;
   let valueCount = 0;
   for (const element of elements) {
-    const primitives = getVisiblePrimitives(element, scale, pixelScale);
-    const first = primitives[0];
-    const line = primitives.length === 1 && isHairline(first, pixelScale) ? first : null;
-    if (batch && !(line && valueCount < MAX_BATCH_VALUE_COUNT && hasSamePaint(batch, line))) {
-      yield [batch];
-      batch = null;
-      valueCount = 0;
+    for (const primitive of getVisiblePrimitives(element, scale, pixelScale)) {
+      valueCount += getValueCount(primitive);
+      if (!isHairline(primitive, pixelScale)) {
+        batch.push(primitive);
+        lastLine = null;
+      } else if (lastLine && hasSamePaint(lastLine, primitive)) {
+        for (const values of primitive.polylines) lastLine.polylines.push(values);
+      } else {
+        lastLine = { ...primitive, polylines: [...primitive.polylines] };
+        batch.push(lastLine);
+      }
     }
-    if (!line) {
-      yield primitives;
-      continue;
-    }
-    batch ??= { ...line, polylines: [] };
-    for (const values of line.polylines) {
-      batch.polylines.push(values);
-      valueCount += values.length;
-    }
+    if (valueCount < MAX_BATCH_VALUE_COUNT) continue;
+    yield batch;
+    [batch, lastLine, valueCount] = [[], null, 0];
   }
-  if (batch) yield [batch];
+  if (batch.length > 0) yield batch;
 }

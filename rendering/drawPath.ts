@@ -10,13 +10,15 @@ import {
   type SkCanvas,
   type SkPaint,
   type SkPathBuilder,
+  type SkShader,
 } from '@shopify/react-native-skia';
 
 import type { InkStyle } from '@/types/elements';
 import type { FillPrimitive, LinePrimitive } from '@/types/primitives';
 
-import type { GrainShaders } from './InkResources';
 import { addPolylines } from './skiaGeometry';
+
+export type PathPrimitive = FillPrimitive | LinePrimitive;
 
 /** The caller disposes of the paint. */
 export function createInkPaint({ color, opacity, blend }: InkStyle): SkPaint {
@@ -39,24 +41,28 @@ function applyLineStyle(paint: SkPaint, line: LinePrimitive): void {
   }
 }
 
+/** `grainShader` is that of the primitive's grain. The caller disposes of the paint. */
+export function createPathPaint(primitive: PathPrimitive, grainShader: SkShader | null): SkPaint {
+  const paint = createInkPaint(primitive);
+  if (primitive.type === 'line') applyLineStyle(paint, primitive);
+  if (grainShader) paint.setShader(grainShader);
+  return paint;
+}
+
 /** Draws `primitive` as one path with what `builder` already holds, and empties the builder. */
 export function drawPathPrimitive(
   canvas: SkCanvas,
-  primitive: FillPrimitive | LinePrimitive,
+  primitive: PathPrimitive,
   builder: SkPathBuilder,
-  grainShaders: GrainShaders,
+  paint: SkPaint,
 ): void {
-  const paint = createInkPaint(primitive);
   if (primitive.type === 'fill') {
     addPolylines(builder, primitive.contours, true);
     if (primitive.fillRule === 'evenodd') builder.setFillType(FillType.EvenOdd);
-    if (primitive.grain) paint.setShader(grainShaders[primitive.grain]);
   } else {
     addPolylines(builder, primitive.polylines, primitive.isClosed ?? false);
-    applyLineStyle(paint, primitive);
   }
   const path = builder.detach();
   canvas.drawPath(path, paint);
   path.dispose();
-  paint.dispose();
 }

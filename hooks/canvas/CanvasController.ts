@@ -14,6 +14,7 @@ import type { Tool } from '@/core/tools/Tool';
 import { ToolHost } from '@/core/tools/ToolHost';
 import { DEFAULT_VIEWPORT, fitViewport, getVisibleBounds } from '@/core/viewport/viewport';
 import type { App } from '@/hooks/app/useApp';
+import { createLivePen } from '@/rendering/frame/createLivePen';
 import { createCanvasStore, type CanvasState } from '@/storage/canvas/canvasStore';
 import { SheetRecorder } from '@/storage/recordings/SheetRecorder';
 import type { Sheet } from '@/types/document';
@@ -219,8 +220,9 @@ export class CanvasController implements CanvasSession {
     const { fingerDrawing, hasUsedStylus } = this.app.settingsStore.getState();
     const { sheet, isRotationLocked } = this.store.getState();
     const { visible, locked } = getLayer(sheet, this.activeLayerId);
+    const isFreehand = !this.toolHost.tool && visible && !locked;
     return {
-      freehandStyle: !this.toolHost.tool && visible && !locked ? this.getPenStyle() : null,
+      freehandPen: isFreehand ? createLivePen(this.getPenStyle(), this.app.inkResources) : null,
       canFingerDraw: fingerDrawing === 'auto' ? !hasUsedStylus : fingerDrawing === 'always',
       isRotationLocked,
     };

@@ -2,10 +2,9 @@ import { makeMutable, type SharedValue } from 'react-native-reanimated';
 
 import { createTouchRouter, type TouchRouter } from '@/core/input/touchRouter';
 import { DEFAULT_VIEWPORT } from '@/core/viewport/viewport';
-import { disposeLiveStroke, type LiveStroke } from '@/rendering/frame/liveStroke';
+import { disposeLiveStroke, type LivePen, type LiveStroke } from '@/rendering/frame/liveStroke';
 import type { PreviewPictures } from '@/rendering/frame/recordPreview';
 import type { Scene } from '@/rendering/frame/SceneBuilder';
-import type { PenStyle } from '@/types/elements';
 import type { Viewport } from '@/types/geometry';
 
 import type { Grab } from './guides/grabGuides';
@@ -15,7 +14,7 @@ import type { StrokeGuidance } from './guides/guideStroke';
 /** What the gesture worklets need to know about the interface. */
 export interface InputSettings {
   /** Null when a tool takes the gesture, or the active layer cannot be edited. */
-  readonly freehandStyle: PenStyle | null;
+  readonly freehandPen: LivePen | null;
   readonly canFingerDraw: boolean;
   readonly isRotationLocked: boolean;
 }

@@ -3,10 +3,16 @@
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { MAX_STROKE_POINT_COUNT, POINT_STRIDE } from '@/constants/sheet';
+import { getDistance } from '@/core/geometry/points';
 import type { TouchCommand } from '@/core/input/touchRouter';
 import { getStrokeValues, startStrokeInput, type PointerSample } from '@/core/pens/strokeInput';
 import { followFingers, getSheetPoint } from '@/core/viewport/viewport';
-import { createLiveStroke, extendLiveStroke, type LiveStroke } from '@/rendering/frame/liveStroke';
+import {
+  createLiveStroke,
+  extendLiveStroke,
+  type LivePen,
+  type LiveStroke,
+} from '@/rendering/frame/liveStroke';
 import type { PenStyle } from '@/types/elements';
 import type { ScreenPoint, SheetPoint } from '@/types/geometry';
 
@@ -36,11 +42,11 @@ function getSample(state: FrameState, point: ScreenPoint): PointerSample {
   return { x, y, timeMs: Date.now(), force: state.gesture.get().force };
 }
 
-function startStroke(state: FrameState, style: PenStyle, sample: PointerSample): void {
+function startStroke(state: FrameState, pen: LivePen, sample: PointerSample): void {
   const gesture = state.gesture.get();
   gesture.strokeCount += 1;
-  const input = startStrokeInput(style, state.viewport.get().scale, sample);
-  const stroke = createLiveStroke(gesture.strokeCount, input);
+  const input = startStrokeInput(pen.style, state.viewport.get().scale, sample);
+  const stroke = createLiveStroke(gesture.strokeCount, pen, input);
   gesture.guidance = startGuidance(state, stroke, sample);
   state.liveStrokes.set([...state.liveStrokes.get(), stroke]);
 }
@@ -59,8 +65,8 @@ function finishStroke(state: FrameState, stroke: LiveStroke, onEvent: CanvasEven
 }
 
 function startDrawing(state: FrameState, point: ScreenPoint, onEvent: CanvasEventHandler): void {
-  const { freehandStyle } = state.inputSettings.get();
-  if (freehandStyle) return startStroke(state, freehandStyle, getSample(state, point));
+  const { freehandPen } = state.inputSettings.get();
+  if (freehandPen) return startStroke(state, freehandPen, getSample(state, point));
   scheduleOnRN(onEvent, { type: 'pointerDown', point: getSheetPoint(state.viewport.get(), point) });
 }
 
@@ -77,12 +83,16 @@ function continueDrawing(
   }
   const sample = getSample(state, point);
   const { stroke } = guidance;
+  // A lift at the last position changes nothing on screen, so the next frame is the committed one.
+  if (isEnd && !guidance.constrained && getDistance(stroke.input.tip, sample) === 0) {
+    return finishStroke(state, stroke, onEvent);
+  }
   if (!guidance.constrained) extendLiveStroke(stroke, sample);
   moveGuidance(state, guidance, sample, onEvent);
   state.liveStrokes.modify();
   const isFull = stroke.input.values.length / POINT_STRIDE >= SPLIT_POINT_COUNT;
   if (isEnd || isFull) finishStroke(state, stroke, onEvent);
-  if (!isEnd && isFull) startStroke(state, stroke.input.style, sample);
+  if (!isEnd && isFull) startStroke(state, stroke.pen, sample);
 }
 
 function cancelDrawing(state: FrameState, onEvent: CanvasEventHandler): void {

@@ -14,7 +14,7 @@ afterEach(() => jest.useRealTimers());
 async function renderFrame({ app, session, getGuides }) {
   await jest.advanceTimersByTimeAsync(50);
   const { viewport, scene, liveStrokes, guides } = session.frameState;
-  const { fonts, grainShaders } = app.inkResources;
+  const { fonts } = app.inkResources;
   const frame = {
     size: SIZE,
     viewport: viewport.get(),
@@ -27,7 +27,6 @@ async function renderFrame({ app, session, getGuides }) {
     readout: guides.readout.get(),
     monoFont: fonts.mono,
     fonts,
-    grainShaders,
   };
   const { bytes } = await renderPixels(SIZE.width, SIZE.height, (canvas) => {
     for (const draw of [drawFrame, drawGuides])

@@ -30,7 +30,7 @@ interface CanvasSurfaceLogic {
 export function useCanvasSurface(layout: CanvasSurfaceLayout): CanvasSurfaceLogic {
   const { frameState, handleEvent, trackViewport, setLayout } = useCanvasSession();
   const { viewport, scene, preview, liveStrokes, guides } = frameState;
-  const { grainShaders, fonts } = useApp().inkResources;
+  const { fonts } = useApp().inkResources;
   const monoFont = fonts.mono;
   const isGridVisible = useSettings((settings) => settings.isGridVisible);
   const [size, setSize] = useState({ width: 0, height: 0 });
@@ -61,7 +61,6 @@ export function useCanvasSurface(layout: CanvasSurfaceLayout): CanvasSurfaceLogi
         preview: preview.get(),
         isGridVisible,
         scaleBarOrigin: { x: scaleBarX, y: scaleBarY },
-        grainShaders,
         monoFont,
       });
       drawGuides(canvas, {

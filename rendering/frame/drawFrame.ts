@@ -4,7 +4,6 @@ import type { SkCanvas, SkFont } from '@shopify/react-native-skia';
 
 import { getPlacementMatrix } from '@/core/geometry/matrix';
 import { getVisibleBounds } from '@/core/viewport/viewport';
-import type { GrainShaders } from '@/rendering/InkResources';
 import { saveLayerGroup } from '@/rendering/saveLayerGroup';
 import { concatMatrix } from '@/rendering/skiaGeometry';
 import type { ScreenPoint, Size, Viewport } from '@/types/geometry';
@@ -23,7 +22,6 @@ export interface Frame {
   readonly preview: PreviewPictures | null;
   readonly isGridVisible: boolean;
   readonly scaleBarOrigin: ScreenPoint;
-  readonly grainShaders: GrainShaders;
   readonly monoFont: SkFont;
 }
 
@@ -41,7 +39,7 @@ export function drawFrame(canvas: SkCanvas, frame: Frame): void {
 
   saveLayerGroup(canvas, scene.activeAppearance, true);
   canvas.drawPicture(scene.active);
-  for (const stroke of frame.liveStrokes) drawLiveStroke(canvas, stroke, frame.grainShaders);
+  for (const stroke of frame.liveStrokes) drawLiveStroke(canvas, stroke);
   if (preview) canvas.drawPicture(preview.ink);
   canvas.restore();
 

@@ -6,6 +6,7 @@ import { getStrokeValues, startStrokeInput } from '@/core/pens/strokeInput';
 import { drawPrimitives } from '@/rendering/drawPrimitives';
 import { createTestInkResources, renderPixels } from '@/testing/skia';
 
+import { createLivePen } from './createLivePen';
 import { createLiveStroke, drawLiveStroke, extendLiveStroke } from './liveStroke';
 
 const resources = createTestInkResources();
@@ -18,7 +19,11 @@ function drawSpiral(pen) {
     force: null,
   }));
   const style = createPenStyle(pen, { widthMm: 1, opacity: 0.7 }, '#204080');
-  const stroke = createLiveStroke(1, startStrokeInput(style, 1, first));
+  const stroke = createLiveStroke(
+    1,
+    createLivePen(style, resources),
+    startStrokeInput(style, 1, first),
+  );
   rest.forEach((sample) => extendLiveStroke(stroke, sample));
   return stroke;
 }
@@ -26,9 +31,7 @@ function drawSpiral(pen) {
 it.each(Object.keys(PENS))('draws the %s pen as it will look once committed', async (pen) => {
   const live = drawSpiral(pen);
   const committed = createStroke(live.input.style, getStrokeValues(live.input), 0);
-  const actual = await renderPixels(300, 300, (canvas) =>
-    drawLiveStroke(canvas, live, resources.grainShaders),
-  );
+  const actual = await renderPixels(300, 300, (canvas) => drawLiveStroke(canvas, live));
   const expected = await renderPixels(300, 300, (canvas) =>
     drawPrimitives(canvas, getElementPrimitives(committed, {}), resources),
   );

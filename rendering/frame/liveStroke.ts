@@ -1,6 +1,6 @@
 'worklet';
 
-import { Skia, type SkCanvas, type SkPathBuilder } from '@shopify/react-native-skia';
+import { Skia, type SkCanvas, type SkPathBuilder, type SkShader } from '@shopify/react-native-skia';
 
 import { POINT_STRIDE } from '@/constants/sheet';
 import { thinPolyline } from '@/core/geometry/thinPolyline';
@@ -13,17 +13,25 @@ import {
   type PointerSample,
   type StrokeInput,
 } from '@/core/pens/strokeInput';
-import { drawPathPrimitive } from '@/rendering/drawPath';
-import type { GrainShaders } from '@/rendering/InkResources';
+import { createPathPaint, drawPathPrimitive } from '@/rendering/drawPath';
 import { addPolylines } from '@/rendering/skiaGeometry';
+import type { PenStyle } from '@/types/elements';
 
 /** In screen points. Every frame fills the finished runs again, at a cost per vertex. */
 const FINISHED_RUN_TOLERANCE = 0.06;
+
+/** What the UI thread needs to draw with a pen. */
+export interface LivePen {
+  readonly style: PenStyle;
+  /** For each pass of the pen. */
+  readonly grainShaders: readonly (SkShader | null)[];
+}
 
 /** A stroke that the UI thread draws until the tiles include it. */
 export interface LiveStroke {
   /** Increases with each stroke. */
   readonly serial: number;
+  readonly pen: LivePen;
   readonly input: StrokeInput;
   /** For each pass of the pen, the path of the runs that can no longer change. */
   readonly finishedRuns: readonly SkPathBuilder[];
@@ -33,9 +41,9 @@ export interface LiveStroke {
   exactValues: number[] | null;
 }
 
-export function createLiveStroke(serial: number, input: StrokeInput): LiveStroke {
+export function createLiveStroke(serial: number, pen: LivePen, input: StrokeInput): LiveStroke {
   const finishedRuns = PENS[input.style.pen].passes.map(() => Skia.PathBuilder.Make());
-  return { serial, input, finishedRuns, tailIndex: 0, exactValues: null };
+  return { serial, pen, input, finishedRuns, tailIndex: 0, exactValues: null };
 }
 
 export function disposeLiveStroke(stroke: LiveStroke): void {
@@ -78,8 +86,7 @@ export function extendLiveStroke(stroke: LiveStroke, sample: PointerSample): voi
 
 export function drawLiveStroke(
   canvas: SkCanvas,
-  { input, finishedRuns, tailIndex, exactValues }: LiveStroke,
-  grainShaders: GrainShaders,
+  { pen, input, finishedRuns, tailIndex, exactValues }: LiveStroke,
 ): void {
   const { style } = input;
   const isWhole = exactValues !== null || tailIndex === 0;
@@ -91,7 +98,9 @@ export function drawLiveStroke(
       : Skia.PathBuilder.Make();
     if (finishedPath) addRun(builder, pass, tail[index], false);
     const primitive = createPassPrimitive(style, pass, finishedPath ? [] : tail[index]);
-    drawPathPrimitive(canvas, primitive, builder, grainShaders);
+    const paint = createPathPaint(primitive, pen.grainShaders[index]);
+    drawPathPrimitive(canvas, primitive, builder, paint);
+    paint.dispose();
     builder.dispose();
     finishedPath?.dispose();
   });

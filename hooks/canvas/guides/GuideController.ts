@@ -39,6 +39,7 @@ export class GuideController {
     triangleDegrees: 30,
     hasPerspectiveHandles: false,
   }));
+  private publishedSettingsJson = '';
 
   constructor(
     private readonly app: App,
@@ -103,12 +104,16 @@ export class GuideController {
     const isToolMounted = this.toolHost.tool !== null;
     const { tier } = this.app.entitlementStore.getState();
     const { scaleRatio, units, perspective } = this.editor.sheet;
-    this.state.settings.set({
+    const settings = {
       instrument: kind && !isToolMounted && hasFeature(tier, kind) ? { kind, ...options } : null,
       hasPerspectiveHandles: hasPerspectiveHandles && !isToolMounted,
       scale: { scaleRatio, units },
       area: this.handleArea,
-    });
+    };
+    // Setting a shared value draws a frame, and every edit calls this method.
+    const settingsJson = JSON.stringify(settings);
+    if (settingsJson !== this.publishedSettingsJson) this.state.settings.set(settings);
+    this.publishedSettingsJson = settingsJson;
     this.state.perspective.set(
       perspective?.isVisible && hasFeature(tier, 'perspective') ? perspective : null,
     );
