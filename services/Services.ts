@@ -9,6 +9,7 @@ import type { FunctionsClient } from './functions/FunctionsClient';
 import type { Haptics } from './haptics/Haptics';
 import type { Hashing } from './hashing/Hashing';
 import type { ImageDecoder } from './images/ImageDecoder';
+import type { ImageEncoder } from './images/ImageEncoder';
 import type { KeyValueStore } from './keyValue/KeyValueStore';
 import type { Location } from './location/Location';
 import type { MapTiles } from './maps/MapTiles';
@@ -34,6 +35,7 @@ export interface Services {
   readonly haptics: Haptics;
   readonly hashing: Hashing;
   readonly imageDecoder: ImageDecoder;
+  readonly imageEncoder: ImageEncoder;
   readonly incomingDocuments: IncomingDocuments;
   readonly keyValue: KeyValueStore;
   readonly location: Location;

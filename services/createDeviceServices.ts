@@ -6,6 +6,7 @@ import { createBundledFonts } from './fonts/createBundledFonts';
 import { createDeviceHaptics } from './haptics/createDeviceHaptics';
 import { createDeviceHashing } from './hashing/createDeviceHashing';
 import { createDeviceImageDecoder } from './images/createDeviceImageDecoder';
+import { createDeviceImageEncoder } from './images/createDeviceImageEncoder';
 import { createDeviceKeyValueStore } from './keyValue/createDeviceKeyValueStore';
 import { createDeviceLocation } from './location/createDeviceLocation';
 import { createHttpMapTiles } from './maps/createHttpMapTiles';
@@ -33,6 +34,7 @@ export function createDeviceServices(server: ServerServices = createServerServic
     haptics: createDeviceHaptics(),
     hashing,
     imageDecoder: createDeviceImageDecoder(),
+    imageEncoder: createDeviceImageEncoder(),
     keyValue: createDeviceKeyValueStore(),
     incomingDocuments: createDeviceIncomingDocuments(),
     location: createDeviceLocation(),

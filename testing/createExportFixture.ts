@@ -7,7 +7,7 @@ import { createPageSource, layOutPage } from '@/core/export/layOutPage';
 import { measureTextWidth } from '@/rendering/drawText';
 
 import { TEST_PEN_STYLE } from './createToolDriver';
-import { createTestInkResources } from './skia';
+import { createTestInkResources, testImageEncoder } from './skia';
 
 const defaultResources = createTestInkResources();
 
@@ -49,6 +49,7 @@ export function createExportJob(
     isTransparent: false,
     content: {
       resources,
+      imageEncoder: testImageEncoder,
       loadSheet: async (sheetId) => sheets.find((sheet) => sheet.id === sheetId),
       readAsset: async () => asset,
       getUnderlaySource: () => ({ minLevel: 0, maxLevel: 0, loadTile }),

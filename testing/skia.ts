@@ -37,3 +37,7 @@ export async function renderPixels(width, height, draw) {
   surface.dispose();
   return pixels;
 }
+
+export const testImageEncoder = {
+  encodeImage: async (image, format, quality) => image.encodeToBytes(format, quality),
+};

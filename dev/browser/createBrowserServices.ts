@@ -14,6 +14,7 @@ import { createBrowserCamera } from './createBrowserCamera';
 import { createBrowserFileStore } from './createBrowserFileStore';
 import { createBrowserHashing } from './createBrowserHashing';
 import { createBrowserImageDecoder } from './createBrowserImageDecoder';
+import { createBrowserImageEncoder } from './createBrowserImageEncoder';
 import { createBrowserIncomingDocuments } from './createBrowserIncomingDocuments';
 import { createBrowserKeyValueStore } from './createBrowserKeyValueStore';
 import { createBrowserNetwork } from './createBrowserNetwork';
@@ -45,6 +46,7 @@ export function createBrowserServices(): Services {
     haptics: { play: (feedback) => void controls.events.push(`haptics:${feedback}`) },
     hashing,
     imageDecoder: createBrowserImageDecoder(),
+    imageEncoder: createBrowserImageEncoder(),
     keyValue: createBrowserKeyValueStore(controls),
     incomingDocuments: createBrowserIncomingDocuments(),
     location: { getPosition: async () => controls.position },

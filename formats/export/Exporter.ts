@@ -1,11 +1,13 @@
 import type { PageLayout } from '@/core/export/PageLayout';
 import type { InkResources } from '@/rendering/InkResources';
 import type { UnderlaySource } from '@/rendering/UnderlaySource';
+import type { ImageEncoder } from '@/services/images/ImageEncoder';
 import type { Sheet, Underlay } from '@/types/document';
 
 /** Where an export reads its content. */
 export interface ExportContent {
   readonly resources: InkResources;
+  readonly imageEncoder: ImageEncoder;
   loadSheet(sheetId: string): Promise<Sheet>;
   readAsset(assetId: string): Promise<Uint8Array>;
   getUnderlaySource(underlay: Underlay): UnderlaySource;

@@ -24,7 +24,7 @@ export interface PageRenderer {
    * Renders `region` of the page, in image pixels and the whole page by default, and returns what
    * `readImage` makes of it. The image is disposed of afterwards.
    */
-  render<T>(readImage: (image: SkImage) => T, region?: Bounds): Promise<T>;
+  render<T>(readImage: (image: SkImage) => T | Promise<T>, region?: Bounds): Promise<T>;
 }
 
 /** Image pixels per page pixel. */
@@ -79,7 +79,7 @@ export async function createPageRenderer(
       try {
         await drawRegion(surface.getCanvas(), region);
         image = surface.makeImageSnapshot();
-        return readImage(image);
+        return await readImage(image);
       } finally {
         image?.dispose();
         surface.dispose();

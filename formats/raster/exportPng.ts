@@ -86,7 +86,10 @@ export const exportPng: Exporter = async (job, append) => {
   if (Math.max(width, height) > MAX_SURFACE_SIDE_PX || width * height > MAX_SURFACE_PIXEL_COUNT) {
     return writeInStrips(renderer, job, append);
   }
-  const png = await renderer.render((image) => image.encodeToBytes(ImageFormat.PNG, 100));
+  const png = await renderer.render((image) => {
+    job.onProgress(0.5);
+    return job.content.imageEncoder.encodeImage(image, ImageFormat.PNG, 100);
+  });
   await append(png.subarray(0, PNG_HEADER_BYTE_COUNT));
   await append(createResolutionChunk(job.dpi));
   await append(png.subarray(PNG_HEADER_BYTE_COUNT));

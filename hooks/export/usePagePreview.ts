@@ -1,3 +1,5 @@
+import { ImageFormat } from '@shopify/react-native-skia';
+import { fromByteArray } from 'base64-js';
 import { useEffect, useState } from 'react';
 
 import type { PageLayout } from '@/core/export/PageLayout';
@@ -19,8 +21,10 @@ async function renderPreview(
     (PREVIEW_SIDE_PX * MM_PER_UNIT.in) / Math.max(page.paper.widthMm, page.paper.heightMm);
   try {
     const renderer = await createPageRenderer(page, { content, dpi, isTransparent: false, signal });
-    const base64 = await renderer.render((image) => image.encodeToBase64());
-    return { uri: `data:image/png;base64,${base64}` };
+    const png = await renderer.render((image) =>
+      content.imageEncoder.encodeImage(image, ImageFormat.PNG, 100),
+    );
+    return { uri: `data:image/png;base64,${fromByteArray(png)}` };
   } catch (error) {
     return { error: getErrorMessage(error, "Couldn't draw the preview.") };
   }
