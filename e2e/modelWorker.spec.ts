@@ -26,6 +26,27 @@ function createGltf(bufferUri: string) {
   });
 }
 
+/** The triangle is 4 units along x and 3 along y. */
+function createCollada(upAxis: string) {
+  return `<COLLADA version="1.4.1">
+    <asset><unit meter="0.5"/><up_axis>${upAxis}</up_axis></asset>
+    <library_geometries><geometry id="shape"><mesh>
+      <source id="points">
+        <float_array id="values" count="9">0 0 0 4 0 0 0 3 0</float_array>
+        <technique_common><accessor source="#values" count="3" stride="3"/></technique_common>
+      </source>
+      <vertices id="vertices"><input semantic="POSITION" source="#points"/></vertices>
+      <triangles count="1">
+        <input semantic="VERTEX" source="#vertices" offset="0"/><p>0 1 2</p>
+      </triangles>
+    </mesh></geometry></library_geometries>
+    <library_visual_scenes><visual_scene id="scene">
+      <node><instance_geometry url="#shape"/></node>
+    </visual_scene></library_visual_scenes>
+    <scene><instance_visual_scene url="#scene"/></scene>
+  </COLLADA>`;
+}
+
 async function openText(page, format, text: string) {
   const worker = await createFileMediaWorker(page, test.info().outputPath('worker'));
   await writeFile(test.info().outputPath('worker', 'triangle.bin'), TRIANGLE);
@@ -46,6 +67,19 @@ test('a model opens without requesting its texture file', async ({ page }) => {
 test('geometry in a neighboring file is not read', async ({ page }) => {
   await expect(openText(page, 'gltf', createGltf('triangle.bin'))).rejects.toThrow(/another file/);
 });
+
+for (const [fileAxis, upAxis, size] of [
+  ['X_UP', 'y', [3, 4, 0]],
+  ['Y_UP', 'y', [4, 3, 0]],
+  ['Z_UP', 'z', [4, 3, 0]],
+] as const) {
+  test(`a DAE with ${fileAxis} stands upright`, async ({ page }) => {
+    expect(await openText(page, 'dae', createCollada(fileAxis))).toMatchObject({
+      declaredUnits: { metersPerUnit: 0.5, upAxis },
+      fileSize: size.map((side) => expect.closeTo(side)),
+    });
+  });
+}
 
 test('a damaged file is refused', async ({ page }) => {
   await expect(openText(page, 'dae', '<COLLADA')).rejects.toThrow(/DAE file is damaged/);

@@ -13,9 +13,11 @@ import { UserFacingError } from '@/utils/UserFacingError';
 
 const EMBEDDED_URL_PATTERN = /^(data|blob):/i;
 const EMPTY_URL = 'data:,';
+/** The first match is in the document's own <asset>. */
+const UP_AXIS_PATTERN = /<up_axis>\s*(\w+)/;
 
 interface ParsedModel {
-  /** In the file's own axes and units. */
+  /** In the file's own units and axes, except that X up is turned to Y up. */
   readonly root: Object3D;
   readonly declaredUnits: ModelUnits | null;
 }
@@ -39,12 +41,14 @@ const parseGltf: Parser = async (buffer, manager) => {
 };
 
 const parseCollada: Parser = async (buffer, manager) => {
-  const root = new ColladaLoader(manager).parse(new TextDecoder().decode(buffer), '')?.scene;
+  const text = new TextDecoder().decode(buffer);
+  const root = new ColladaLoader(manager).parse(text, '')?.scene;
   if (!root) throw new SyntaxError('The buffer is not a COLLADA document');
-  // The loader expresses the file's unit and up axis as the transform of the root.
-  const upAxis = root.rotation.x === 0 ? 'y' : 'z';
+  // The loader expresses the file's unit as the scale of the root, and ignores X_UP.
+  const fileAxis = UP_AXIS_PATTERN.exec(text)?.[1];
+  const upAxis = fileAxis === 'Z_UP' ? 'z' : 'y';
   const declaredUnits: ModelUnits = { metersPerUnit: root.scale.x, upAxis };
-  root.rotation.set(0, 0, 0);
+  root.rotation.set(0, 0, fileAxis === 'X_UP' ? Math.PI / 2 : 0);
   root.scale.setScalar(1);
   return { root, declaredUnits };
 };
