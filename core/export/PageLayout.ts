@@ -12,7 +12,7 @@ export interface PageSource extends Pick<
   readonly contentBounds: Bounds | null;
   /** Null unless the sheet is a page of an imported PDF. */
   readonly pdfUnderlay: Underlay | null;
-  /** Set when the sheet shows a map. */
+  /** Set when the sheet shows a map whose own label cannot be read. */
   readonly mapAttribution?: string;
   /** Whether a visible template already prints a title block. */
   readonly hasOwnTitleBlock: boolean;

@@ -3,7 +3,8 @@ import { getContentBounds, getPaperBounds } from '@/core/document/sheetBounds';
 import { getElementBounds } from '@/core/elements/elements';
 import { doBoundsIntersect, expandBounds, transformBounds } from '@/core/geometry/bounds';
 import { getPlacementMatrix, invertMatrix } from '@/core/geometry/matrix';
-import { getAttributionPrimitives, getMapCredit } from '@/core/maps/mapMarkings';
+import { getMapCredit } from '@/core/maps/getMapCredit';
+import { getAttributionPrimitives } from '@/core/maps/mapMarkings';
 import { isPdfSheet } from '@/core/pdf/pdfSheets';
 import { hasTemplateTitleBlock } from '@/core/templates/applyTemplate';
 import { formatRatio } from '@/core/units/formatScale';
@@ -62,7 +63,7 @@ export function createPageSource(sheet: Sheet, sheetNumber: number): PageSource 
     units,
     contentBounds,
     pdfUnderlay,
-    mapAttribution: getMapCredit(sheet.underlay),
+    mapAttribution: getMapCredit(sheet),
     hasOwnTitleBlock: hasTemplateTitleBlock(sheet),
     isMarked,
     sheetNumber,
@@ -128,7 +129,7 @@ function getFramePrimitives(
   return [...getTitleBlockPrimitives(frame, border, text, context.measureText), ...scaleBar];
 }
 
-/** The map's own label can be cropped, faded or drawn over, so the page repeats it above the ink. */
+/** Replaces a map's own label that cannot be read, above the ink. */
 function getMapCreditPrimitives(
   { paper, frame }: ScaledDrawing,
   { mapAttribution }: PageSource,

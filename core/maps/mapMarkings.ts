@@ -2,7 +2,6 @@ import { COLORS } from '@/constants/theme';
 import { createFills, createLabel, FRAME_INK } from '@/core/export/framePrimitives';
 import type { MeasureText } from '@/core/export/PageLayout';
 import { transformCoordinates } from '@/core/geometry/transformCoordinates';
-import type { Underlay } from '@/types/document';
 import type { Bounds, Size } from '@/types/geometry';
 import type { Primitive } from '@/types/primitives';
 
@@ -16,11 +15,6 @@ const DISC = Array.from({ length: 48 }, (_, index) => (index * Math.PI) / 24).fl
 ]);
 const ARROW = [0, -0.2, 0.36, 0.74, 0, 0.52, -0.36, 0.74];
 const LETTER_N = [-0.15, -0.38, -0.15, -0.76, 0.15, -0.38, 0.15, -0.76];
-
-/** The credit that an export owes for `underlay`, or undefined unless it is a visible map. */
-export function getMapCredit(underlay: Underlay | null): string | undefined {
-  return underlay?.visible && underlay.map ? `Map: ${underlay.map.attribution}` : undefined;
-}
 
 /** A north arrow in the top right corner of an image of `size`. */
 export function getNorthArrowPrimitives({ width, height }: Size): Primitive[] {
@@ -37,23 +31,34 @@ export function getNorthArrowPrimitives({ width, height }: Size): Primitive[] {
   ];
 }
 
-/** `text` on a white label in a bottom corner of `area`, reduced if it would be wider. */
+/** A label in a bottom corner of `area`, reduced if it would be wider. */
+export function layOutAttribution(
+  textWidthEm: number,
+  area: Bounds,
+  side: 'left' | 'right',
+): { box: Bounds; sizePx: number } {
+  const areaWidth = area.maxX - area.minX;
+  // Half of the text size is padding on each side.
+  const widthEm = textWidthEm + 1;
+  const preferredSizePx = Math.min(areaWidth, area.maxY - area.minY) * TEXT_SIZE_FRACTION;
+  const sizePx = Math.min(preferredSizePx, areaWidth / widthEm);
+  const width = widthEm * sizePx;
+  const minX = side === 'left' ? area.minX : area.maxX - width;
+  const box = { minX, minY: area.maxY - 1.7 * sizePx, maxX: minX + width, maxY: area.maxY };
+  return { box, sizePx };
+}
+
+/** `text` on a white label in a bottom corner of `area`. */
 export function getAttributionPrimitives(
   text: string,
   area: Bounds,
   side: 'left' | 'right',
   measureText: MeasureText,
 ): Primitive[] {
-  const areaWidth = area.maxX - area.minX;
-  // In multiples of the text size, with half of it as padding on each side.
-  const relativeWidth = measureText({ text, font: 'regular', sizePx: 1, color: COLORS.ink }) + 1;
-  const preferredSizePx = Math.min(areaWidth, area.maxY - area.minY) * TEXT_SIZE_FRACTION;
-  const sizePx = Math.min(preferredSizePx, areaWidth / relativeWidth);
-  const width = relativeWidth * sizePx;
-  const minX = side === 'left' ? area.minX : area.maxX - width;
-  const box = { minX, minY: area.maxY - 1.7 * sizePx, maxX: minX + width, maxY: area.maxY };
+  const textWidthEm = measureText({ text, font: 'regular', sizePx: 1, color: COLORS.ink });
+  const { box, sizePx } = layOutAttribution(textWidthEm, area, side);
   return [
     { ...createFills([box]), color: COLORS.exportPaper },
-    createLabel({ text, sizePx, x: minX + sizePx / 2, y: area.maxY - sizePx / 2 }),
+    createLabel({ text, sizePx, x: box.minX + sizePx / 2, y: area.maxY - sizePx / 2 }),
   ];
 }

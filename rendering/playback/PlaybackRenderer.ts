@@ -4,7 +4,8 @@ import { COLORS } from '@/constants/theme';
 import { expandBounds, transformBounds } from '@/core/geometry/bounds';
 import { getPlacementMatrix, invertMatrix } from '@/core/geometry/matrix';
 import { getPixelRegion } from '@/core/geometry/pixelRegion';
-import { getAttributionPrimitives, getMapCredit } from '@/core/maps/mapMarkings';
+import { getMapCredit } from '@/core/maps/getMapCredit';
+import { getAttributionPrimitives } from '@/core/maps/mapMarkings';
 import { getFraming } from '@/core/recording/framing';
 import type { Timeline } from '@/core/recording/timeline';
 import { TimelineCursor } from '@/core/recording/TimelineCursor';
@@ -35,6 +36,7 @@ export class PlaybackRenderer {
   private readonly pixelScale: number;
   /** The paper with the underlay on it, so that a frame decodes no tile. */
   private backdrop: { readonly underlay: Underlay | null; readonly image: SkImage } | null = null;
+  private mapCredit: string | undefined;
 
   constructor(
     timeline: Timeline,
@@ -52,7 +54,10 @@ export class PlaybackRenderer {
   /** Resolves to the redrawn frame pixels, or null when none changed. Calls must not overlap. */
   async renderFrame(timeMs: number, signal?: AbortSignal): Promise<Bounds | null> {
     const changedBounds = this.cursor.seek(timeMs);
-    const region = this.backdrop
+    const mapCredit = getMapCredit(this.cursor.sheet, this.cursor);
+    const isPartial = this.backdrop !== null && mapCredit === this.mapCredit;
+    this.mapCredit = mapCredit;
+    const region = isPartial
       ? changedBounds &&
         getPixelRegion(transformBounds(changedBounds, this.sheetToFrame), this.size)
       : this.frameBounds;
@@ -115,9 +120,8 @@ export class PlaybackRenderer {
 
   private drawMapCredit(): void {
     const { resources } = this.content;
-    const credit = getMapCredit(this.cursor.sheet.underlay);
-    if (credit === undefined) return;
-    const label = getAttributionPrimitives(credit, this.frameBounds, 'left', (run) =>
+    if (this.mapCredit === undefined) return;
+    const label = getAttributionPrimitives(this.mapCredit, this.frameBounds, 'left', (run) =>
       measureTextWidth(run, resources),
     );
     drawPrimitives(this.surface.getCanvas(), label, resources);

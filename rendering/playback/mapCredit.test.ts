@@ -8,8 +8,9 @@ import { createTestInkResources, readPixels } from '@/testing/skia';
 
 import { PlaybackRenderer } from './PlaybackRenderer';
 
-it('credits a map in the corner of a video frame', async () => {
-  const underlay = { ...createImageUnderlay('id'), type: 'map', map: { attribution: '© Mappers' } };
+async function hasCornerCredit(opacity) {
+  const map = { attribution: '© Mappers' };
+  const underlay = { ...createImageUnderlay('id'), type: 'map', opacity, map };
   const sheet = createTestSheet({ underlay, layers: [createLayerWith([])] });
   const addition = createElementEdit(sheet.layers[0].id, [], [createTimedLine(0)]);
   const loadTile = () => renderImage({ width: 4, height: 3 }, () => {});
@@ -21,5 +22,13 @@ it('credits a map in the corner of a video frame', async () => {
   const { height, getPixel } = readPixels(renderer.createSnapshot());
   renderer.dispose();
   const cornerRow = Array.from({ length: 100 }, (_, x) => getPixel(x, height - 8)[0]);
-  expect(Math.min(...cornerRow)).toBeLessThan(128);
+  return Math.min(...cornerRow) < 128;
+}
+
+it('credits a faded map in the corner of a video frame', async () => {
+  expect(await hasCornerCredit(30)).toBe(true);
+});
+
+it('adds no second credit to a map whose own label shows', async () => {
+  expect(await hasCornerCredit(100)).toBe(false);
 });
