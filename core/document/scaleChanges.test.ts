@@ -38,14 +38,14 @@ it('calibrates 400 px as 2 m to 1:50', () => {
   expect(getCalibratedRatio(400, 2, 'm')).toBe(50);
 });
 
-it('keeps a 4 m wall at 4 m when the ratio changes', () => {
+it('keeps a 4 m wall at 4 m when the ratio changes', async () => {
   const sheet = createPlan();
-  expect(getWallLabel(applyAll(sheet, resizeToRatio(sheet, 20)))).toBe('4.00 m');
+  expect(getWallLabel(applyAll(sheet, await resizeToRatio(sheet, 20)))).toBe('4.00 m');
 });
 
-it('resizes the underlay together with the ink', () => {
+it('resizes the underlay together with the ink', async () => {
   const sheet = createPlan({ underlay: IMAGE, paper: { widthMm: 297, heightMm: 210 } });
-  const actual = applyAll(sheet, resizeToRatio(sheet, 50));
+  const actual = applyAll(sheet, await resizeToRatio(sheet, 50));
   expect(actual.underlay.placement).toEqual({
     ...getWall(actual).start,
     scale: 2,
@@ -53,9 +53,9 @@ it('resizes the underlay together with the ink', () => {
   });
 });
 
-it('undoes a ratio change', () => {
+it('undoes a ratio change', async () => {
   const sheet = createPlan({ underlay: IMAGE });
-  const operations = resizeToRatio(sheet, 48);
+  const operations = await resizeToRatio(sheet, 48);
   expect(applyAll(sheet, [...operations, ...invertOperations(operations)])).toEqual(sheet);
 });
 
@@ -88,12 +88,13 @@ it('finds no measurement on an empty sheet', () => {
 it.each([
   [0.001, 'over 100 m of paper'],
   [100_000, 'under 5 mm across'],
-])('refuses the ratio %d, at which strokes would lose their shape', (ratio, expected) => {
+])('refuses the ratio %d, at which strokes would lose their shape', async (ratio, expected) => {
   const sheet = createSheetWith([createLineStroke(0, 0, 2000, 1000)]);
-  expect(() => resizeToRatio(sheet, ratio)).toThrow(expected);
+  await expect(resizeToRatio(sheet, ratio)).rejects.toThrow(expected);
 });
 
-it.each([1, 2500])('resizes a drawing from 1:100 to the preset 1:%i', (ratio) => {
+it.each([1, 2500])('resizes a drawing from 1:100 to the preset 1:%i', async (ratio) => {
   const sheet = createSheetWith([createLineStroke(0, 0, 2000, 1000)]);
-  expect(() => resizeToRatio(sheet, ratio)).not.toThrow();
+  const { scaleRatio } = applyAll(sheet, await resizeToRatio(sheet, ratio));
+  expect(scaleRatio).toBe(ratio);
 });

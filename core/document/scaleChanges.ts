@@ -5,8 +5,10 @@ import { transformPoint } from '@/core/geometry/matrix';
 import { transformPerspectiveGuide } from '@/core/guides/perspectiveGuide';
 import { getPxPerUnit } from '@/core/units/scale';
 import type { Sheet } from '@/types/document';
+import type { SheetElement } from '@/types/elements';
 import type { Bounds, Matrix } from '@/types/geometry';
 import type { Units } from '@/types/units';
+import { runInSlices } from '@/utils/runInSlices';
 import { UserFacingError } from '@/utils/UserFacingError';
 
 import { createElementEdit, createSheetUpdate, type Operation } from './operations';
@@ -63,13 +65,18 @@ function getResizeMatrix({ paper }: Sheet, factor: number): Matrix {
   return [factor, 0, 0, factor, (maxX / 2) * (1 - factor), (maxY / 2) * (1 - factor)];
 }
 
+function* getStrokeBounds(sheet: Sheet): Generator<void, Bounds | null> {
+  let bounds: Bounds | null = null;
+  for (const element of sheet.layers.flatMap((layer) => layer.elements.flat())) {
+    if (element.kind !== 'stroke') continue;
+    bounds = uniteBounds(bounds, getCoordinateBounds(element.points, POINT_STRIDE));
+    yield;
+  }
+  return bounds;
+}
+
 /** Stroke points are 32-bit floats on a fixed grid, so an extreme resize would destroy them. */
-function assertStrokesSurvive(sheet: Sheet, factor: number): void {
-  const bounds = sheet.layers
-    .flatMap((layer) => layer.elements.flat())
-    .filter((element) => element.kind === 'stroke')
-    .map((stroke) => getCoordinateBounds(stroke.points, POINT_STRIDE))
-    .reduce<Bounds | null>(uniteBounds, null);
+function assertStrokesSurvive(bounds: Bounds | null, factor: number): void {
   if (!bounds) return;
   const reachPx = Math.max(...Object.values(bounds).map(Math.abs));
   if (factor > 1 && reachPx * factor > MAX_INK_REACH_PX) {
@@ -81,15 +88,33 @@ function assertStrokesSurvive(sheet: Sheet, factor: number): void {
   }
 }
 
+function* createResizeEdits(sheet: Sheet, matrix: Matrix): Generator<void, Operation[]> {
+  const edits: Operation[] = [];
+  for (const layer of sheet.layers) {
+    const elements = layer.elements.flat();
+    const resized: SheetElement[] = [];
+    for (const element of elements) {
+      resized.push(rescaleElement(element, matrix));
+      yield;
+    }
+    edits.push(createElementEdit(layer.id, elements, resized));
+  }
+  return edits;
+}
+
 /**
  * Resizes the underlay, the guide and all ink, hidden and locked layers included, to keep real
- * lengths. Throws a UserFacingError for a ratio at which freehand ink would lose its shape.
+ * lengths. Rejects with a UserFacingError for a ratio at which freehand ink would lose its shape.
  */
-export function resizeToRatio(sheet: Sheet, scaleRatio: number): Operation[] {
+export async function resizeToRatio(
+  sheet: Sheet,
+  scaleRatio: number,
+  signal?: AbortSignal,
+): Promise<Operation[]> {
   if (sheet.scaleRatio === null) throw new RangeError(`Sheet ${sheet.id} has a null scaleRatio`);
   if (scaleRatio === sheet.scaleRatio) return [];
   const factor = sheet.scaleRatio / scaleRatio;
-  assertStrokesSurvive(sheet, factor);
+  assertStrokesSurvive(await runInSlices(getStrokeBounds(sheet), signal), factor);
   const matrix = getResizeMatrix(sheet, factor);
   const underlay = sheet.underlay && {
     ...sheet.underlay,
@@ -100,10 +125,6 @@ export function resizeToRatio(sheet: Sheet, scaleRatio: number): Operation[] {
     },
   };
   const perspective = sheet.perspective && transformPerspectiveGuide(sheet.perspective, matrix);
-  const edits = sheet.layers.map((layer) => {
-    const elements = layer.elements.flat();
-    const resized = elements.map((element) => rescaleElement(element, matrix));
-    return createElementEdit(layer.id, elements, resized);
-  });
+  const edits = await runInSlices(createResizeEdits(sheet, matrix), signal);
   return [createSheetUpdate(sheet, { scaleRatio, underlay, perspective }), ...edits];
 }

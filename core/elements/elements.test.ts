@@ -105,13 +105,13 @@ describe.each(Object.entries(SELECTABLE_ELEMENTS))('any %s keeps its real size',
     assertProperty(property, RUN_COUNT);
   });
 
-  it('when the ratio changes', () => {
-    const property = fc.property(elements, ratios, (element, ratio) => {
+  it('when the ratio changes', async () => {
+    const property = fc.asyncProperty(elements, ratios, async (element, ratio) => {
       const sheet = createSheetWith([element]);
-      const resized = resizeToRatio(sheet, ratio).reduce(applyOperation, sheet);
+      const resized = (await resizeToRatio(sheet, ratio)).reduce(applyOperation, sheet);
       expectSameMeasurements(getElements(resized)[0], resized, element);
     });
-    assertProperty(property, RUN_COUNT);
+    await assertProperty(property, RUN_COUNT);
   });
 
   it('when it is pasted on a sheet with another scale', () => {

@@ -53,9 +53,9 @@ describe.each([
       () => createTestPlacement(createCustom([placeSofa(0), placeSofa(300)])),
       1040,
     ],
-  ])('%s', (_title, place, expectedWidthPx) => {
+  ])('%s', async (_title, place, expectedWidthPx) => {
     const { editor, getElements } = createSelectionDriver(createLassoTool, [place()]);
-    editor.apply(changeScale(editor.sheet, 50));
+    editor.apply(await changeScale(editor.sheet, 50));
     expect(getDrawnWidth(getElements()[0], editor.sheet)).toBeCloseTo(expectedWidthPx, 3);
   });
 });

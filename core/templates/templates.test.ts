@@ -41,9 +41,9 @@ it('rules the imperial survey at one real foot', () => {
   expect(getTexts(sheet)).toContain("1 square = 1'");
 });
 
-it('restates the scale and the spacing after a change of ratio', () => {
+it('restates the scale and the spacing after a change of ratio', async () => {
   const editor = new SheetEditor(createTemplateSheet('siteSurvey'));
-  editor.apply(resizeToRatio(editor.sheet, 20));
+  editor.apply(await resizeToRatio(editor.sheet, 20));
   expect(getTexts(editor.sheet)).toEqual(
     expect.arrayContaining(['1:20 at A4', '1 square = 0.10 m']),
   );

@@ -211,9 +211,9 @@ describe('the selection', () => {
     expect(getSelectedEnds(driver)).toEqual([[100, 100, 300, 200]]);
   });
 
-  it('follows its elements through a change of ratio', () => {
+  it('follows its elements through a change of ratio', async () => {
     const driver = createDriverWithSelection();
-    driver.editor.apply(resizeToRatio(driver.editor.sheet, 50));
+    driver.editor.apply(await resizeToRatio(driver.editor.sheet, 50));
     expect(getSelectedEnds(driver)).toEqual([[200, 200, 600, 400]]);
   });
 

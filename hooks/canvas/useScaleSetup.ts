@@ -10,6 +10,7 @@ import { formatRatio } from '@/core/units/formatScale';
 import { assertRatioInRange, parseRatio } from '@/core/units/parseRatio';
 import { findScalePreset } from '@/core/units/scalePresets';
 import { useApp } from '@/hooks/app/useApp';
+import { useCancellableTask } from '@/hooks/app/useCancellableTask';
 import { useSharedScale } from '@/hooks/pdf/useSharedScale';
 import type { Units } from '@/types/units';
 
@@ -33,6 +34,7 @@ export function useScaleSetup(): ScaleSetup {
   const session = useCanvasSession();
   const { closePanel } = useCanvasControls();
   const { offerToOtherPages } = useSharedScale();
+  const { runTask } = useCancellableTask();
   const { editor } = session;
 
   async function reinterpretPaper(ratio: number, units = editor.sheet.units): Promise<void> {
@@ -48,19 +50,27 @@ export function useScaleSetup(): ScaleSetup {
     offerToOtherPages();
   }
 
-  function resizeDrawing(ratio: number): void {
-    try {
-      const operations = resizeToRatio(editor.sheet, ratio);
-      editor.apply(operations);
-      if (operations.length > 0) session.resetView();
-    } catch (error) {
-      feedback.showError(error, "Couldn't change the scale.");
-    }
+  async function applyResize(ratio: number, signal: AbortSignal): Promise<void> {
+    const { sheet } = editor;
+    const operations = await resizeToRatio(sheet, ratio, signal);
+    // The sheet was edited between two slices of the work.
+    if (editor.sheet !== sheet) return applyResize(ratio, signal);
+    editor.apply(operations);
+    if (operations.length > 0) session.resetView();
     closePanel();
   }
 
+  async function resizeDrawing(ratio: number): Promise<void> {
+    try {
+      await runTask(({ signal }) => applyResize(ratio, signal));
+    } catch (error) {
+      feedback.showError(error, "Couldn't change the scale.");
+      closePanel();
+    }
+  }
+
   async function chooseRatio(ratio: number, units?: Units): Promise<void> {
-    if (getRatioEffect(editor.sheet) === 'resize') resizeDrawing(ratio);
+    if (getRatioEffect(editor.sheet) === 'resize') await resizeDrawing(ratio);
     else await reinterpretPaper(ratio, units);
   }
 

@@ -106,9 +106,9 @@ it('draws a bounded number of grid lines for a point at any distance', () => {
   expect(rays.length).toBeLessThan(50);
 });
 
-it('moves the points with a scale change that resizes the sheet', () => {
+it('moves the points with a scale change that resizes the sheet', async () => {
   const driver = openSheet([LEFT, RIGHT]);
-  driver.session.editor.apply(resizeToRatio(driver.session.editor.sheet, 50));
+  driver.session.editor.apply(await resizeToRatio(driver.session.editor.sheet, 50));
   expect(getSavedPoints(driver)).toEqual([
     [200, 400],
     [1400, 400],
