@@ -1,4 +1,4 @@
-import { FilterMode, ImageFormat, MipmapMode, type SkImage } from '@shopify/react-native-skia';
+import { FilterMode, MipmapMode, type SkImage } from '@shopify/react-native-skia';
 
 import { decodeImage, openImage, renderImage } from '@/rendering/renderImage';
 import { getTileAddresses, type TileAddress } from '@/rendering/tiles/tileGrid';
@@ -7,7 +7,9 @@ import type { FilePath, FileStore } from '@/services/files/FileStore';
 import type { Size } from '@/types/geometry';
 import { throwIfAborted } from '@/utils/runInSlices';
 import { UserFacingError } from '@/utils/UserFacingError';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
+import { encodeAndDispose } from './encodeAndDispose';
 import { readImageHeader } from './readImageHeader';
 
 /**
@@ -15,7 +17,6 @@ import { readImageHeader } from './readImageHeader';
  * bands of this many tile rows, which trades memory against the number of decodes.
  */
 const BAND_ROW_COUNT = 2;
-const JPEG_QUALITY = 92;
 const DAMAGED_MESSAGE = "This sheet's image is damaged and can't be shown.";
 
 export interface TilePyramid {
@@ -111,7 +112,7 @@ export async function buildTilePyramid(
   { signal, onProgress }: BuildOptions = {},
 ): Promise<void> {
   const { files, size } = pyramid;
-  const format = readImageHeader(bytes).format === 'jpeg' ? ImageFormat.JPEG : ImageFormat.PNG;
+  const { format } = readImageHeader(bytes);
   const reducedAddresses: TileAddress[] = [];
   for (let level = -1; level >= getMinLevel(size); level--) {
     reducedAddresses.push(...getLevelAddresses(size, level));
@@ -120,11 +121,9 @@ export async function buildTilePyramid(
   let writtenCount = 0;
 
   const writeTile: TileWriter = async (address, tile) => {
-    const tileBytes = tile.encodeToBytes(format, JPEG_QUALITY);
-    tile.dispose();
-    await files.write(getTilePath(pyramid, address), tileBytes);
+    await files.write(getTilePath(pyramid, address), encodeAndDispose(tile, format));
     onProgress?.(++writtenCount / tileCount);
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     throwIfAborted(signal);
   };
 

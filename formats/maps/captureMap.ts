@@ -1,10 +1,4 @@
-import {
-  FilterMode,
-  ImageFormat,
-  MipmapMode,
-  Skia,
-  type SkCanvas,
-} from '@shopify/react-native-skia';
+import { FilterMode, MipmapMode, Skia, type SkCanvas } from '@shopify/react-native-skia';
 
 import { createSheet } from '@/core/document/createSheet';
 import { getAttributionPrimitives, getNorthArrowPrimitives } from '@/core/maps/mapMarkings';
@@ -13,6 +7,7 @@ import { getGeoPoint, MAP_TILE_SIZE } from '@/core/maps/mercator';
 import { getCaptureArea, getCaptureImage } from '@/core/maps/planCapture';
 import { fitToStandardRatio } from '@/core/units/fitToStandardRatio';
 import type { BuildOptions } from '@/formats/images/buildTilePyramid';
+import { encodeAndDispose } from '@/formats/images/encodeAndDispose';
 import type { AssetAccess } from '@/formats/images/imageUnderlaySource';
 import { storeUnderlay } from '@/formats/images/storeUnderlay';
 import { drawPrimitives } from '@/rendering/drawPrimitives';
@@ -30,7 +25,6 @@ import { UserFacingError } from '@/utils/UserFacingError';
 import { loadMapTile, TILE_FAILURE_MESSAGE, type TileImage } from './loadMapTile';
 
 const PARALLEL_REQUEST_COUNT = 6;
-const JPEG_QUALITY = 92;
 
 interface CaptureRequest {
   readonly name: string;
@@ -102,9 +96,7 @@ export async function captureMap(
   }
 
   const image = await renderImage(plan, (canvas) => runInSlices(drawMap(canvas), signal));
-  const format = tileImages[0].format === 'jpeg' ? ImageFormat.JPEG : ImageFormat.PNG;
-  const bytes = image.encodeToBytes(format, JPEG_QUALITY);
-  image.dispose();
+  const bytes = encodeAndDispose(image, tileImages[0].format);
 
   const { scale, scaleRatio } = fitToStandardRatio(plan, plan.metersPerPixel, units);
   const underlay = await storeUnderlay(

@@ -1,10 +1,10 @@
-import { ImageFormat, type SkCanvas } from '@shopify/react-native-skia';
+import type { SkCanvas } from '@shopify/react-native-skia';
 
 import type { BuildOptions } from '@/formats/images/buildTilePyramid';
+import { encodeAndDispose } from '@/formats/images/encodeAndDispose';
 import type { AssetAccess } from '@/formats/images/imageUnderlaySource';
 import { storeUnderlay } from '@/formats/images/storeUnderlay';
 import { renderImage } from '@/rendering/renderImage';
-import { JPEG_QUALITY } from '@/services/images/imageEncoding';
 import type { Underlay } from '@/types/document';
 
 /** Stores what `draw` paints as a JPEG asset, and returns the photo underlay that shows it. */
@@ -15,7 +15,6 @@ export async function storePhoto(
   options: BuildOptions,
 ): Promise<Underlay> {
   const image = await renderImage({ width: properties.widthPx, height: properties.heightPx }, draw);
-  const bytes = image.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY * 100);
-  image.dispose();
+  const bytes = encodeAndDispose(image, 'jpeg');
   return storeUnderlay(bytes, { ...properties, type: 'photo' }, access, options);
 }
