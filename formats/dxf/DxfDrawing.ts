@@ -1,5 +1,6 @@
 import {
   Colors,
+  Dxfier,
   DxfWriter,
   LWPolylineFlags,
   point2d,
@@ -13,7 +14,7 @@ import { colord } from 'colord';
 import { PX_PER_MM } from '@/constants/sheet';
 import { getPxPerUnit } from '@/core/units/scale';
 import type { SheetProperties } from '@/types/document';
-import type { Point } from '@/types/geometry';
+import type { Bounds, Point } from '@/types/geometry';
 import type { Coordinates, Primitive, TextPrimitive } from '@/types/primitives';
 import type { Units } from '@/types/units';
 
@@ -36,16 +37,24 @@ const ALIGNMENTS: Record<TextPrimitive['align'], TextHorizontalAlignment> = {
 /** A DXF text's height is that of its capitals. This is Inter's, as a fraction of its size. */
 const CAP_HEIGHT_RATIO = 0.727;
 const MAX_BLACK_CHANNEL = 64;
+/** Hexadecimal, and above every handle that a drawing can use. */
+const HANDLE_SEED = '10000000';
 
 /** Six decimals also keep a number out of exponent notation. */
 function roundValue(value: number): number {
-  return Number(value.toFixed(6));
+  return Math.round(value * 1e6) / 1e6;
 }
 
 /** Black ink takes the layer's color, which CAD programs invert on a dark background. */
 function getTrueColor(color: string): string | undefined {
   const { r, g, b } = colord(color).toRgb();
   return Math.max(r, g, b) <= MAX_BLACK_CHANNEL ? undefined : String((r << 16) | (g << 8) | b);
+}
+
+function formatGroups(writeGroups: (output: Dxfier) => void): string {
+  const output = new Dxfier();
+  writeGroups(output);
+  return output.lines.length > 0 ? `${output.stringify()}\n` : '';
 }
 
 /** The model space of one sheet: real units, y up, and the origin at the paper's bottom left. */
@@ -80,8 +89,32 @@ export class DxfDrawing {
     polylines.forEach((polyline) => this.addPolyline(polyline, isClosed, lineOptions));
   }
 
-  serialize(): string {
-    return `${this.writer.stringify()}\n`;
+  /** Returns the entities that were added since the last call, and releases them. */
+  flushEntities(): string {
+    const entities = this.writer.modelSpace.entities.splice(0);
+    return formatGroups((output) => entities.forEach((entity) => entity.dxfy(output)));
+  }
+
+  /** The text before the entities. Call it after the last `addPrimitive`. CAD opens on `view`. */
+  formatPrologue(view: Bounds): string {
+    const { document } = this.writer;
+    const center = this.toModelPoint((view.minX + view.maxX) / 2, (view.minY + view.maxY) / 2);
+    document.setViewCenter(point3d(center.x, center.y));
+    document.activeVPort.viewHeight = this.toUnits(view.maxY - view.minY);
+    document.header.setVariable('$HANDSEED', { 5: HANDLE_SEED });
+    const sections = [document.header, document.classes, document.tables, document.blocks];
+    return formatGroups((output) => {
+      sections.forEach((section) => section.dxfy(output));
+      output.start('ENTITIES');
+    });
+  }
+
+  /** The text after the entities. */
+  formatEpilogue(): string {
+    return formatGroups((output) => {
+      output.end();
+      this.writer.document.objects.dxfy(output);
+    });
   }
 
   private toUnits(lengthPx: number): number {

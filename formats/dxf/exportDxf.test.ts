@@ -8,6 +8,7 @@ import {
 } from '@/testing/createExportFixture';
 import { createTimedLine } from '@/testing/createRecordingFixture';
 import { createTestSheet } from '@/testing/createToolDriver';
+import { createTestNote } from '@/testing/draftingFixtures';
 
 import { DxfDrawing } from './DxfDrawing';
 import { exportDxf } from './exportDxf';
@@ -31,7 +32,9 @@ function exportText(text, properties = {}) {
   const drawing = new DxfDrawing(createTestSheet({ scaleRatio: 100, units: 'mm', paper: null }));
   const layout = { x: 10, y: 20, sizePx: 100, angleRadians: 0, align: 'left', font: 'regular' };
   drawing.addPrimitive({ type: 'text', text, ...INK, ...layout, ...properties }, '0');
-  return new DxfParser().parseSync(drawing.serialize()).entities;
+  const view = { minX: 0, minY: 0, maxX: 100, maxY: 100 };
+  const parts = [drawing.formatPrologue(view), drawing.flushEntities(), drawing.formatEpilogue()];
+  return new DxfParser().parseSync(parts.join('')).entities;
 }
 
 const createWallLayer = (properties = {}, style = {}) =>
@@ -91,6 +94,14 @@ it('makes layer names valid and unique', async () => {
 
 it('writes only finite numbers for an empty sheet', async () => {
   expect((await exportLayers([createLayerWith([])])).text).not.toMatch(/NaN|Infinity|undefined/);
+});
+
+it('opens on its content, also when that has text', async () => {
+  const layers = [createWallLayer(), createLayerWith([createTestNote('Hall')])];
+  const { text } = await exportLayers(layers);
+  const viewHeightMeters = Number(/\*Active\n[^]*?\n40\n(.+)/.exec(text)[1]);
+  expect(viewHeightMeters).toBeGreaterThan(7.62);
+  expect(viewHeightMeters).toBeLessThanOrEqual(10.5);
 });
 
 it('writes text at its real height and angle', () => {
