@@ -1,3 +1,4 @@
+import { readPsd } from 'ag-psd';
 import { PNG } from 'pngjs';
 
 import { EXPORT_FORMATS } from '@/formats/export/exportFormats';
@@ -66,6 +67,65 @@ it('leaves a hidden layer out of the composite', async () => {
   const composite = readPsdComposite(await exportSheet({ ...sheet, underlay: null }));
   expect(getPixel(composite, 100, 100)).toEqual([255, 102, 102, 255]);
   expect(getPixel(composite, 100, 200)).toEqual([255, 255, 255, 255]);
+});
+
+describe('a layer of marker and other ink', () => {
+  const MARKER = { color: '#00ffff', blend: 'multiply' };
+  const createMixedSheet = (elements, properties = {}) => ({
+    ...sheet,
+    underlay: null,
+    layers: [
+      createLineLayer('#ffff00', [50, 100, 350, 100], { name: 'Plan' }),
+      createLayerWith(elements, { name: 'Notes', ...properties }),
+    ],
+  });
+  const readLayers = (psd) =>
+    readPsd(Uint8Array.from(psd), { skipLayerImageData: true, skipCompositeImageData: true })
+      .children;
+
+  it('shows the layer below through the marker', async () => {
+    const elements = [
+      createLine({}, [50, 250, 350, 250], 0),
+      createLine(MARKER, [200, 50, 200, 150], 1),
+    ];
+    const image = flattenPsdLayers(await exportSheet(createMixedSheet(elements)));
+    expect(getPixel(image, 200, 100)).toEqual([0, 255, 0, 255]);
+  });
+
+  it('keeps the order of overlapping strokes', async () => {
+    const elements = [
+      createLine({ color: '#ff00ff' }, [50, 200, 350, 200], 0),
+      createLine(MARKER, [200, 50, 200, 280], 1),
+      createLine({ color: '#ff0000' }, [50, 260, 350, 260], 2),
+    ];
+    const image = flattenPsdLayers(await exportSheet(createMixedSheet(elements)));
+    expect([getPixel(image, 200, 200), getPixel(image, 200, 260)]).toEqual([
+      [0, 0, 255, 255],
+      [255, 0, 0, 255],
+    ]);
+  });
+
+  it('is a group with one layer for each blend when no strokes overlap', async () => {
+    const elements = [50, 150, 250, 350].map((x, order) =>
+      createLine(order % 2 ? MARKER : {}, [x, 50, x, 250], order),
+    );
+    const [, actual] = readLayers(await exportSheet(createMixedSheet(elements, { opacity: 60 })));
+    expect(actual).toMatchObject({
+      name: 'Notes',
+      opacity: 0.6,
+      blendMode: 'pass through',
+      children: [
+        { name: 'Ink', blendMode: 'normal', opacity: 1 },
+        { name: 'Marker', blendMode: 'multiply', opacity: 1 },
+      ],
+    });
+  });
+});
+
+it('multiplies a layer of marker ink alone', async () => {
+  const layers = [createLayerWith([createLine({ blend: 'multiply' }, [50, 50, 350, 50])])];
+  const psd = await exportSheet({ ...sheet, underlay: null, layers });
+  expect(listPsdLayers(psd)).toEqual([{ name: 'Layer', compose: 'Multiply' }]);
 });
 
 it('joins the strips of a large layer', async () => {

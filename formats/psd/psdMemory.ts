@@ -4,11 +4,9 @@ export const MAX_PSD_WORKING_BYTE_COUNT = 300e6;
 export const MAX_PSD_PIXEL_COUNT = 18e6;
 
 /**
- * The peak while ag-psd writes the file: the RGBA composite, the compressed layers, and its output
- * buffer before and after it last grows. That buffer doubles, so it can reach twice the layers.
+ * The layers exist once compressed, and in ag-psd's output buffer before and after it last doubles.
+ * At worst, the composite's bands are as large as its RGBA pixels, and are then joined as RGB.
  */
 export function estimatePeakByteCount(pixelCount: number, layerByteCount: number): number {
-  const previousBufferByteCount = 2 * layerByteCount;
-  const bufferByteCount = Math.max(2 * previousBufferByteCount, layerByteCount + 3 * pixelCount);
-  return 4 * pixelCount + layerByteCount + previousBufferByteCount + bufferByteCount;
+  return (1 + 1 + 2) * layerByteCount + (4 + 3) * pixelCount;
 }
