@@ -1,7 +1,8 @@
-import { mergeIntoTypedArray, type PDFContext, type PDFRef } from '@cantoo/pdf-lib';
-import { Zlib } from 'fflate';
+import type { PDFContext, PDFRef } from '@cantoo/pdf-lib';
 
 import type { Bounds, Matrix } from '@/types/geometry';
+
+import { ContentCompressor } from './ContentCompressor';
 
 type ResourceCategory = 'ExtGState' | 'Font' | 'Pattern' | 'XObject';
 
@@ -22,8 +23,7 @@ export function formatNumbers(values: readonly number[]): string {
 /** Writes the content stream of a form XObject as text, compressing it as it grows. */
 export class FormWriter {
   private readonly resources: Record<string, Record<string, PDFRef>> = {};
-  private readonly chunks: Uint8Array[] = [];
-  private readonly compressor = new Zlib({ level: 1 }, (chunk) => this.chunks.push(chunk));
+  private readonly compressor = new ContentCompressor();
   private pendingText = '';
 
   constructor(private readonly context: PDFContext) {}
@@ -38,7 +38,7 @@ export class FormWriter {
   /** `operators` is ASCII, and holds none of the user's text. */
   write(operators: string): void {
     this.pendingText += `${operators}\n`;
-    if (this.pendingText.length > MAX_PENDING_LENGTH) this.compressPendingText(false);
+    if (this.pendingText.length > MAX_PENDING_LENGTH) this.compressPendingText();
   }
 
   /** Paints an image or a form, through `matrix` and with the graphics state `state` if given. */
@@ -51,8 +51,8 @@ export class FormWriter {
 
   /** Adds the form to the document. It is clipped to `bounds`. */
   finish({ minX, minY, maxX, maxY }: Bounds, entries: FormEntries = {}): PDFRef {
-    this.compressPendingText(true);
-    const stream = this.context.stream(mergeIntoTypedArray(...this.chunks), {
+    this.compressPendingText();
+    const stream = this.context.stream(this.compressor.finish(), {
       Type: 'XObject',
       Subtype: 'Form',
       Filter: 'FlateDecode',
@@ -63,8 +63,8 @@ export class FormWriter {
     return this.context.register(stream);
   }
 
-  private compressPendingText(isFinal: boolean): void {
-    this.compressor.push(new TextEncoder().encode(this.pendingText), isFinal);
+  private compressPendingText(): void {
+    this.compressor.write(this.pendingText);
     this.pendingText = '';
   }
 }

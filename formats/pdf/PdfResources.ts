@@ -1,5 +1,4 @@
 import { CustomFontSubsetEmbedder, type PDFContext, type PDFRef } from '@cantoo/pdf-lib';
-import fontkit from '@cantoo/fontkit';
 import { colord } from 'colord';
 
 import { createGrainAlpha, GRAIN_CELL_COUNT, GRAIN_CELL_SIZE_PX } from '@/core/pens/grain';
@@ -7,6 +6,7 @@ import { RGBA_BYTE_COUNT } from '@/formats/raster/readRgbaPixels';
 import type { InkResources } from '@/rendering/InkResources';
 import type { BlendMode } from '@/types/elements';
 import type { FontName, Grain } from '@/types/primitives';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import { formatNumbers } from './FormWriter';
 import { embedRgbaPixels, getImageMatrix } from './pdfImages';
@@ -28,6 +28,9 @@ export class PdfResources {
   ) {}
 
   static async create(context: PDFContext, ink: InkResources): Promise<PdfResources> {
+    // Loading fontkit takes as long as loading pdf-lib, so each has a task of its own.
+    await yieldToEventLoop();
+    const { default: fontkit } = await import('@cantoo/fontkit');
     const createEmbedder = (name: FontName): Promise<CustomFontSubsetEmbedder> =>
       CustomFontSubsetEmbedder.for(fontkit, ink.fontFiles[name], undefined, { ...FONT_FEATURES });
     return new PdfResources(context, ink, {
@@ -67,6 +70,7 @@ export class PdfResources {
   /** Call once, after the last `encodeText`. */
   async embedFonts(): Promise<void> {
     for (const [font, ref] of this.fontRefs) {
+      await yieldToEventLoop();
       await this.fontEmbedders[font].embedIntoContext(this.context, ref);
     }
   }

@@ -6,6 +6,7 @@ import { UNDERLAY_TILE_SIZE } from '@/rendering/UnderlaySource';
 import type { Underlay } from '@/types/document';
 import type { Bounds } from '@/types/geometry';
 import { throwIfAborted } from '@/utils/runInSlices';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import { FormWriter } from './FormWriter';
 import { embedFlattenedImage, getImageMatrix } from './pdfImages';
@@ -27,6 +28,7 @@ async function paintTiles(
   const source = content.getUnderlaySource(underlay);
   const tiles = getTileAddresses(getSourceBounds(underlay), 0, UNDERLAY_TILE_SIZE);
   for (const { level, column, row } of tiles) {
+    await yieldToEventLoop();
     throwIfAborted(signal);
     const image = await source.loadTile(level, column, row);
     const size = { width: image.width(), height: image.height() };

@@ -3,8 +3,10 @@ import { PDFDocument, PrintScaling, type PDFRef } from '@cantoo/pdf-lib';
 import { getPaperBounds } from '@/core/document/sheetBounds';
 import type { PageLayout } from '@/core/export/PageLayout';
 import { getPlacementMatrix } from '@/core/geometry/matrix';
+import { appendParts } from '@/formats/export/appendParts';
 import type { Exporter } from '@/formats/export/Exporter';
-import { throwIfAborted } from '@/utils/runInSlices';
+import { runInSlices, throwIfAborted } from '@/utils/runInSlices';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import { addBookmarks } from './addBookmarks';
 import { addMeasureViewport } from './addMeasureViewport';
@@ -13,20 +15,24 @@ import { FormWriter } from './FormWriter';
 import { OptionalContent } from './OptionalContent';
 import { OriginalPages } from './original/OriginalPages';
 import { PdfResources } from './PdfResources';
+import { serializeDocument } from './serializeDocument';
 import { SheetWriter } from './SheetWriter';
 import { writePrimitive } from './writePrimitive';
 
 const APP_NAME = 'Plumbleaf';
 
-function paintPage(
+function* paintPage(
   { page, matrix }: SheetPage,
   layout: PageLayout,
   sheetRef: PDFRef,
   resources: PdfResources,
-): void {
+): Generator<void, void> {
   const form = new FormWriter(resources.context);
   form.paintObject(sheetRef, { matrix: getPlacementMatrix(layout.placement) });
-  for (const primitive of layout.framePrimitives) writePrimitive(form, primitive, resources);
+  for (const primitive of layout.framePrimitives) {
+    writePrimitive(form, primitive, resources);
+    yield;
+  }
   paintForm(page, form.finish(getPaperBounds(layout.paper)), matrix);
 }
 
@@ -38,13 +44,14 @@ export const exportPdf: Exporter = async (job, append) => {
   const originalPages = new OriginalPages(document, resources, optionalContent, job);
 
   for (const [index, layout] of job.pages.entries()) {
+    await yieldToEventLoop();
     throwIfAborted(job.signal);
     const sheet = await job.content.loadSheet(layout.source.sheetId);
     const sheetPage = (await originalPages.addPage(layout)) ?? createPage(document, layout);
     const reportProgress = (fraction: number): void =>
       job.onProgress((index + fraction) / job.pages.length);
     const sheetRef = await sheetWriter.writeSheet(sheet, layout.sheetBounds, reportProgress);
-    paintPage(sheetPage, layout, sheetRef, resources);
+    await runInSlices(paintPage(sheetPage, layout, sheetRef, resources), job.signal);
     addMeasureViewport(sheetPage, layout);
     reportProgress(1);
   }
@@ -58,5 +65,5 @@ export const exportPdf: Exporter = async (job, append) => {
   document.setProducer(APP_NAME);
   // Print dialogs otherwise default to "fit to page", which changes the scale.
   document.catalog.getOrCreateViewerPreferences().setPrintScaling(PrintScaling.None);
-  await append(await document.save());
+  await appendParts(serializeDocument(document.context), append, job.signal);
 };

@@ -1,14 +1,22 @@
-import { mergeIntoTypedArray, type PDFContext, type PDFRef } from '@cantoo/pdf-lib';
-import { AlphaType, ColorType, ImageFormat, Skia, type SkImage } from '@shopify/react-native-skia';
+import type { PDFContext, PDFRef } from '@cantoo/pdf-lib';
+import { concatBytes } from '@noble/hashes/utils.js';
+import {
+  AlphaType,
+  ColorType,
+  Skia,
+  type SkCanvas,
+  type SkImage,
+} from '@shopify/react-native-skia';
 
 import { COLORS } from '@/constants/theme';
+import { encodeAndDispose } from '@/formats/images/encodeAndDispose';
 import { getImageDataChunks } from '@/formats/raster/pngChunks';
 import { readRgbaPixels, RGBA_BYTE_COUNT } from '@/formats/raster/readRgbaPixels';
 import { createSkiaData } from '@/rendering/createSkiaData';
 import { createSurface } from '@/rendering/createSurface';
 import type { Matrix, Size } from '@/types/geometry';
 
-const IMAGE_ENTRIES = { Type: 'XObject', Subtype: 'Image', BitsPerComponent: 8 };
+const ALPHA_OFFSET = 3;
 
 /** The Flate predictor that reads PNG scanlines. */
 const PNG_PREDICTOR = 15;
@@ -18,50 +26,68 @@ export function getImageMatrix(x: number, y: number, { width, height }: Size): M
   return [width, 0, 0, -height, x, y + height];
 }
 
-/** For small images: it visits each pixel in JavaScript. */
-export function embedRgbaPixels(context: PDFContext, pixels: Uint8Array, size: Size): PDFRef {
-  const colors = pixels.filter((_, index) => index % RGBA_BYTE_COUNT !== 3);
-  const alpha = pixels.filter((_, index) => index % RGBA_BYTE_COUNT === 3);
-  const entries = { ...IMAGE_ENTRIES, Width: size.width, Height: size.height, Interpolate: true };
-  const mask = context.register(
-    context.flateStream(alpha, { ...entries, ColorSpace: 'DeviceGray' }),
-  );
-  return context.register(
-    context.flateStream(colors, { ...entries, ColorSpace: 'DeviceRGB', SMask: mask }),
-  );
+/** Returns the unpremultiplied pixels that `draw` paints on a transparent surface. */
+export function renderRgbaPixels(size: Size, draw: (canvas: SkCanvas) => void): Uint8Array {
+  const surface = createSurface(size.width, size.height);
+  surface.getCanvas().clear(Skia.Color('transparent'));
+  draw(surface.getCanvas());
+  const image = surface.makeImageSnapshot();
+  const pixels = readRgbaPixels(image);
+  image.dispose();
+  surface.dispose();
+  return pixels;
+}
+
+function getImageEntries({ width, height }: Size): Record<string, string | number> {
+  return { Type: 'XObject', Subtype: 'Image', BitsPerComponent: 8, Width: width, Height: height };
 }
 
 /** Skia writes an image that is declared opaque as RGB, which is the PNG layout that PDF reads. */
-function encodeRgbPng(image: SkImage): Uint8Array {
-  const [width, height] = [image.width(), image.height()];
-  const surface = createSurface(width, height);
-  surface.getCanvas().clear(Skia.Color(COLORS.exportPaper));
-  surface.getCanvas().drawImage(image, 0, 0);
-  const snapshot = surface.makeImageSnapshot();
-  const data = createSkiaData(readRgbaPixels(snapshot));
-  snapshot.dispose();
-  surface.dispose();
-
+function encodeRgbPng(pixels: Uint8Array, { width, height }: Size): Uint8Array {
+  const data = createSkiaData(pixels);
   const info = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
-  const opaqueImage = Skia.Image.MakeImage(info, data, width * RGBA_BYTE_COUNT);
-  if (!opaqueImage) throw new Error(`Skia could not create an image of ${width} × ${height} px`);
-  const png = opaqueImage.encodeToBytes(ImageFormat.PNG, 100);
-  opaqueImage.dispose();
+  const image = Skia.Image.MakeImage(info, data, width * RGBA_BYTE_COUNT);
   data.dispose();
-  return png;
+  if (!image) throw new Error(`Skia could not create an image of ${width} × ${height} px`);
+  return encodeAndDispose(image, 'png');
 }
 
-/** Embeds `image` over white without loss. Skia does all of the per-pixel work. */
-export function embedFlattenedImage(context: PDFContext, image: SkImage): PDFRef {
-  const data = mergeIntoTypedArray(...getImageDataChunks(encodeRgbPng(image)));
+/** Embeds the colors of RGBA `pixels` without loss. Skia does all of the per-pixel work. */
+function embedColors(
+  context: PDFContext,
+  pixels: Uint8Array,
+  size: Size,
+  entries: { SMask?: PDFRef; Interpolate?: boolean } = {},
+): PDFRef {
+  const data = concatBytes(...getImageDataChunks(encodeRgbPng(pixels, size)));
   return context.register(
     context.stream(data, {
-      ...IMAGE_ENTRIES,
-      Width: image.width(),
-      Height: image.height(),
+      ...getImageEntries(size),
       ColorSpace: 'DeviceRGB',
       Filter: 'FlateDecode',
-      DecodeParms: { Predictor: PNG_PREDICTOR, Colors: 3, Columns: image.width() },
+      DecodeParms: { Predictor: PNG_PREDICTOR, Colors: 3, Columns: size.width },
+      ...entries,
     }),
   );
+}
+
+/** For small images: their alpha is compressed in JavaScript. */
+export function embedRgbaPixels(context: PDFContext, pixels: Uint8Array, size: Size): PDFRef {
+  const alpha = new Uint8Array(size.width * size.height);
+  for (let index = 0; index < alpha.length; index++) {
+    alpha[index] = pixels[index * RGBA_BYTE_COUNT + ALPHA_OFFSET];
+  }
+  const maskEntries = { ...getImageEntries(size), ColorSpace: 'DeviceGray', Interpolate: true };
+  const SMask = context.register(context.flateStream(alpha, maskEntries));
+  return embedColors(context, pixels, size, { SMask, Interpolate: true });
+}
+
+/** Embeds `image` over white. */
+export function embedFlattenedImage(context: PDFContext, image: SkImage): PDFRef {
+  const size = { width: image.width(), height: image.height() };
+  const pixels = renderRgbaPixels(size, (canvas) => {
+    canvas.clear(Skia.Color(COLORS.exportPaper));
+    canvas.drawImage(image, 0, 0);
+  });
+  return embedColors(context, pixels, size);
 }

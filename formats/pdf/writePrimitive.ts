@@ -22,7 +22,7 @@ function formatLengths(lengthsPx: readonly number[]): string {
   return formatNumbers(lengthsPx.map((lengthPx) => lengthPx * STEPS_PER_PX));
 }
 
-/** Coordinates count from the path's start, since compressing their digits is most of an export's time. */
+/** Coordinates count from the path's start, which makes them shorter. */
 function formatPath(polylines: readonly Coordinates[], isClosed: boolean): string {
   const originX = Math.round(polylines[0]?.[0] ?? 0);
   const originY = Math.round(polylines[0]?.[1] ?? 0);
@@ -35,7 +35,7 @@ function formatPath(polylines: readonly Coordinates[], isClosed: boolean): strin
     }
     if (isClosed) operators.push('h');
   }
-  return operators.join('\n');
+  return operators.join(' ');
 }
 
 function writeFill(form: FormWriter, fill: FillPrimitive, resources: PdfResources): void {

@@ -1,12 +1,11 @@
 import { ALIGN_FRACTIONS } from '@/core/elements/primitiveBounds';
 import { getPlacementMatrix } from '@/core/geometry/matrix';
-import { readRgbaPixels } from '@/formats/raster/readRgbaPixels';
-import { createSurface, MAX_SURFACE_SIDE_PX } from '@/rendering/createSurface';
+import { MAX_SURFACE_SIDE_PX } from '@/rendering/createSurface';
 import { drawText, hasBundledGlyphs, measureTextWidth } from '@/rendering/drawText';
 import type { TextPrimitive } from '@/types/primitives';
 
 import { formatNumbers, type FormWriter } from './FormWriter';
-import { embedRgbaPixels, getImageMatrix } from './pdfImages';
+import { embedRgbaPixels, getImageMatrix, renderRgbaPixels } from './pdfImages';
 import type { PdfResources } from './PdfResources';
 
 /** Prints 3.5 mm text at about 700 dpi. */
@@ -31,14 +30,11 @@ function writeTextImage(
   const [x, y] = [SIDE_MARGIN_EM * emPixels, ASCENT_EM * emPixels];
 
   const ref = resources.getObject(`text ${text.font} ${text.color} ${text.text}`, () => {
-    const surface = createSurface(width, height);
     const position = { x, y, sizePx: emPixels, angleRadians: 0, align: 'left' } as const;
     const opaqueText = { ...text, ...position, opacity: 1, blend: 'normal' } as const;
-    drawText(surface.getCanvas(), opaqueText, resources.ink);
-    const image = surface.makeImageSnapshot();
-    const pixels = readRgbaPixels(image);
-    image.dispose();
-    surface.dispose();
+    const pixels = renderRgbaPixels({ width, height }, (canvas) =>
+      drawText(canvas, opaqueText, resources.ink),
+    );
     return embedRgbaPixels(resources.context, pixels, { width, height });
   });
   const scale = text.sizePx / emPixels;

@@ -1,5 +1,4 @@
 import {
-  mergeIntoTypedArray,
   PDFDict,
   PDFName,
   PDFRawStream,
@@ -7,6 +6,7 @@ import {
   type PDFPageLeaf,
   type PDFRef,
 } from '@cantoo/pdf-lib';
+import { concatBytes } from '@noble/hashes/utils.js';
 import { Zlib } from 'fflate';
 
 import { decodeContent } from './decodeContent';
@@ -29,7 +29,7 @@ function* joinStreams(streams: readonly PDFRawStream[]): Generator<void, Uint8Ar
     compressor.push(LINE_FEED);
   }
   compressor.push(LINE_FEED, true);
-  return mergeIntoTypedArray(...chunks);
+  return concatBytes(...chunks);
 }
 
 /**
