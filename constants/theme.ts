@@ -24,6 +24,7 @@ export const COLORS = {
   grid: '#7f8ea3',
   snapMarker: '#d6249f',
   ink: '#1d1d1f',
+  markup: '#d9342b',
 } as const;
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;

@@ -28,7 +28,7 @@ export const advanceTimers = (durationMs = 100) =>
 
 /** Opens `sheet` above its Project and Projects screens. `renderedScreens` names one per commit. */
 export async function renderCanvasScreen({ sheet = createDrawnSheet(1), settings = {} } = {}) {
-  const { library, files, projectId } = await createLibraryFixture(sheet);
+  const { library, files, projectId, reloadSheet } = await createLibraryFixture(sheet);
   const app = {
     library,
     user: null,
@@ -77,5 +77,5 @@ export async function renderCanvasScreen({ sheet = createDrawnSheet(1), settings
   );
   await advanceTimers();
   const getSession = () => useCanvasSession.mock.results.at(-1).value;
-  return { app, projectId, navigation, renderedScreens, getSession };
+  return { app, projectId, navigation, renderedScreens, getSession, reloadSheet };
 }

@@ -6,6 +6,7 @@ import { OpeningSheet } from '@/components/canvas/OpeningSheet';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { useApp } from '@/hooks/app/useApp';
 import { createCanvasControls } from '@/hooks/canvas/CanvasControls';
 import { CanvasSessionContext } from '@/hooks/canvas/CanvasSession';
 import { useOpenSheet } from '@/hooks/canvas/useOpenSheet';
@@ -13,9 +14,10 @@ import type { RootStackParams } from '@/types/navigation';
 
 export function CanvasScreen({ route }: StackScreenProps<RootStackParams, 'Canvas'>): ReactElement {
   const { projectId, sheetId } = route.params;
-  const openSheet = useOpenSheet(projectId, sheetId);
+  const { feedback } = useApp();
   // Outlives the sheet, so that the next one opens with the same tool.
-  const [controls] = useState(createCanvasControls);
+  const [controls] = useState(() => createCanvasControls(feedback));
+  const openSheet = useOpenSheet(projectId, sheetId, controls);
 
   if (openSheet.status === 'loading') return <OpeningSheet />;
   if (openSheet.status === 'error') {

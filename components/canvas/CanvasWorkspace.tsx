@@ -13,6 +13,7 @@ import {
 import { useBarFrame } from '@/hooks/canvas/useBarFrame';
 import { useBottomBarsTop } from '@/hooks/canvas/useBottomBarsTop';
 import { useCanvasLayout } from '@/hooks/canvas/useCanvasLayout';
+import { usePhotoPens } from '@/hooks/canvas/usePhotoPens';
 import { useSnackbarClearance } from '@/hooks/canvas/useSnackbarClearance';
 
 import { ActionBar } from './bars/ActionBar';
@@ -45,6 +46,7 @@ function Drawing(): ReactElement {
 function WorkspaceContent(): ReactElement {
   const { form, handSide } = useCanvasLayout();
   const { insets, isBesidePanel } = useBarFrame();
+  usePhotoPens();
   return (
     <View style={styles.workspace}>
       <FocusedStatusBar />
@@ -71,7 +73,7 @@ function WorkspaceContent(): ReactElement {
 /** The drawing, with the bars and the open panel above it. */
 export function CanvasWorkspace({ controls }: { controls: CanvasControls }): ReactElement {
   // The controls outlive the sheet, and a panel may be about one of its elements.
-  useEffect(() => controls.closePanel, [controls]);
+  useEffect(() => controls.discardPanel, [controls]);
   return (
     <CanvasControlsContext value={controls}>
       <WorkspaceContent />

@@ -56,7 +56,8 @@ export function Panel({ title, header, actions, scrollRef, children }: PanelProp
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
     .onEnd(({ translationY }, isCompleted) => {
       if (isCompleted && translationY > SLIDE_DISTANCE) scheduleOnRN(closePanel);
-      else offset.set(withTiming(0, SLIDE_TIMING));
+      // Also after a closing drag, since the user may choose to keep editing.
+      offset.set(withTiming(0, SLIDE_TIMING));
     });
 
   function reportInsets({ nativeEvent: { layout } }: LayoutChangeEvent): void {

@@ -17,6 +17,8 @@ export type DrawnForm = Exclude<ShapeForm, 'polyline'>;
 
 interface ShapeToolOptions {
   readonly form: DrawnForm;
+  /** The pen's color by default. */
+  readonly color?: string;
   /** Called with the shape that was just drawn, adjusted or tapped, and with null for a miss. */
   readonly onSelect: (shape: Shape | null) => void;
 }
@@ -39,7 +41,7 @@ function getReadout(shape: Shape, { editor }: ToolContext): ToolPreview['readout
  * A drag draws a shape. It gets handles only once it is tapped, so that the next drag can start
  * a new shape at its corner.
  */
-export function createShapeTool({ form, onSelect }: ShapeToolOptions): Tool {
+export function createShapeTool({ form, color, onSelect }: ShapeToolOptions): Tool {
   let selection: { readonly shape: Shape; readonly hasHandles: boolean } | null = null;
   let gesture: { readonly drag: SegmentDrag; readonly shape: Shape } | null = null;
 
@@ -65,7 +67,10 @@ export function createShapeTool({ form, onSelect }: ShapeToolOptions): Tool {
         gesture = { drag, shape: selected };
         context.editor.applyDraft([createElementEdit(context.activeLayerId, [selected], [])]);
       } else {
-        gesture = { drag, shape: createShape(form, point, context) };
+        gesture = {
+          drag,
+          shape: { ...createShape(form, point, context), ...(color && { color }) },
+        };
       }
     },
     pointerMove(point) {

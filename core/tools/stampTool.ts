@@ -36,8 +36,11 @@ function createStamp(title: string, center: SheetPoint, context: ToolContext): S
   };
 }
 
-/** Puts a stamp with today's date where the finger lifts. A drag from a stamp moves that one. */
-export function createStampTool(title: string): Tool {
+/**
+ * Puts a stamp with today's date where the finger lifts, in `color` or else the pen's. A drag from a
+ * stamp moves that one.
+ */
+export function createStampTool(title: string, color?: string): Tool {
   let gesture: { stamp: Stamp; point: SheetPoint; readonly touched: Stamp | null } | null = null;
 
   function pointerMove(point: SheetPoint): void {
@@ -50,7 +53,8 @@ export function createStampTool(title: string): Tool {
     editsActiveLayer: true,
     pointerDown(point, context) {
       const touched = findTouchedElement('stamp', point, context);
-      gesture = { stamp: touched ?? createStamp(title, point, context), point, touched };
+      const stamp = touched ?? { ...createStamp(title, point, context), ...(color && { color }) };
+      gesture = { stamp, point, touched };
       if (!touched) return;
       context.editor.applyDraft([createElementEdit(context.activeLayerId, [touched], [])]);
     },

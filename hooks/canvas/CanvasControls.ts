@@ -1,6 +1,8 @@
 import { createContext, useContext, type ComponentType, type ReactElement } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
+import type { Feedback } from '@/storage/feedback/feedbackStore';
+
 import type { EdgeInsets } from './CanvasSession';
 
 interface ControlsState {
@@ -12,6 +14,8 @@ interface ControlsState {
   readonly panel: ReactElement | null;
   /** The one edge that the open panel covers, once it has been measured. */
   readonly panelInsets: Partial<EdgeInsets> | null;
+  /** Describes what the open panel holds and has not saved, for the question before it closes. */
+  readonly discardWarning: string | null;
   /** Null until it has been measured. */
   readonly bottomBarsHeight: number | null;
 }
@@ -24,25 +28,53 @@ export interface CanvasControls {
   /** Closes the open panel if it has the type of `panel`, and otherwise opens `panel`. */
   togglePanel(panel: ReactElement): void;
   closePanel(): void;
+  /** Closes the panel without the question that the three functions above ask for `discardWarning`. */
+  discardPanel(): void;
+  /** Calls `action` at once or, if there is a `discardWarning`, once the user has accepted it. */
+  confirmDiscard(action: () => void): void;
   /** Returns to the freehand pen. */
   resetTool(): void;
 }
 
-export function createCanvasControls(): CanvasControls {
+export function createCanvasControls(feedback: Feedback): CanvasControls {
   const store = createStore<ControlsState>(() => ({
     toolId: null,
     toolIdsByGroup: {},
     areOptionsVisible: true,
     panel: null,
     panelInsets: null,
+    discardWarning: null,
     bottomBarsHeight: null,
   }));
-  const openPanel: CanvasControls['openPanel'] = (panel) => store.setState({ panel });
-  const closePanel = (): void => store.setState({ panel: null, panelInsets: null });
+
+  function confirmDiscard(action: () => void): void {
+    const { discardWarning } = store.getState();
+    if (discardWarning === null) return action();
+    void feedback
+      .requestConfirmation({
+        title: 'Discard what you typed?',
+        message: discardWarning,
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      })
+      .then((isConfirmed) => {
+        if (!isConfirmed) return;
+        store.setState({ discardWarning: null });
+        action();
+      });
+  }
+
+  const openPanel: CanvasControls['openPanel'] = (panel) =>
+    confirmDiscard(() => store.setState({ panel }));
+  const discardPanel = (): void => store.setState({ panel: null, panelInsets: null });
+  const closePanel = (): void => confirmDiscard(discardPanel);
   return {
     store,
     openPanel,
     closePanel,
+    discardPanel,
+    confirmDiscard,
     togglePanel: (panel) =>
       store.getState().panel?.type === panel.type ? closePanel() : openPanel(panel),
     resetTool: () => store.setState({ toolId: null }),
@@ -61,6 +93,6 @@ export function useControlsState<T>(select: (state: ControlsState) => T): T {
   return useStore(useCanvasControls().store, select);
 }
 
-export function useIsPanelOpen(component: ComponentType): boolean {
+export function useIsPanelOpen<Props>(component: ComponentType<Props>): boolean {
   return useControlsState((state) => state.panel?.type === component);
 }

@@ -24,3 +24,10 @@ export function useInkColor(): InkColor {
     ),
   };
 }
+
+/** The ink color, or `defaultColor` until the user has chosen a color for the first time. */
+export function useToolColor(defaultColor: string | undefined): string {
+  return useSettings(({ color, recentColors }) =>
+    recentColors.length > 0 ? color : (defaultColor ?? color),
+  );
+}

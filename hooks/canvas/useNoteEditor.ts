@@ -1,13 +1,15 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 
 import { TEXT_SIZES_MM } from '@/core/tools/textSizes';
+import { useApp } from '@/hooks/app/useApp';
 import type { Note } from '@/types/drafting';
 
 import { useCanvasControls } from './CanvasControls';
 import { useLayerElement } from './useLayerElement';
 import { useUndoOffer } from './useUndoOffer';
 
-/** A pause in typing saves the note, so that leaving the app midway loses nothing. */
+/** A pause in typing of this length saves the note. */
 const SAVE_DELAY_MS = 1000;
 
 interface NoteEditor {
@@ -20,8 +22,9 @@ interface NoteEditor {
   deleteNote(): void;
 }
 
-/** Saves however the editor closes. A note without text is removed. */
+/** Saves however the editor closes, and when the user leaves the app. A note without text is removed. */
 export function useNoteEditor(original: Note): NoteEditor {
+  const { library } = useApp();
   const { closePanel } = useCanvasControls();
   const offerUndo = useUndoOffer();
   const { element, saveElement } = useLayerElement(original);
@@ -39,6 +42,13 @@ export function useNoteEditor(original: Note): NoteEditor {
     return () => clearTimeout(timer);
   }, [note]);
   useEffect(() => () => saveNote(), []);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => {
+      saveNote();
+      void library.flushPendingSaves();
+    });
+    return () => subscription.remove();
+  }, [library]);
 
   return {
     note,

@@ -2,6 +2,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useAppNavigation, useLibraryState } from '@/hooks/app/useApp';
 
+import { useCanvasControls } from './CanvasControls';
 import { useCanvasSession } from './CanvasSession';
 
 interface SheetPager {
@@ -14,6 +15,7 @@ interface SheetPager {
 export function useSheetPager(): SheetPager {
   const navigation = useAppNavigation();
   const { projectId, editor } = useCanvasSession();
+  const { confirmDiscard } = useCanvasControls();
   // Every autosave replaces the array.
   const sheetIds = useLibraryState(
     useShallow(({ projects }) => projects[projectId]?.sheetIds ?? []),
@@ -21,6 +23,7 @@ export function useSheetPager(): SheetPager {
   return {
     sheetNumber: sheetIds.indexOf(editor.sheet.id) + 1,
     sheetCount: sheetIds.length,
-    showSheet: (sheetNumber) => navigation.setParams({ sheetId: sheetIds[sheetNumber - 1] }),
+    showSheet: (sheetNumber) =>
+      confirmDiscard(() => navigation.setParams({ sheetId: sheetIds[sheetNumber - 1] })),
   };
 }

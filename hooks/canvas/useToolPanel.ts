@@ -8,7 +8,7 @@ export function useToolPanel(): (panel: ReactElement) => void {
   const panelTypeRef = useRef<ReactElement['type']>(null);
   useEffect(
     () => () => {
-      if (controls.store.getState().panel?.type === panelTypeRef.current) controls.closePanel();
+      if (controls.store.getState().panel?.type === panelTypeRef.current) controls.discardPanel();
     },
     [controls],
   );

@@ -21,6 +21,8 @@ export interface Settings {
   readonly pen: PenKind;
   /** Only the pens that the user has adjusted. */
   readonly penSettings: Readonly<Partial<Record<PenKind, PenSettings>>>;
+  /** What `penSettings` was before a photo widened the pens. Null while they are not widened. */
+  readonly paperPenSettings: Settings['penSettings'] | null;
   readonly color: string;
   readonly recentColors: readonly string[];
   readonly fillHatch: HatchKind | null;
@@ -46,6 +48,7 @@ export const DEFAULT_SETTINGS: Settings = {
   wallThicknessMm: null,
   pen: 'technical',
   penSettings: {},
+  paperPenSettings: null,
   color: COLORS.ink,
   recentColors: [],
   fillHatch: null,

@@ -9,6 +9,11 @@ import type { Settings } from './Settings';
 
 const penSchema = Joi.valid(...Object.keys(PENS));
 
+const penSettingsSchema = Joi.object().pattern(
+  penSchema,
+  Joi.object({ widthMm: Joi.number().positive(), opacity: Joi.number().min(0).max(1) }),
+);
+
 export const SETTINGS_SCHEMAS: Record<keyof Settings, Joi.Schema> = {
   hasSeenWelcome: Joi.boolean(),
   hasSeenGestureHints: Joi.boolean(),
@@ -21,10 +26,8 @@ export const SETTINGS_SCHEMAS: Record<keyof Settings, Joi.Schema> = {
   isSnappingEnabled: Joi.boolean(),
   wallThicknessMm: Joi.number().positive().allow(null),
   pen: penSchema,
-  penSettings: Joi.object().pattern(
-    penSchema,
-    Joi.object({ widthMm: Joi.number().positive(), opacity: Joi.number().min(0).max(1) }),
-  ),
+  penSettings: penSettingsSchema,
+  paperPenSettings: penSettingsSchema.allow(null),
   color: colorSchema,
   recentColors: Joi.array().items(colorSchema),
   fillHatch: Joi.valid(null, ...HATCH_KINDS),

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useActiveTool } from '@/components/canvas/tools/useActiveTool';
 import { IconButton } from '@/components/ui/IconButton';
 import { COLORS } from '@/constants/theme';
 import { useCanvasControls, useIsPanelOpen } from '@/hooks/canvas/CanvasControls';
-import { useInkColor } from '@/hooks/canvas/useInkColor';
+import { useToolColor } from '@/hooks/canvas/useInkColor';
 
 import { ColorPanel } from './ColorPanel';
 
 export function ColorButton(): ReactElement {
-  const { color } = useInkColor();
+  const color = useToolColor(useActiveTool().defaultColor);
   const { togglePanel } = useCanvasControls();
   const isOpen = useIsPanelOpen(ColorPanel);
   return (

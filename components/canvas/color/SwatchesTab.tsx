@@ -16,7 +16,7 @@ export const SWATCHES = Object.entries({
   White: '#ffffff',
   Sepia: '#5e4230',
   Oak: '#b98a55',
-  Red: '#d9342b',
+  Red: COLORS.markup,
   Orange: '#ee7d23',
   Yellow: '#f4c531',
   Green: '#3f7d3a',

@@ -1,19 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { Slider } from '@/components/ui/Slider';
-import { PENS } from '@/core/pens/pens';
+import { getPenWidthsMm } from '@/core/pens/penWidths';
 import { usePen } from '@/hooks/canvas/usePen';
-
-/** The ISO 128 line weights, with finer and broader steps around them. */
-const WIDTHS_MM = [
-  0.05, 0.1, 0.13, 0.18, 0.25, 0.35, 0.5, 0.7, 1, 1.4, 2, 2.5, 3, 4, 5, 6, 8, 10, 12, 15, 20, 25,
-  30,
-];
 
 export function PenWidthSlider({ caption }: { caption?: string }): ReactElement {
   const { pen, settings, adjustPen } = usePen();
-  const { minWidthMm, maxWidthMm } = PENS[pen];
-  const widths = WIDTHS_MM.filter((width) => width >= minWidthMm && width <= maxWidthMm);
+  const widths = getPenWidthsMm(pen);
   const distances = widths.map((width) => Math.abs(width - settings.widthMm));
   return (
     <Slider

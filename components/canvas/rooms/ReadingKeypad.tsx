@@ -10,6 +10,7 @@ import { getTurnedDirection } from '@/core/rooms/roomEdits';
 import { formatLength } from '@/core/units/formatLength';
 import { getEntryText } from '@/core/units/lengthEntry';
 import type { RoomEditor } from '@/hooks/canvas/rooms/useRoomEditor';
+import { useDiscardWarning } from '@/hooks/canvas/useDiscardWarning';
 import { useLengthEntry } from '@/hooks/canvas/useLengthEntry';
 import type { Point } from '@/types/geometry';
 
@@ -24,13 +25,19 @@ export function ReadingKeypad({ editor }: { editor: RoomEditor }): ReactElement 
   const wall = room.walls.at(wallIndex);
   const currentLength = wall && getVectorLength(wall.vector) / pxPerUnit;
 
+  useDiscardWarning(
+    entry.text === ''
+      ? null
+      : `${getEntryText(entry)} isn't saved yet. Tap the direction of wall ${wallIndex + 1} to save it.`,
+  );
+
   function requireLength(onLength: (length: number) => void): void {
     if (entry.text === '' && currentLength) onLength(currentLength);
     else void submitLength(onLength);
   }
 
   function saveReading(direction: Point, length: number): void {
-    editor.saveReading(direction, length);
+    if (!editor.saveReading(direction, length)) return;
     setEntry({ ...entry, text: '' });
     setTurnedLength(null);
   }

@@ -24,6 +24,7 @@ interface ScaledRoomPanelProps {
 function ScaledRoomPanel({ original, scale, onOpen }: ScaledRoomPanelProps): ReactElement {
   const editor = useRoomEditor(original, scale, onOpen);
   const { room, outline, view, wallIndex } = editor;
+  const { confirmDiscard } = useCanvasControls();
   const status = getRoomStatus(outline, scale.scaleRatio, scale.units);
   useAnnouncement(status.text);
 
@@ -40,13 +41,17 @@ function ScaledRoomPanel({ original, scale, onOpen }: ScaledRoomPanelProps): Rea
   const actions = (
     <>
       {outline.state === 'returned' && (
-        <Button variant="link" label="Close room" onPress={editor.closeRoom} />
+        <Button
+          variant="link"
+          label="Close room"
+          onPress={() => confirmDiscard(editor.closeRoom)}
+        />
       )}
       {view !== 'readings' && (
         <IconButton
           icon="format-list-numbered"
           label="Readings"
-          onPress={() => editor.setView('readings')}
+          onPress={() => confirmDiscard(() => editor.setView('readings'))}
         />
       )}
       {view === 'readings' && outline.state !== 'closed' && (
@@ -75,7 +80,7 @@ function ScaledRoomPanel({ original, scale, onOpen }: ScaledRoomPanelProps): Rea
 
 /** Measures `original`, and closes if an undo takes the sheet's scale away. */
 export function RoomPanel({ original }: { original: Room }): ReactElement | null {
-  const { openPanel, closePanel } = useCanvasControls();
+  const { openPanel, discardPanel } = useCanvasControls();
   const { scaleRatio, units } = useSheetScale();
   const openRoom = useCallback(
     (room: Room) => openPanel(<RoomPanel key={room.id} original={room} />),
@@ -83,8 +88,8 @@ export function RoomPanel({ original }: { original: Room }): ReactElement | null
   );
 
   useEffect(() => {
-    if (scaleRatio === null) closePanel();
-  }, [scaleRatio, closePanel]);
+    if (scaleRatio === null) discardPanel();
+  }, [scaleRatio, discardPanel]);
 
   if (scaleRatio === null) return null;
   return <ScaledRoomPanel original={original} scale={{ scaleRatio, units }} onOpen={openRoom} />;

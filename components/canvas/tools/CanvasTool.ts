@@ -22,6 +22,8 @@ export interface CanvasTool {
   readonly group: keyof typeof TOOL_GROUP_LABELS | null;
   /** Without this feature, the tool shows a lock badge and opens Upgrade. */
   readonly feature?: Feature;
+  /** The tool's ink until the user has chosen a color. */
+  readonly defaultColor?: string;
   /** On a sheet that is not to scale, the tool opens Scale setup, and starts once that is done. */
   readonly needsScale?: boolean;
   /**

@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { RoomPanel } from '@/components/canvas/rooms/RoomPanel';
 import { createRoomTool } from '@/core/tools/roomTool';
 import { useSettings } from '@/hooks/app/useApp';
-import { useControlsState } from '@/hooks/canvas/CanvasControls';
+import { useIsPanelOpen } from '@/hooks/canvas/CanvasControls';
 import { useCanvasTool } from '@/hooks/canvas/useCanvasTool';
 import { useToolPanel } from '@/hooks/canvas/useToolPanel';
 import type { Room } from '@/types/drafting';
@@ -19,7 +19,7 @@ function RoomOptions(): ReactElement | null {
     return createRoomTool({ wallThicknessMm, onOpen });
   }, [wallThicknessMm, openPanel]);
   useCanvasTool(tool);
-  const isMeasuring = useControlsState((state) => state.panel?.type === RoomPanel);
+  const isMeasuring = useIsPanelOpen(RoomPanel);
   return isMeasuring ? null : <ToolHint text="Tap the first corner, or a room to edit it." />;
 }
 

@@ -10,6 +10,7 @@ import { useApp } from '@/hooks/app/useApp';
 import { useCanvasControls } from '@/hooks/canvas/CanvasControls';
 import { useCanvasSession } from '@/hooks/canvas/CanvasSession';
 import { useCanvasTool } from '@/hooks/canvas/useCanvasTool';
+import { useToolPanel } from '@/hooks/canvas/useToolPanel';
 import { useSelection, useSelectionToolOptions } from '@/hooks/selection/useSelectionEditor';
 import type { Stencil } from '@/types/stencils';
 
@@ -19,7 +20,8 @@ import { ToolHint } from './ToolOptions';
 function StencilOptions(): ReactElement {
   const { feedback } = useApp();
   const { editor, requireEditableLayer } = useCanvasSession();
-  const { store, openPanel, closePanel } = useCanvasControls();
+  const { openPanel } = useCanvasControls();
+  const openToolPanel = useToolPanel();
   const options = useSelectionToolOptions();
   const { selectionEditor } = options;
   const selection = useSelection(selectionEditor);
@@ -32,17 +34,12 @@ function StencilOptions(): ReactElement {
       selectionEditor.select([]);
       setStencil(chosen);
     }
-    openPanel(
+    openToolPanel(
       <StencilPanel initialCategoryLabel={lastCategoryLabel.current} onChoose={chooseStencil} />,
     );
-  }, [openPanel, selectionEditor]);
+  }, [openToolPanel, selectionEditor]);
 
-  useEffect(() => {
-    openLibrary();
-    return () => {
-      if (store.getState().panel?.type === StencilPanel) closePanel();
-    };
-  }, [openLibrary, closePanel, store]);
+  useEffect(() => openLibrary(), [openLibrary]);
 
   const tool = useMemo(() => {
     function canPlace({ name, artwork }: Stencil): boolean {

@@ -12,8 +12,7 @@ export function useSelectTool(): (tool: CanvasTool) => void {
   const { requireFeature } = useFeatureGate();
   const isScalePanelOpen = useIsPanelOpen(ScalePanel);
 
-  return ({ id, group, feature, needsScale }) => {
-    if (!requireFeature(feature)) return;
+  function activateTool({ id, group, needsScale }: CanvasTool): void {
     controls.store.setState(({ toolIdsByGroup }) => ({
       toolId: id,
       toolIdsByGroup: group ? { ...toolIdsByGroup, [group]: id } : toolIdsByGroup,
@@ -22,5 +21,12 @@ export function useSelectTool(): (tool: CanvasTool) => void {
     if (needsScale && editor.sheet.scaleRatio === null) controls.openPanel(<ScalePanel />);
     // Calibrate has a tool of its own, which the chosen one replaces.
     else if (isScalePanelOpen) controls.closePanel();
+  }
+
+  return (tool) => {
+    if (!requireFeature(tool.feature)) return;
+    // Another tool closes the active tool's panel.
+    if (tool.id === controls.store.getState().toolId) activateTool(tool);
+    else controls.confirmDiscard(() => activateTool(tool));
   };
 }

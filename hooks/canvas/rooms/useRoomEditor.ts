@@ -17,7 +17,7 @@ import type { Units } from '@/types/units';
 import { useFollowRoom } from './useFollowRoom';
 
 /** On a shorter screen, the panel gives up its padding to leave the drawing visible. */
-const MIN_ROOMY_HEIGHT = 700;
+const MIN_PADDED_HEIGHT = 700;
 
 /** "nextWall" shows the readings once the room is closed. A number is the reading to correct. */
 type RoomView = 'nextWall' | 'readings' | 'thickness' | number;
@@ -38,7 +38,8 @@ export interface RoomEditor extends RoomScale {
   readonly isCompact: boolean;
   setView(view: RoomView): void;
   moveRoom(start: SheetPoint): void;
-  saveReading(direction: Point, length: number): void;
+  /** Returns false when the layer cannot be edited. */
+  saveReading(direction: Point, length: number): boolean;
   removeReading(index: number): void;
   /** Accepts a closing error, or else adds the wall that leads back to the start. */
   closeRoom(): void;
@@ -74,7 +75,7 @@ export function useRoomEditor(
     ),
   );
   useFollowRoom(room);
-  const isCompact = useWindowDimensions().height < MIN_ROOMY_HEIGHT;
+  const isCompact = useWindowDimensions().height < MIN_PADDED_HEIGHT;
 
   function saveRoom(nextRoom: Room): boolean {
     setEmptyRoom({ ...nextRoom, walls: [] });
@@ -93,9 +94,10 @@ export function useRoomEditor(
     setView,
     moveRoom: (start) => void saveRoom({ ...room, start }),
     saveReading(direction, length) {
-      if (!saveRoom(setReading(room, wallIndex, direction, length * pxPerUnit))) return;
+      if (!saveRoom(setReading(room, wallIndex, direction, length * pxPerUnit))) return false;
       services.haptics.play('snap');
       setView(wallIndex < wallCount ? 'readings' : 'nextWall');
+      return true;
     },
     removeReading(index) {
       if (saveRoom(deleteReading(room, index))) offerUndo(`Wall ${index + 1} deleted`);
