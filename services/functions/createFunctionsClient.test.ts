@@ -32,3 +32,8 @@ it("rethrows the server's code and message", async () => {
   fetchMock.mockResolvedValue({ ok: false, json: async () => ({ error }) });
   await expect(callFunction('name', {})).rejects.toMatchObject(error);
 });
+
+it("reports the plain text of a crashed function as the server's failure", async () => {
+  fetchMock.mockResolvedValue({ ok: false, status: 500, json: async () => JSON.parse('Crashed') });
+  await expect(callFunction('name', {})).rejects.toMatchObject({ code: 'internal' });
+});

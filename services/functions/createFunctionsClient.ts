@@ -23,6 +23,8 @@ async function postJson(
       body: JSON.stringify(body),
       signal: controller.signal,
     });
+    // The platform answers in plain text for a function that crashes, such as out of memory.
+    if (response.status === API_ERROR_STATUSES.internal) return { isOk: false, reply: null };
     return { isOk: response.ok, reply: await response.json() };
   } catch (error) {
     // Includes a reply that is not JSON, such as the page of a captive portal.

@@ -3,6 +3,10 @@ import { createTaskQueue } from '@/utils/createTaskQueue';
 const MIN_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
+export function getRetryDelayMs(previousFailureCount: number): number {
+  return Math.min(MIN_RETRY_DELAY_MS * 2 ** previousFailureCount, MAX_RETRY_DELAY_MS);
+}
+
 /** Runs one task at a time: on request, at an interval, and with backoff after a failure. */
 export class RetryLoop {
   private readonly enqueue = createTaskQueue();
@@ -55,7 +59,7 @@ export class RetryLoop {
       this.setTimer(this.intervalMs);
       return true;
     } catch {
-      const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** this.failureCount++, MAX_RETRY_DELAY_MS);
+      const delayMs = getRetryDelayMs(this.failureCount++);
       this.cancelTimer();
       // Jitter keeps devices from retrying together after an outage.
       this.setTimer(delayMs * (1 - Math.random() / 4));

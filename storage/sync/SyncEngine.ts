@@ -9,19 +9,25 @@ import { throwIfAborted } from '@/utils/runInSlices';
 import { getErrorMessage } from '@/utils/UserFacingError';
 
 import { downloadAsset, listMissingAssetIds, uploadAsset } from './assetTransfer';
-import { applyPulledRecord, pullRecords } from './pullRecords';
+import { ItemFailures } from './ItemFailures';
+import { applyPulledRecord, hasLocalEdits, pullRecords } from './pullRecords';
 import { listUnsyncedKeys, pushRecord } from './pushRecord';
 import { RetryLoop } from './RetryLoop';
-import { getSyncBlocker, type SyncBlocker } from './syncErrors';
 import { getSyncStatus, type SyncState } from './SyncState';
 
 const EDIT_DELAY_MS = 3000;
 const POLL_INTERVAL_MS = 20_000;
-const BLOCKER_RETRY_DELAY_MS = 5 * 60_000;
 
 export interface SyncRemote {
   readonly client: SyncClient;
   readonly mediaStore: MediaStore;
+}
+
+/** One pass of a loop. */
+interface SyncRun extends SyncRemote {
+  readonly signal: AbortSignal;
+  /** The server's error for an item that this run leaves unsynced. */
+  itemFailure: string | null;
 }
 
 /** Syncs one library. Assets have their own loop, so a large file never holds back a stroke. */
@@ -33,19 +39,13 @@ export class SyncEngine {
     completedAt: null,
   }));
   private readonly transfers = new Set<string>();
-  private readonly blockers = new Map<string, SyncBlocker>();
-  /** By record key or asset id: until when a blocked item is skipped. */
-  private readonly retryTimes = new Map<string, number>();
+  private readonly itemFailures = new ItemFailures(() => this.context.now());
   private readonly failures: Record<'records' | 'assets', string | null> = {
     records: null,
     assets: null,
   };
-  private readonly recordLoop = this.createLoop('records', (remote, signal) =>
-    this.syncRecords(remote, signal),
-  );
-  private readonly assetLoop = this.createLoop('assets', (remote, signal) =>
-    this.syncAssets(remote, signal),
-  );
+  private readonly recordLoop = this.createLoop('records', (run) => this.syncRecords(run));
+  private readonly assetLoop = this.createLoop('assets', (run) => this.syncAssets(run));
 
   /** `remote` is null for signed-out work. */
   constructor(
@@ -67,19 +67,18 @@ export class SyncEngine {
 
   /** Ends every backoff. Never rejects: it resolves to whether the server answered throughout. */
   async syncNow(): Promise<boolean> {
-    this.retryTimes.clear();
+    this.itemFailures.endDelays();
     const areRecordsSynced = await this.recordLoop.runNow();
-    return (await this.assetLoop.runNow()) && areRecordsSynced;
+    const areAssetsSynced = await this.assetLoop.runNow();
+    return areRecordsSynced && areAssetsSynced && this.store.getState().failure === null;
   }
 
-  private createLoop(
-    name: 'records' | 'assets',
-    task: (remote: SyncRemote, signal: AbortSignal) => Promise<void>,
-  ): RetryLoop {
+  private createLoop(name: 'records' | 'assets', task: (run: SyncRun) => Promise<void>): RetryLoop {
     return new RetryLoop(async (signal) => {
       try {
-        await task(this.remote!, signal);
-        this.failures[name] = null;
+        const run: SyncRun = { ...this.remote!, signal, itemFailure: null };
+        await task(run);
+        this.failures[name] = run.itemFailure;
       } catch (error) {
         if (!signal.aborted) this.failures[name] = getErrorMessage(error, "Couldn't sync.");
         throw error;
@@ -93,35 +92,37 @@ export class SyncEngine {
     const record = this.context.records.table.get(key);
     if (record && hasUnsyncedEdits(record)) this.recordLoop.schedule(EDIT_DELAY_MS);
     // A deletion may make room under a limit.
-    if (record && isDeleted(record)) this.retryTimes.clear();
+    if (record && isDeleted(record)) this.itemFailures.endDelays();
     this.publishState();
   }
 
-  private async syncRecords({ client }: SyncRemote, signal: AbortSignal): Promise<void> {
+  private async syncRecords(run: SyncRun): Promise<void> {
+    const { client } = run;
     const { context } = this;
     for (const key of listUnsyncedKeys(context)) {
-      await this.transfer(key, signal, () => pushRecord(context, client, key));
+      await this.transfer(key, run, () => pushRecord(context, client, key));
     }
     await pullRecords(context, client);
     for (const pulled of context.syncQueue.inbox.getValues()) {
-      await this.transfer(getRecordKey(pulled), signal, () =>
+      // An attempt that only waits for the push would clear the push's failure.
+      if (hasLocalEdits(context, pulled)) continue;
+      await this.transfer(getRecordKey(pulled), run, () =>
         applyPulledRecord(context, client, pulled),
       );
     }
     await this.findMissingAssets();
-    this.store.setState({ completedAt: context.now() });
+    if (run.itemFailure === null) this.store.setState({ completedAt: context.now() });
     this.assetLoop.schedule(0);
   }
 
-  private async syncAssets({ mediaStore }: SyncRemote, signal: AbortSignal): Promise<void> {
+  private async syncAssets(run: SyncRun): Promise<void> {
+    const { mediaStore, signal } = run;
     const { context } = this;
     for (const assetId of context.syncQueue.uploads.getValues()) {
-      await this.transfer(assetId, signal, () => uploadAsset(context, mediaStore, assetId));
+      await this.transfer(assetId, run, () => uploadAsset(context, mediaStore, assetId));
     }
     for (const assetId of await this.findMissingAssets()) {
-      await this.transfer(assetId, signal, () =>
-        downloadAsset(context, mediaStore, assetId, signal),
-      );
+      await this.transfer(assetId, run, () => downloadAsset(context, mediaStore, assetId, signal));
       await this.findMissingAssets();
     }
   }
@@ -133,36 +134,31 @@ export class SyncEngine {
     return missingAssetIds;
   }
 
-  /** A failure that concerns only `item` blocks it, and the run continues with the others. */
-  private async transfer(
-    item: string,
-    signal: AbortSignal,
-    task: () => Promise<void>,
-  ): Promise<void> {
-    throwIfAborted(signal);
-    if (this.context.now() < (this.retryTimes.get(item) ?? 0)) return;
-    this.transfers.add(item);
-    this.publishState();
-    try {
-      await task();
-      this.blockers.delete(item);
-    } catch (error) {
-      const blocker = getSyncBlocker(error);
-      if (!blocker) throw error;
-      this.blockers.set(item, blocker);
-      this.retryTimes.set(item, this.context.now() + BLOCKER_RETRY_DELAY_MS);
-    } finally {
-      this.transfers.delete(item);
+  /** After a failure that concerns only `item`, the run continues with the others. */
+  private async transfer(item: string, run: SyncRun, task: () => Promise<void>): Promise<void> {
+    throwIfAborted(run.signal);
+    if (!this.itemFailures.isDelayed(item)) {
+      this.transfers.add(item);
+      this.publishState();
+      try {
+        await task();
+        this.itemFailures.remove(item);
+      } catch (error) {
+        if (!this.itemFailures.add(item, error)) throw error;
+      } finally {
+        this.transfers.delete(item);
+      }
     }
+    run.itemFailure ??= this.itemFailures.getServerErrorMessage(item);
   }
 
   private publishState(): void {
-    const { context, blockers, failures } = this;
+    const { context, itemFailures, failures } = this;
     const { missingAssetIds } = this.store.getState();
     const failure = failures.records ?? failures.assets;
     // While attempts fail, a retry does not turn "Waiting to sync" into "Syncing".
     const activity = {
-      blockers,
+      blockers: itemFailures.blockers,
       missingAssetIds,
       transfers: failure ? new Set<string>() : this.transfers,
     };

@@ -13,7 +13,7 @@ function isOutdated({ records }: LibraryContext, pulled: ServerRecord): boolean 
 }
 
 /** Edits are pushed first, and the server then keeps both versions. */
-function hasLocalEdits(
+export function hasLocalEdits(
   { records, syncQueue, autosaver }: LibraryContext,
   pulled: ServerRecord,
 ): boolean {
@@ -86,7 +86,6 @@ export async function applyPulledRecord(
 ): Promise<void> {
   const removeEntry = (): Promise<void> => context.syncQueue.inbox.remove(getRecordKey(pulled));
   if (isOutdated(context, pulled)) return context.runExclusive(removeEntry);
-  if (hasLocalEdits(context, pulled)) return;
   validateRecordValue(pulled);
   if (!(await downloadContent(context, client, pulled))) return;
   await context.runExclusive(async () => {
