@@ -3,7 +3,7 @@ import type { Billing } from './billing/Billing';
 import type { Camera } from './camera/Camera';
 import type { IncomingDocuments } from './documents/IncomingDocuments';
 import type { CrashReporter } from './crashReports/CrashReporter';
-import type { FileStore } from './files/FileStore';
+import type { FilePath, FileStore } from './files/FileStore';
 import type { Fonts } from './fonts/Fonts';
 import type { FunctionsClient } from './functions/FunctionsClient';
 import type { Haptics } from './haptics/Haptics';
@@ -48,6 +48,6 @@ export interface Services {
   readonly pickers: Pickers;
   readonly pointers: Pointers;
   readonly sharing: Sharing;
-  /** Returns the store of the account that `client` belongs to. */
-  createMediaStore(client: SyncClient): MediaStore;
+  /** Returns the store of the account that `client` and `cacheDirectory` belong to. */
+  createMediaStore(client: SyncClient, cacheDirectory: FilePath): MediaStore;
 }

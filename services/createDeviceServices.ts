@@ -50,6 +50,7 @@ export function createDeviceServices(server: ServerServices = createServerServic
     pickers: createDevicePickers(),
     pointers: createDevicePointers(),
     sharing: createDeviceSharing(files),
-    createMediaStore: (client) => createBlobMediaStore(client, hashing),
+    createMediaStore: (client, cacheDirectory) =>
+      createBlobMediaStore(client, cacheDirectory, { files, hashing }),
   };
 }

@@ -63,7 +63,10 @@ export function createBrowserServices(): Services {
     pickers: createBrowserPickers(),
     pointers: { PointerArea: SingleGestureArea },
     sharing: createBrowserSharing(files),
-    createMediaStore: (client) =>
-      createFakeMediaStore(controls, createBlobMediaStore(client, hashing)),
+    createMediaStore: (client, cacheDirectory) =>
+      createFakeMediaStore(
+        controls,
+        createBlobMediaStore(client, cacheDirectory, { files, hashing }),
+      ),
   };
 }

@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 
 import { hashText } from '@/core/records/hashes';
 import { MAX_REQUEST_BYTE_COUNT } from '@/core/sync/limits';
+import { createMemoryFileStore } from '@/dev/fakes/createMemoryFileStore';
 import { getUserDocument } from '@/functions/account/getUserDocument';
 import { createBlobMediaStore } from '@/services/media/createBlobMediaStore';
 import { createSyncClient } from '@/services/sync/createSyncClient';
@@ -37,7 +38,10 @@ const PUSH = {
 };
 
 const createMediaStore = (server: SyncServer) =>
-  createBlobMediaStore(createSyncClient(server, server.userId), NODE_HASHING);
+  createBlobMediaStore(createSyncClient(server, server.userId), 'cache/user', {
+    files: createMemoryFileStore(),
+    hashing: NODE_HASHING,
+  });
 
 const getCollection = ({ userId }: SyncServer, name: string) =>
   getUserDocument(admin.firestore, userId).collection(name);

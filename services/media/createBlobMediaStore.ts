@@ -1,10 +1,13 @@
+import { concatBytes } from '@noble/hashes/utils.js';
 import { fromByteArray, toByteArray } from 'base64-js';
 
 import { ApiError } from '@/core/api/ApiError';
 import { ASSET_PART_BYTE_COUNT } from '@/core/sync/limits';
-import type { Hashing } from '@/services/hashing/Hashing';
+import type { FilePath } from '@/services/files/FileStore';
+import type { Services } from '@/services/Services';
 import type { SyncClient } from '@/services/sync/SyncClient';
 import { runInSlices } from '@/utils/runInSlices';
+import { splitText } from '@/utils/splitText';
 
 import type { MediaStore } from './MediaStore';
 
@@ -28,19 +31,41 @@ function* encodeBase64(bytes: Uint8Array): Generator<void, string> {
   return texts.join('');
 }
 
-/** Returns the offset after the decoded bytes. */
-function* decodeBase64(text: string, target: Uint8Array, offset: number): Generator<void, number> {
-  for (let start = 0; start < text.length; start += SLICE_CHARACTER_COUNT) {
-    const slice = toByteArray(text.slice(start, start + SLICE_CHARACTER_COUNT));
-    target.set(slice, offset);
-    offset += slice.length;
+function* decodeBase64(text: string): Generator<void, Uint8Array> {
+  const slices: Uint8Array[] = [];
+  for (const slice of splitText(text, SLICE_CHARACTER_COUNT)) {
+    slices.push(toByteArray(slice));
     yield;
   }
-  return offset;
+  return concatBytes(...slices);
 }
 
-/** Stores an asset as blobs, one request for each part. An interrupted upload resumes. */
-export function createBlobMediaStore(client: SyncClient, hashing: Hashing): MediaStore {
+/**
+ * Stores an asset as blobs, one request for each part, so an interrupted transfer resumes. A
+ * download keeps its parts below `cacheDirectory` until it has all of them.
+ */
+export function createBlobMediaStore(
+  client: SyncClient,
+  cacheDirectory: FilePath,
+  { files, hashing }: Pick<Services, 'files' | 'hashing'>,
+): MediaStore {
+  async function downloadPart(hash: string): Promise<Uint8Array> {
+    const { blobs } = await client.callFunction('blobDownload', () => ({
+      hashes: [hash],
+      encoding: 'base64',
+    }));
+    if (blobs.length === 0) throw new ApiError('notFound');
+    return runInSlices(decodeBase64(blobs[0].data));
+  }
+
+  async function loadPart(directory: FilePath, hash: string): Promise<Uint8Array> {
+    const path: FilePath = `${directory}/${hash}`;
+    if (await files.exists(path)) return files.read(path);
+    const part = await downloadPart(hash);
+    await files.write(path, part);
+    return part;
+  }
+
   return {
     async put(assetId, bytes, mime) {
       const parts = splitBytes(bytes, ASSET_PART_BYTE_COUNT);
@@ -62,16 +87,16 @@ export function createBlobMediaStore(client: SyncClient, hashing: Hashing): Medi
     async get(assetId) {
       const { index } = await client.callFunction('assetGet', () => ({ assetId }));
       if (!index) throw new ApiError('notFound');
+      const directory: FilePath = `${cacheDirectory}/downloads/${assetId}`;
       const bytes = new Uint8Array(index.byteCount);
       let offset = 0;
       for (const hash of index.partHashes) {
-        const { blobs } = await client.callFunction('blobDownload', () => ({
-          hashes: [hash],
-          encoding: 'base64',
-        }));
-        if (blobs.length === 0) throw new ApiError('notFound');
-        offset = await runInSlices(decodeBase64(blobs[0].data, bytes, offset));
+        const part = await loadPart(directory, hash);
+        bytes.set(part, offset);
+        offset += part.length;
       }
+      // The caller verifies the hash of `bytes`. After a mismatch, no damaged part is used again.
+      await files.remove(directory);
       return bytes;
     },
 

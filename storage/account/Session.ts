@@ -42,7 +42,7 @@ export async function openSession(services: SessionServices, namespace: string):
     namespace === SIGNED_OUT_NAMESPACE ? null : createSyncClient(services.functions, namespace);
   const sync = new SyncEngine(
     library.context,
-    client && { client, mediaStore: services.createMediaStore(client) },
+    client && { client, mediaStore: services.createMediaStore(client, library.cacheDirectory) },
   );
   return {
     library,

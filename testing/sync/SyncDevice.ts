@@ -40,9 +40,10 @@ export class SyncDevice {
   /** Keeps only what is stored. */
   async restart(keyValue = createMemoryKeyValueStore(this.values)) {
     this.engine?.stop();
+    const files = createMemoryFileStore(this.fileContents);
     this.library = await createLibrary({
       keyValue,
-      files: createMemoryFileStore(this.fileContents),
+      files,
       hashing: NODE_HASHING,
       namespace: this.server.userId,
       getTier: () => 'pro',
@@ -51,7 +52,7 @@ export class SyncDevice {
     const client = createSyncClient({ callFunction: this.callFunction }, this.server.userId);
     const mediaStore = createFakeMediaStore(
       this.mediaFaults,
-      createBlobMediaStore(client, NODE_HASHING),
+      createBlobMediaStore(client, this.library.cacheDirectory, { files, hashing: NODE_HASHING }),
     );
     this.engine = new SyncEngine(this.library.context, { client, mediaStore });
   }
