@@ -55,7 +55,7 @@ export class ProjectLimitError extends Error {
  */
 export interface Library {
   readonly store: StoreApi<LibraryState>;
-  /** For `storage/sync/` only. */
+  /** For `storage/sync/` and `storage/account/` only. */
   readonly context: LibraryContext;
 
   createProject(name: string, folderId?: string | null): Promise<Project>;

@@ -14,6 +14,7 @@ import { toLoadError, toSaveError } from '@/storage/records/storageErrors';
 import type { SyncQueue } from '@/storage/sync/SyncQueue';
 import type { Sheet } from '@/types/document';
 import { createTaskQueue } from '@/utils/createTaskQueue';
+import { UserFacingError } from '@/utils/UserFacingError';
 
 import { AssetStore } from './AssetStore';
 import { Autosaver, getSheetKey } from './Autosaver';
@@ -60,6 +61,7 @@ export class LibraryContext {
   readonly detachedSheets = new Map<string, Sheet>();
   private readonly enqueue = createTaskQueue();
   private autosaveCount = 0;
+  private isClosed = false;
 
   constructor(
     readonly options: LibraryOptions,
@@ -81,7 +83,9 @@ export class LibraryContext {
     this.cacheDirectory = `cache/${namespace}`;
     this.now = now;
     this.autosaver = new Autosaver(
-      (projectId, sheet) => this.runExclusive(() => this.saveSheet(projectId, sheet)),
+      async (projectId, sheet) => {
+        if (!this.isClosed) await this.runExclusive(() => this.saveSheet(projectId, sheet));
+      },
       (saveError) => this.reportAutosave(saveError),
     );
   }
@@ -89,10 +93,17 @@ export class LibraryContext {
   /** Every write and removal runs here, one at a time, so none sees another's partial state. */
   async runExclusive<T>(task: () => Promise<T>): Promise<T> {
     try {
+      if (this.isClosed) throw new UserFacingError('This account has been deleted.');
       return await this.enqueue(task);
     } catch (error) {
       throw error instanceof ProjectLimitError ? error : toSaveError(error);
     }
+  }
+
+  /** Discards unsaved edits and refuses further writes. Resolves once the queued ones have ended. */
+  close(): Promise<void> {
+    this.isClosed = true;
+    return this.enqueue(() => Promise.resolve());
   }
 
   /** Call within `runExclusive`. `updatedAt` increases even when the clock has been set back. */
@@ -111,9 +122,9 @@ export class LibraryContext {
     await this.records.writeEdit({ kind, id, value: null }).catch(() => undefined);
   }
 
-  /** Omits the chunks of a manifest that is missing or unreadable. */
+  /** Omits the chunks of a manifest that is missing, damaged or from a newer version. */
   listAvailableReferences(value: unknown): Promise<References> {
-    return listReferences(value, (hash) => this.sheets.readCachedManifest(hash).catch(() => null));
+    return listReferences(value, (hash) => this.sheets.findManifest(hash));
   }
 
   /** Call within `runExclusive`. */

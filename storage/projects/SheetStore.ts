@@ -1,6 +1,7 @@
 import { decodeChunk, encodeChunk, MAX_CHUNK_BYTE_COUNT } from '@/core/records/chunkCodec';
 import { hashText } from '@/core/records/hashes';
 import type { SheetEntry } from '@/core/records/projectSnapshot';
+import { CorruptRecordError, NewerVersionError } from '@/core/records/recordText';
 import {
   decodeManifest,
   encodeManifest,
@@ -45,6 +46,16 @@ export class SheetStore {
       this.manifestsByHash.get(manifestHash) ?? (await this.readManifest(manifestHash));
     this.manifestsByHash.set(manifestHash, manifest);
     return manifest;
+  }
+
+  /** A failure of the device's storage still rejects: the manifest's chunks may all be there. */
+  async findManifest(manifestHash: string): Promise<SheetManifest | null> {
+    try {
+      return await this.readCachedManifest(manifestHash);
+    } catch (error) {
+      if (error instanceof CorruptRecordError || error instanceof NewerVersionError) return null;
+      throw error;
+    }
   }
 
   removeBlobs(hashes: readonly string[]): Promise<void> {

@@ -4,6 +4,7 @@ import type { KeyValueStore } from '@/services/keyValue/KeyValueStore';
 import { createLibrary } from '@/storage/projects/createLibrary';
 import { createFailingKeyValueStore, WRITE_FAULTS } from '@/testing/createFailingKeyValueStore';
 import {
+  addStrokes,
   createDrawnSheet,
   createImageUnderlay,
   createLibraryFixture,
@@ -64,6 +65,25 @@ describe('first sign-in', () => {
       return keyValue.hasFailed();
     }),
   );
+
+  it('loses no stroke when reading a manifest fails once', async () => {
+    const { projectId, sheets, values, openLibraries } = await createSignedOutWork();
+    const keyValue = createMemoryKeyValueStore(values);
+    const [source, target] = await openLibraries(keyValue);
+    jest.spyOn(keyValue, 'getMany').mockRejectedValueOnce(new Error('disk I/O error'));
+    const runMove = () => moveWork(source.context, target.context);
+    await runMove().catch(runMove);
+    expect(await target.loadSheet(projectId, sheets[0].id)).toEqual(sheets[0]);
+  });
+
+  it('keeps a stroke that is drawn during the move', async () => {
+    const { projectId, sheets, openLibraries } = await createSignedOutWork();
+    const [source, target] = await openLibraries();
+    const expected = addStrokes(sheets[0], 1);
+    target.store.subscribe(() => source.scheduleSave(projectId, expected));
+    await moveWork(source.context, target.context);
+    expect(await target.loadSheet(projectId, expected.id)).toEqual(expected);
+  });
 
   it('keeps both versions of a project that was edited after an interrupted move', async () => {
     const { projectId, values, openLibraries } = await createSignedOutWork();

@@ -1,3 +1,4 @@
+import { getSheetKey } from '@/storage/projects/Autosaver';
 import type { LibraryContext } from '@/storage/projects/LibraryContext';
 import type { LocalRecord } from '@/storage/records/LocalRecord';
 
@@ -30,6 +31,17 @@ function getMovedRecord(target: LibraryContext, record: LocalRecord): LocalRecor
   return { ...record, id, pushId: `${id}-moved`, value: { ...record.value, id } };
 }
 
+/** An editor that is open during the move saves to `source`, which no longer has its project. */
+function forwardLateEdits(source: LibraryContext, target: LibraryContext): void {
+  for (const { id: projectId, sheets } of target.records.getSnapshots()) {
+    for (const { id: sheetId } of sheets) {
+      const sheet = source.detachedSheets.get(getSheetKey(projectId, sheetId));
+      if (sheet) target.scheduleSave(projectId, sheet);
+    }
+  }
+  source.detachedSheets.clear();
+}
+
 /** Moves every readable record. Each is complete in `target` before it leaves `source`. */
 export async function moveWork(source: LibraryContext, target: LibraryContext): Promise<void> {
   if (!(await source.autosaver.flush())) throw new Error('The source has unsaved edits');
@@ -47,4 +59,6 @@ export async function moveWork(source: LibraryContext, target: LibraryContext): 
     source.assets.releaseAll();
   });
   await source.garbageCollector.collect();
+  await source.autosaver.flush();
+  forwardLateEdits(source, target);
 }
