@@ -55,9 +55,12 @@ it('refuses a new user who creates their own document with a tier', async () => 
   await expect(write).rejects.toMatchObject(DENIED);
 });
 
-it.each(['users', 'signInCodes', 'sendLimits'])('lets no user list %s', async (name) => {
-  await expect(getFirestore('owner').collection(name).get()).rejects.toMatchObject(DENIED);
-});
+it.each(['users', 'signInCodes', 'sendLimits', 'deletedAccounts'])(
+  'lets no user list %s',
+  async (name) => {
+    await expect(getFirestore('owner').collection(name).get()).rejects.toMatchObject(DENIED);
+  },
+);
 
 it("lets no user query across all users' projects", async () => {
   const query = getFirestore('owner').collectionGroup('projects').get();

@@ -18,7 +18,7 @@ export function DeleteAccountScreen(): ReactElement {
         icon="account-remove-outline"
         iconColor="error"
         title="Delete account"
-        message={`This deletes ${logic.email} with all of its projects, folders, palettes and stencils, from the server and from this device. It can't be undone, so first export what you want to keep.`}
+        message={`This deletes ${logic.email} with all of its projects, folders, palettes and stencils, from the server and from your devices. It can't be undone, so first export what you want to keep.`}
         problem={logic.problem}
         actions={
           <Button

@@ -1,8 +1,6 @@
-import type { FilePath, FileStore } from '@/services/files/FileStore';
+import { EXPORT_DIRECTORY, type FilePath, type FileStore } from '@/services/files/FileStore';
 
 import type { AppendBytes } from './Exporter';
-
-const EXPORT_DIRECTORY = 'cache/exports';
 
 /** Replaces the previous export. When `write` rejects, no file is left. */
 export async function createExportFile(

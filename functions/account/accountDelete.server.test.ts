@@ -1,4 +1,10 @@
-import { admin, createSignedInClient, signInClient } from '@/testing/server/emulatorClients';
+import { fetchIsDeleted } from '@/storage/account/storedAccounts';
+import {
+  admin,
+  createClient,
+  createSignedInClient,
+  signInClient,
+} from '@/testing/server/emulatorClients';
 
 import { getUserDocument } from './getUserDocument';
 
@@ -26,4 +32,19 @@ it("keeps another account's data", async () => {
   const { document } = await createAccountWithData();
   await (await createSignedInClient()).functions.callFunction('accountDelete', {});
   expect(await document.listCollections()).toHaveLength(1);
+});
+
+it('tells a signed-out device of the deletion', async () => {
+  const { functions, user } = await createSignedInClient();
+  await functions.callFunction('accountDelete', {});
+  expect(await fetchIsDeleted(createClient(), user.id)).toBe(true);
+});
+
+it('does not report an existing account as deleted', async () => {
+  const { user } = await createSignedInClient();
+  expect(await fetchIsDeleted(createClient(), user.id)).toBe(false);
+});
+
+it('does not report an account of another Firebase project as deleted', async () => {
+  expect(await fetchIsDeleted(createClient(), 'unknown')).toBe(false);
 });

@@ -3,11 +3,9 @@ import { useMemo, useState } from 'react';
 import { createFileName } from '@/core/export/fileName';
 import { getAreaSchedule, type AreaSchedule } from '@/core/fills/areaSchedule';
 import { formatArea } from '@/core/units/formatArea';
+import { createExportFile } from '@/formats/export/createExportFile';
 import { useApp } from '@/hooks/app/useApp';
 import { useCanvasState } from '@/hooks/canvas/CanvasSession';
-import type { FilePath } from '@/services/files/FileStore';
-
-const SCHEDULE_DIRECTORY = 'cache/schedules';
 
 interface AreaScheduleLogic extends AreaSchedule {
   readonly isSharing: boolean;
@@ -26,9 +24,10 @@ export function useAreaSchedule(): AreaScheduleLogic {
     setIsSharing(true);
     try {
       const { writeScheduleCsv } = await import('@/formats/csv/writeScheduleCsv');
-      const path: FilePath = `${SCHEDULE_DIRECTORY}/${createFileName(`${sheet.name} - Area schedule`, 'csv')}`;
-      await services.files.remove(SCHEDULE_DIRECTORY);
-      await services.files.write(path, writeScheduleCsv(schedule, sheet));
+      const fileName = createFileName(`${sheet.name} - Area schedule`, 'csv');
+      const path = await createExportFile(services.files, fileName, (append) =>
+        append(writeScheduleCsv(schedule, sheet)),
+      );
       await services.sharing.shareFile(path, 'text/csv');
     } catch (error) {
       feedback.showError(error, "Couldn't share the schedule.");

@@ -4,6 +4,9 @@
  */
 export type FilePath = `documents/${string}` | `cache/${string}`;
 
+/** Holds the file that was shared last, of any account. */
+export const EXPORT_DIRECTORY = 'cache/exports';
+
 export interface FileWriter {
   append(bytes: Uint8Array): Promise<void>;
   /** Makes the file appear under its path. */

@@ -2,6 +2,8 @@ import { ApiError } from '@/core/api/ApiError';
 import { createFakeBilling } from '@/dev/fakes/createFakeBilling';
 import { createMemoryFileStore } from '@/dev/fakes/createMemoryFileStore';
 import { createMemoryKeyValueStore } from '@/dev/fakes/createMemoryKeyValueStore';
+import { createExportFile } from '@/formats/export/createExportFile';
+import { addStrokes, createDrawnSheet } from '@/testing/createLibraryFixture';
 
 import { openSession } from './Session';
 import { SessionManager } from './SessionManager';
@@ -126,4 +128,81 @@ it('signs in and reports the work that full storage keeps from moving', async ()
   jest.spyOn(services.keyValue, 'setMany').mockRejectedValue(new Error('ENOSPC'));
   await manager.switchUser(BEN);
   expect(manager.store.getState()).toMatchObject({ user: BEN, hasUnmovedWork: true });
+});
+
+it("does not open the previous user's library after a sign-out on full storage", async () => {
+  const { services, manager } = await createDevice();
+  jest.spyOn(services.keyValue, 'setMany').mockRejectedValue(new Error('ENOSPC'));
+  await manager.switchUser(null);
+  expect(getProjectNames(await SessionManager.open(services))).toEqual([]);
+});
+
+it("erases a deleted account's last export", async () => {
+  const { services, manager } = await createDevice();
+  const path = await createExportFile(services.files, 'Villa.pdf', async () => {});
+  await manager.removeAccount(ANA.id);
+  expect(await services.files.exists(path)).toBe(false);
+});
+
+it('does not retry a failed save into a deleted account', async () => {
+  const { services, manager } = await createDevice();
+  const sheet = createDrawnSheet(1);
+  const { id } = await getLibrary(manager).importProject('Barn', [sheet]);
+  const setMany = jest.spyOn(services.keyValue, 'setMany').mockRejectedValue(new Error('ENOSPC'));
+  getLibrary(manager).scheduleSave(id, addStrokes(sheet, 1));
+  await manager.removeAccount(ANA.id);
+  setMany.mockRestore();
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(await getKeysOfAna(services)).toEqual([]);
+});
+
+describe('an account that another device deleted', () => {
+  function connectServer({ functions }, deletedUser) {
+    functions.callFunction = async (name, { userId }) => {
+      if (name !== 'accountStatus') throw new ApiError('unreachable');
+      return { isDeleted: userId === deletedUser?.id };
+    };
+  }
+
+  it('is erased when Firebase signs this device out', async () => {
+    const { services, manager } = await createDevice();
+    connectServer(services, ANA);
+    await manager.switchUser(null);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(await getKeysOfAna(services)).toEqual([]);
+  });
+
+  it('is erased at a later launch when the server was unreachable', async () => {
+    const { services, manager } = await createDevice();
+    await manager.switchUser(BEN);
+    await jest.advanceTimersByTimeAsync(0);
+    connectServer(services, ANA);
+    await SessionManager.open(services);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(await getKeysOfAna(services)).toEqual([]);
+  });
+
+  it('leaves the next user signed in, with their projects', async () => {
+    const { services, manager } = await createDevice();
+    connectServer(services, ANA);
+    await manager.switchUser(BEN);
+    await getLibrary(manager).createProject('Barn');
+    await jest.advanceTimersByTimeAsync(0);
+    expect(getProjectNames(await SessionManager.open(services))).toEqual(['Barn']);
+  });
+
+  it('shows nothing to a new account with the same address', async () => {
+    const { manager } = await createDevice();
+    await manager.switchUser(null);
+    await manager.switchUser({ ...ANA, id: 'new' });
+    expect(getProjectNames(manager)).toEqual([]);
+  });
+
+  it('is not assumed from a sign-out alone', async () => {
+    const { services, manager } = await createDevice();
+    connectServer(services, null);
+    await manager.switchUser(null);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(await getKeysOfAna(services)).not.toEqual([]);
+  });
 });

@@ -10,6 +10,7 @@ import { moveWork } from '@/storage/sync/moveWork';
 import { createTaskQueue } from '@/utils/createTaskQueue';
 
 import { openSession, type Session, type SessionServices } from './Session';
+import { eraseStoredAccount, fetchIsDeleted, listStoredUserIds } from './storedAccounts';
 
 export interface SessionState {
   readonly user: User | null;
@@ -66,24 +67,37 @@ export class SessionManager {
     const user = record.value?.user ?? null;
     const session = await openSession(services, getNamespace(user));
     const manager = new SessionManager(services, record, { user, session });
-    // After another failure, the next launch resumes again.
+    // After a failure of either, the next launch tries again.
     manager.enqueue(() => manager.resumeInterruptedTasks()).catch(() => undefined);
+    manager.eraseDeletedAccounts().catch(() => undefined);
     return manager;
   }
 
   /** Resolves once `store` holds the session of `user`. When it rejects, nothing has changed. */
-  switchUser(user: User | null): Promise<void> {
-    return this.enqueue(() => this.replaceSession(user));
+  async switchUser(user: User | null): Promise<void> {
+    const previousUser = this.store.getState().user;
+    await this.enqueue(() => this.replaceSession(user));
+    // Firebase signs a device out when another one deletes its account.
+    if (previousUser && previousUser.id !== user?.id)
+      this.eraseDeletedAccounts().catch(() => undefined);
   }
 
   /** Switches to signed-out work, and removes everything of `userId` from the device. */
   removeAccount(userId: string): Promise<void> {
     return this.enqueue(async () => {
       await this.replaceSession(null);
-      this.sessions.delete(userId);
-      await this.updateRecord({ deletedUserId: userId });
-      await this.eraseNamespace(userId);
+      await this.eraseAccount(userId);
     });
+  }
+
+  private async eraseDeletedAccounts(): Promise<void> {
+    const isSignedIn = (userId: string): boolean => userId === this.store.getState().user?.id;
+    for (const userId of await listStoredUserIds(this.services)) {
+      if (isSignedIn(userId) || !(await fetchIsDeleted(this.services, userId))) continue;
+      await this.enqueue(async () => {
+        if (!isSignedIn(userId)) await this.eraseAccount(userId);
+      });
+    }
   }
 
   private async replaceSession(user: User | null): Promise<void> {
@@ -116,10 +130,17 @@ export class SessionManager {
     return session;
   }
 
-  /** Full storage must not block signing in or out. Firebase corrects `user` at the next launch. */
+  /**
+   * Full storage must not block signing in or out. An outdated record would open the previous user's
+   * library at the next launch, so it is removed, and Firebase then restores the user.
+   */
   private async updateRecord(changes: Partial<SignInRecord>): Promise<void> {
+    if (this.record.readError) return;
     const value = { user: null, deletedUserId: null, ...this.record.value, ...changes };
-    await this.record.write(value).catch(() => undefined);
+    await this.record
+      .write(value)
+      .catch(() => this.record.remove())
+      .catch(() => undefined);
   }
 
   private async resumeInterruptedTasks(): Promise<void> {
@@ -128,15 +149,14 @@ export class SessionManager {
       this.store.setState({ hasUnmovedWork: true });
     }
     const userId = this.record.value?.deletedUserId;
-    if (userId) await this.eraseNamespace(userId);
+    if (userId) await this.eraseAccount(userId);
   }
 
-  private async eraseNamespace(userId: string): Promise<void> {
-    const { keyValue, files } = this.services;
-    const keys = await keyValue.getAllKeys();
-    await keyValue.removeMany(keys.filter((key) => key.startsWith(`${userId}/`)));
-    await files.remove(`documents/${userId}`);
-    await files.remove(`cache/${userId}`);
+  private async eraseAccount(userId: string): Promise<void> {
+    await this.updateRecord({ deletedUserId: userId });
+    await this.sessions.get(userId)?.library.context.close();
+    this.sessions.delete(userId);
+    await eraseStoredAccount(this.services, userId);
     await this.updateRecord({ deletedUserId: null });
   }
 }
