@@ -9,6 +9,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
+// The SDK does not clear its network timeout after a failed request, which keeps Jest running.
+beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
 afterEach(() => jest.useRealTimers());
 
 it("restores the stored user without a network, with only a phone's globals", async () => {
@@ -27,7 +29,6 @@ it("restores the stored user without a network, with only a phone's globals", as
 });
 
 it('reports a sign-in that never answers as unreachable', async () => {
-  jest.useFakeTimers();
   const auth = createFirebaseAuthentication(() => new Promise(() => {}));
   const result = auth.signInWithPassword('ana@example.com', 'password');
   jest.advanceTimersByTime(20_000);

@@ -6,10 +6,9 @@ const mockSend = jest.fn(async () => ({}));
 
 // The real SDK, with a transport that sends nothing.
 jest.mock('@sentry/react-native', () => {
-  // The SDK starts an interval on import, which would keep Jest from exiting.
-  jest.useFakeTimers();
+  // The SDK starts timers on import and afterwards, which would keep Jest from exiting.
+  jest.useFakeTimers({ advanceTimers: true });
   const sdk = jest.requireActual('@sentry/react-native');
-  jest.useRealTimers();
   const transport = () => ({ send: mockSend, flush: async () => true });
   return {
     ...sdk,
@@ -34,7 +33,7 @@ beforeAll(() => Object.assign(globalThis, { __DEV__: false }));
 
 it('does not start Sentry without a DSN', async () => {
   createSentryReporter(undefined).reportError(new Error());
-  await new Promise(setImmediate);
+  await jest.advanceTimersByTimeAsync(0);
   expect(Sentry.init).not.toHaveBeenCalled();
 });
 
