@@ -31,7 +31,7 @@ it('includes AsyncStorage in iOS backups', () => {
   expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
 });
 
-it.each(['Camera', 'Motion', 'PhotoLibrary', 'PhotoLibraryAdd'])(
+it.each(['Camera', 'LocationWhenInUse', 'Motion', 'PhotoLibrary', 'PhotoLibraryAdd'])(
   'explains %s access on iOS',
   (name) => {
     expect(ios.infoPlist[`NS${name}UsageDescription`]).toMatch(/^Plumbleaf /);

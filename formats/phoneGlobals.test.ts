@@ -8,6 +8,7 @@ import {
   PATCH_VIDEO,
   START_VIDEO,
 } from '@/core/mediaWorker/videoRequests';
+import { planElevation } from '@/core/rectification/planElevation';
 import { createDispatcher } from '@/media-worker/createDispatcher';
 import { createRoute } from '@/media-worker/Handler';
 import { createMediaWorker } from '@/services/mediaWorker/createMediaWorker';
@@ -19,12 +20,16 @@ import { createRectangle, createTestFill } from '@/testing/createTestFill';
 import { createTestSheet } from '@/testing/createToolDriver';
 import { createTestNote, createTestRoom, L_READINGS } from '@/testing/draftingFixtures';
 import { runAfterEntry, runWithPhoneGlobals } from '@/testing/phoneGlobals';
+import { createPhotoFixture } from '@/testing/photoFixtures';
 import { readPdfText } from '@/testing/poppler';
 import { createTestInkResources } from '@/testing/skia';
 
 import { EXPORT_FORMATS } from './export/exportFormats';
 import { importImage } from './images/importImage';
 import { openPdfFile } from './pdfImport/openPdfFile';
+import { createPdfUnderlaySource } from './pdfImport/pdfUnderlaySource';
+import { findPerspective } from './photos/findPerspective';
+import { rectifyPhoto } from './photos/rectifyPhoto';
 import { exportVideo } from './video/exportVideo';
 
 const PNG_BYTES = new Uint8Array(PNG.sync.write(new PNG({ width: 4, height: 3 })));
@@ -113,6 +118,32 @@ it('imports an image', async () => {
   expect(actual).toMatchObject({ widthPx: 4, heightPx: 3 });
 });
 
+describe('a photo', () => {
+  const SIZE = { width: 200, height: 150 };
+
+  it('is stored and straightened', async () => {
+    const corners = [
+      { x: 20, y: 20 },
+      { x: 180, y: 30 },
+      { x: 180, y: 120 },
+      { x: 20, y: 130 },
+    ];
+
+    const actual = await runAfterEntry(async () => {
+      const { photo, access } = await createPhotoFixture(SIZE, () => {});
+      const plan = planElevation({ corners, width: 6, height: 3, units: 'm' }, photo);
+      return rectifyPhoto(photo, plan, access);
+    });
+
+    expect(actual.widthPx / actual.heightPx).toBeCloseTo(2, 1);
+  });
+
+  it('is searched for vanishing points', async () => {
+    const { photo, source } = await createPhotoFixture(SIZE, () => {});
+    expect(await runAfterEntry(() => findPerspective(photo, source))).toBeNull();
+  });
+});
+
 describe('through the media worker', () => {
   // The client's idle timer would keep Jest running.
   beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
@@ -134,6 +165,17 @@ describe('through the media worker', () => {
     });
 
     expect(actual).toEqual(PNG_BYTES);
+  });
+
+  it('loads a tile of an imported PDF page', async () => {
+    const { files, library } = await createLibraryFixture();
+    const underlay = { ...createPdfSheet().underlay, assetId: await library.addAsset(PNG_BYTES) };
+    const mediaWorker = createWorker([[RENDER_PDF, null, PNG_BYTES]]);
+    const source = createPdfUnderlaySource(underlay, { files, library, mediaWorker });
+
+    const actual = await runAfterEntry(() => source.loadTile(0, 0, 0));
+
+    expect(actual.width()).toBe(4);
   });
 
   it('exports a video', async () => {

@@ -1,6 +1,7 @@
 import { createLayer } from '@/core/document/createSheet';
 import { createElementList } from '@/core/document/elementList';
 import { createStroke } from '@/core/elements/stroke';
+import { createImageUnderlay } from '@/testing/createLibraryFixture';
 import { createTestSheet, createToolDriver, TEST_PEN_STYLE } from '@/testing/createToolDriver';
 
 import { createEraserTool } from './eraserTool';
@@ -13,7 +14,8 @@ function createDriver(mode, ...layerElements) {
     ...createLayer('Layer'),
     elements: createElementList(elements),
   }));
-  return createToolDriver(createEraserTool({ mode, diameter: 20 }), createTestSheet({ layers }));
+  const sheet = createTestSheet({ layers, underlay: createImageUnderlay('asset') });
+  return createToolDriver(createEraserTool({ mode, diameter: 20 }), sheet);
 }
 
 it('cuts a line that lies between two samples', () => {
@@ -37,6 +39,12 @@ it('leaves the layers below unchanged', () => {
   const driver = createDriver('partial', [lowerLine], [createVerticalLine()]);
   driver.drag([0, 50], [200, 50]);
   expect(driver.getElements(0)).toEqual([lowerLine]);
+});
+
+it('leaves the underlay unchanged', () => {
+  const driver = createDriver('partial', [createVerticalLine()], [createVerticalLine()]);
+  driver.drag([0, 50], [200, 50]);
+  expect(driver.editor.sheet.underlay).toEqual(createImageUnderlay('asset'));
 });
 
 it('removes a dot', () => {

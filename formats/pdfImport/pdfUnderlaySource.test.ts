@@ -7,8 +7,9 @@ import { createId } from '@/utils/createId';
 import { createPdfUnderlaySource } from './pdfUnderlaySource';
 
 const A4 = { paper: { widthMm: 297, heightMm: 210 }, label: '' };
+const A1 = { paper: { widthMm: 841, heightMm: 594 }, label: '' };
 
-function createFixture({ hasAsset = true } = {}) {
+function createFixture({ hasAsset = true, pages = [A4, A4] } = {}) {
   const assetId = createId();
   const files = createMemoryFileStore(
     new Map(hasAsset ? [[`documents/${assetId}`, Uint8Array.of(1)]] : []),
@@ -21,7 +22,8 @@ function createFixture({ hasAsset = true } = {}) {
     library: { cacheDirectory: 'cache/local', getAssetPath: (id) => `documents/${id}` },
     mediaWorker: { request, addInput: async (url) => ({ url, remove: async () => {} }) },
   };
-  const sheets = createPdfSheets({ assetId, name: 'Tender', pages: [A4, A4] }, [1, 2], 'm');
+  const pageNumbers = pages.map((_, index) => index + 1);
+  const sheets = createPdfSheets({ assetId, name: 'Tender', pages }, pageNumbers, 'm');
   return {
     files,
     request,
@@ -40,6 +42,22 @@ it('renders the preview of each page once', async () => {
   const { request, sources } = createFixture();
   for (const source of [...sources, ...sources]) await source.loadTile(source.minLevel, 0, 0);
   expect(request.mock.calls.map(([, { pageNumber }]) => pageNumber)).toEqual([1, 2]);
+});
+
+it('decodes at most three of 40 A1 pages at once', async () => {
+  const { request, sources } = createFixture({ pages: new Array(40).fill(A1) });
+  const renderPage = request.getMockImplementation();
+  const concurrentCounts = [];
+  let runningCount = 0;
+  request.mockImplementation(async () => {
+    concurrentCounts.push(++runningCount);
+    await new Promise(setImmediate);
+    runningCount--;
+    return renderPage();
+  });
+  await Promise.all(sources.map((source) => source.loadTile(source.minLevel, 0, 0)));
+  expect(concurrentCounts).toHaveLength(40);
+  expect(Math.max(...concurrentCounts)).toBeLessThanOrEqual(3);
 });
 
 it('shows a page when storage is full', async () => {
