@@ -1,6 +1,6 @@
 import DxfParser from 'dxf-parser';
 
-import { listPsdLayers } from '@/testing/imageMagick';
+import { readPsdLayers } from '@/testing/imageMagick';
 
 import { closePanel, openImageCanvas, openLayers } from './support/canvas';
 import { chooseExportOption, openExport, selectFormat, shareAs } from './support/export';
@@ -22,7 +22,7 @@ test('exports only the visible layers to PSD and DXF', async ({ page, touch, ope
   await chooseExportOption(page, 'Resolution', '72 dpi');
 
   const psd = await shareAs(page, 'PSD');
-  const layerNames = listPsdLayers(psd.bytes).map(({ name }) => name);
+  const layerNames = readPsdLayers(psd.bytes).map(({ name }) => name);
   expect(layerNames).toEqual([expect.stringContaining('Survey'), 'Layer 2']);
 
   const dxf = await shareAs(page, 'DXF');

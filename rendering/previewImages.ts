@@ -12,9 +12,9 @@ import type { Primitive } from '@/types/primitives';
 import type { SheetScale } from '@/types/units';
 import { runInSlices } from '@/utils/runInSlices';
 
-import { createSurface } from './createSurface';
 import { drawPrimitives } from './drawPrimitives';
 import type { InkResources } from './InkResources';
+import { renderImage } from './renderImage';
 import type { UnderlaySource } from './UnderlaySource';
 import { drawUnderlayTile } from './underlayTiles';
 
@@ -37,20 +37,15 @@ async function renderFitted(
 ): Promise<string> {
   const { minX, minY, maxX, maxY } = bounds;
   const pixelScale = CONTENT_FRACTION * Math.min(width / (maxX - minX), height / (maxY - minY));
-  const surface = createSurface(width, height);
-  try {
-    const canvas = surface.getCanvas();
+  const image = await renderImage({ width, height }, (canvas) => {
     canvas.translate(width / 2, height / 2);
     canvas.scale(pixelScale, pixelScale);
     canvas.translate(-(minX + maxX) / 2, -(minY + maxY) / 2);
-    await draw(canvas, pixelScale);
-    const image = surface.makeImageSnapshot();
-    const uri = `data:image/png;base64,${image.encodeToBase64()}`;
-    image.dispose();
-    return uri;
-  } finally {
-    surface.dispose();
-  }
+    return draw(canvas, pixelScale);
+  });
+  const uri = `data:image/png;base64,${image.encodeToBase64()}`;
+  image.dispose();
+  return uri;
 }
 
 function widenHairlines(primitives: readonly Primitive[], pixelScale: number): Primitive[] {

@@ -3,6 +3,7 @@
 import {
   Skia,
   type SkCanvas,
+  type SkPath,
   type SkPathBuilder,
   type SkPicture,
   type SkRect,
@@ -33,6 +34,16 @@ export function addPolylines(
     }
     if (isClosed) builder.close();
   }
+}
+
+/** Leaves out the empty `polylines`. The caller disposes of the path. */
+export function createPath(polylines: readonly Coordinates[], isClosed: boolean): SkPath {
+  const builder = Skia.PathBuilder.Make();
+  const nonEmptyPolylines = polylines.filter((values) => values.length > 0);
+  addPolylines(builder, nonEmptyPolylines, isClosed);
+  const path = builder.detach();
+  builder.dispose();
+  return path;
 }
 
 /** The caller disposes of the picture. */

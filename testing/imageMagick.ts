@@ -6,7 +6,7 @@ function runConvert(psd: Uint8Array, commandArguments: string[]) {
 }
 
 /** Bottom first. ImageMagick omits a layer without pixels. */
-export function listPsdLayers(psd: Uint8Array) {
+export function readPsdLayers(psd: Uint8Array) {
   const format = '%l\t%[compose]\n';
   const lines = runConvert(psd, ['psd:-', '-format', format, 'info:']).toString().split('\n');
   return lines.slice(1, -1).map((line) => {

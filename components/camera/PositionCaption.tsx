@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
-import { formatMeters } from '@/core/walk/formatMeters';
+import { formatEstimate } from '@/core/walk/formatEstimate';
 import type { CameraSession } from '@/hooks/camera/useCameraSession';
 import type { Units } from '@/types/units';
 
@@ -12,7 +12,7 @@ export function PositionCaption({
   units,
 }: Pick<CameraSession, 'tracking'> & { units: Units }): ReactElement {
   const distance = useStore(tracking, ({ position: [x, y] }) =>
-    formatMeters(Math.hypot(x, y), units),
+    formatEstimate(Math.hypot(x, y), units),
   );
   return (
     <>

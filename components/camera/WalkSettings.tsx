@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { Slider } from '@/components/ui/Slider';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { COLORS, FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/theme';
-import { formatMeters } from '@/core/walk/formatMeters';
+import { formatEstimate } from '@/core/walk/formatEstimate';
 import type { CameraSession } from '@/hooks/camera/useCameraSession';
 import type { Units } from '@/types/units';
 
@@ -36,7 +36,7 @@ function HeightSlider({
         value={Math.round(meters * STEPS_PER_METER)}
         min={rangeMeters[0] * STEPS_PER_METER}
         max={rangeMeters[1] * STEPS_PER_METER}
-        formatValue={(value) => formatMeters(value / STEPS_PER_METER, units)}
+        formatValue={(value) => formatEstimate(value / STEPS_PER_METER, units)}
         onChange={reportValue}
         onCommit={reportValue}
       />

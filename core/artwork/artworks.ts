@@ -2,8 +2,8 @@ import type { Primitive } from '@/types/primitives';
 
 import {
   createDimension,
-  createFill,
-  createLabel,
+  createSketchFill,
+  createSketchLabel,
   createSketchLine,
   createTree,
   createWalls,
@@ -17,7 +17,7 @@ const TIMBER = '#ecd3b3';
 const MARKUP = '#d13a2c';
 
 /** An L-shaped house around a terrace. */
-function createHousePlan(): Primitive[] {
+function createHouseArtwork(): Primitive[] {
   const furniture = [
     getRectangle(222, 250, 62, 300),
     getArc(253, 310, 17),
@@ -45,9 +45,9 @@ function createHousePlan(): Primitive[] {
     getRectangle(574, 790, 12, 150),
   ];
   return [
-    createFill(SAND, [[200, 220, 1000, 220, 1000, 600, 580, 600, 580, 680, 200, 680]]),
-    createFill(SKY, [getRectangle(200, 680, 380, 340)]),
-    createFill(TIMBER, [getRectangle(580, 600, 420, 285)], 0.6),
+    createSketchFill(SAND, [[200, 220, 1000, 220, 1000, 600, 580, 600, 580, 680, 200, 680]]),
+    createSketchFill(SKY, [getRectangle(200, 680, 380, 340)]),
+    createSketchFill(TIMBER, [getRectangle(580, 600, 420, 285)], 0.6),
     ...boards.map((path) => createSketchLine(path, { color: '#a98556', widthMm: 0.16 })),
     ...[...furniture, ...glazing].map((path) => createSketchLine(path)),
     createWalls(
@@ -66,24 +66,24 @@ function createHousePlan(): Primitive[] {
       ],
       11,
     ),
-    createLabel('KITCHEN', 440, 570),
-    createLabel('LIVING', 820, 485),
-    createLabel('BEDROOM', 320, 745),
+    createSketchLabel('KITCHEN', 440, 570),
+    createSketchLabel('LIVING', 820, 485),
+    createSketchLabel('BEDROOM', 320, 745),
     ...createTree(985, 905, 112),
     ...createTree(815, 1020, 58),
     ...createDimension([200, 155, 1000, 155]),
     ...createDimension([135, 1020, 135, 220]),
     createSketchLine([640, 632, 790, 640, 940, 630], { color: MARKUP, pen: 'brush', widthMm: 0.9 }),
     createSketchLine([790, 642, 776, 680, 772, 712], { color: MARKUP }),
-    createLabel('Open to the garden', 790, 742, MARKUP),
+    createSketchLabel('Open to the garden', 790, 742, MARKUP),
   ];
 }
 
-function createGardenPlan(): Primitive[] {
+function createGardenArtwork(): Primitive[] {
   const path = getArc(1250, 1250, 900, 170, 110);
   return [
     createSketchLine(path, { pen: 'marker', color: TIMBER, widthMm: 11 }),
-    createFill(SKY, [getArc(860, 880, 190)]),
+    createSketchFill(SKY, [getArc(860, 880, 190)]),
     createSketchLine(getArc(860, 880, 190), { color: '#5b8db8', widthMm: 0.6 }),
     ...createTree(240, 270, 170),
     ...createTree(170, 640, 110),
@@ -92,22 +92,22 @@ function createGardenPlan(): Primitive[] {
   ];
 }
 
-function createElevation(): Primitive[] {
+function createElevationArtwork(): Primitive[] {
   const facade = [200, 900, 200, 500, 1020, 320, 1020, 900];
   const windows = [290, 530, 770].map((x) => getRectangle(x, 570, 170, 330));
   const lines = [facade, [130, 490, 1090, 280], [60, 900, 1140, 900], ...windows];
   return [
-    createFill(TIMBER, [facade]),
-    createFill(SKY, windows),
+    createSketchFill(TIMBER, [facade]),
+    createSketchFill(SKY, windows),
     ...lines.map((path) => createSketchLine(path, { widthMm: 0.8 })),
   ];
 }
 
 /** The app's illustrations, drawn with its own pens. */
 export const ARTWORKS = {
-  housePlan: createHousePlan,
-  gardenPlan: createGardenPlan,
-  elevation: createElevation,
+  housePlan: createHouseArtwork,
+  gardenPlan: createGardenArtwork,
+  elevation: createElevationArtwork,
 } as const;
 
 export type ArtworkName = keyof typeof ARTWORKS;

@@ -51,7 +51,7 @@ export function createSketchLine(path: Coordinates, style: Partial<PenStyle> = {
   return getStrokePrimitives(pen, getSketchPoints(path))[0];
 }
 
-export function createFill(color: string, contours: Coordinates[], opacity = 1): Primitive {
+export function createSketchFill(color: string, contours: Coordinates[], opacity = 1): Primitive {
   return { ...OPAQUE, type: 'fill', fillRule: 'nonzero', contours, color, opacity };
 }
 
@@ -59,7 +59,7 @@ export function createWalls(polylines: Coordinates[], widthPx: number): Primitiv
   return { ...OPAQUE, type: 'line', cap: 'butt', color: COLORS.ink, polylines, widthPx };
 }
 
-export function createLabel(
+export function createSketchLabel(
   text: string,
   x: number,
   y: number,
@@ -85,7 +85,7 @@ export function createTree(x: number, y: number, radius: number): Primitive[] {
     createSketchLine([...branchEnds.slice(index, index + 2), x, y], style),
   );
   return [
-    createFill('#9cc58f', [getArc(x + 5, y + 5, radius)], 0.5),
+    createSketchFill('#9cc58f', [getArc(x + 5, y + 5, radius)], 0.5),
     createSketchLine(getArc(x, y, radius, y), style),
     ...branches,
   ];

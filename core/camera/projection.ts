@@ -2,7 +2,7 @@
 
 import type { Point, Size } from '@/types/geometry';
 
-import { getDotProduct, offsetVector, type Vector3 } from './vectors';
+import { getDotProduct3D, offsetVector, type Vector3 } from './vectors';
 
 /** The main camera of most phones, as a 35 mm equivalent. No API reports the preview's own. */
 export const TYPICAL_FOCAL_LENGTH_MM = 26;
@@ -36,9 +36,9 @@ export function createLens({ width, height }: Size, focalLengthMm: number): Lens
 /** Camera space has x to the right, y down and z forward. */
 export function getCameraDirection(axes: CameraAxes, worldDirection: Vector3): Vector3 {
   return [
-    getDotProduct(axes.right, worldDirection),
-    getDotProduct(axes.down, worldDirection),
-    getDotProduct(axes.forward, worldDirection),
+    getDotProduct3D(axes.right, worldDirection),
+    getDotProduct3D(axes.down, worldDirection),
+    getDotProduct3D(axes.forward, worldDirection),
   ];
 }
 

@@ -2,11 +2,11 @@
 
 export type Vector3 = readonly [x: number, y: number, z: number];
 
-export function getDotProduct(first: Vector3, second: Vector3): number {
+export function getDotProduct3D(first: Vector3, second: Vector3): number {
   return first[0] * second[0] + first[1] * second[1] + first[2] * second[2];
 }
 
-export function getCrossProduct(first: Vector3, second: Vector3): Vector3 {
+export function getCrossProduct3D(first: Vector3, second: Vector3): Vector3 {
   return [
     first[1] * second[2] - first[2] * second[1],
     first[2] * second[0] - first[0] * second[2],
@@ -28,7 +28,7 @@ export function offsetVector(origin: Vector3, direction: Vector3, factor: number
 }
 
 export function normalizeVector(vector: Vector3): Vector3 {
-  return scaleVector(vector, 1 / Math.sqrt(getDotProduct(vector, vector)));
+  return scaleVector(vector, 1 / Math.sqrt(getDotProduct3D(vector, vector)));
 }
 
 /** Rotates counterclockwise, as seen from the positive end of the axis with index `axisIndex`. */

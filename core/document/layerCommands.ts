@@ -4,6 +4,7 @@ import { createId } from '@/utils/createId';
 import { UserFacingError } from '@/utils/UserFacingError';
 
 import { createLayer } from './createSheet';
+import { getNumberedName } from './defaultNames';
 import { createElementList, getNextOrder } from './elementList';
 import { createElementEdit, createLayerUpdate, getLayer, type Operation } from './operations';
 
@@ -23,9 +24,7 @@ function insertAbove(sheet: Sheet, layerId: string, layer: Layer): LayerInsertio
 
 /** Adds an empty layer above `layerId`. */
 export function addLayer(sheet: Sheet, layerId: string): LayerInsertion {
-  let number = sheet.layers.length + 1;
-  while (sheet.layers.some((layer) => layer.name === `Layer ${number}`)) number += 1;
-  return insertAbove(sheet, layerId, createLayer(`Layer ${number}`));
+  return insertAbove(sheet, layerId, createLayer(getNumberedName('Layer', sheet.layers)));
 }
 
 /** The copy's elements get new ids, so that the two layers can be merged. */

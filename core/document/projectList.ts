@@ -3,6 +3,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
 
 import type { Project } from '@/types/document';
+import { normalizeForSearch } from '@/utils/normalizeForSearch';
 
 import { compareNames } from './names';
 
@@ -11,14 +12,6 @@ const COMPARATORS = {
   created: (first, second) => second.createdAt - first.createdAt,
   name: compareNames,
 } satisfies Record<string, (first: Project, second: Project) => number>;
-
-/** Removes case and accents, so that "cafe" finds "Café". */
-function normalizeForSearch(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
 
 export function matchesQuery(name: string, query: string): boolean {
   const words = normalizeForSearch(query).split(/\s+/);

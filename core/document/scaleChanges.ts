@@ -60,7 +60,7 @@ export function reinterpretScale(
 }
 
 /** Scales about the center of the paper, so that a drawing stays on it. */
-function getResizeMatrix({ paper }: Sheet, factor: number): Matrix {
+function getPaperScalingMatrix({ paper }: Sheet, factor: number): Matrix {
   const { maxX, maxY } = paper ? getPaperBounds(paper) : { maxX: 0, maxY: 0 };
   return [factor, 0, 0, factor, (maxX / 2) * (1 - factor), (maxY / 2) * (1 - factor)];
 }
@@ -115,7 +115,7 @@ export async function resizeToRatio(
   if (scaleRatio === sheet.scaleRatio) return [];
   const factor = sheet.scaleRatio / scaleRatio;
   assertStrokesSurvive(await runInSlices(getStrokeBounds(sheet), signal), factor);
-  const matrix = getResizeMatrix(sheet, factor);
+  const matrix = getPaperScalingMatrix(sheet, factor);
   const underlay = sheet.underlay && {
     ...sheet.underlay,
     placement: {

@@ -4,6 +4,7 @@ import { createElementEdit } from '@/core/document/operations';
 import { uniteBounds } from '@/core/geometry/bounds';
 import { createRectangle, createTestFill } from '@/testing/createTestFill';
 import { createToolDriver } from '@/testing/createToolDriver';
+import { getTextPrimitives, getTexts } from '@/testing/draftingFixtures';
 
 import { getElementBounds, getElementPrimitives, transformElement } from './elements';
 import { fillDefinition } from './fill';
@@ -11,10 +12,6 @@ import { getPrimitivesBounds } from './primitiveBounds';
 
 const SCALE = { scaleRatio: 100, units: 'm' };
 const ROOM = createRectangle(0, 0, 500, 400);
-
-const getLabels = (fill, scale = SCALE) =>
-  getElementPrimitives(fill, scale).filter(({ type }) => type === 'text');
-const getTexts = (fill, scale) => getLabels(fill, scale).map(({ text }) => text);
 
 function eraseFill(...points) {
   const driver = createToolDriver(createEraserTool({ mode: 'partial', diameter: 20 }));
@@ -45,12 +42,12 @@ it('derives the label again after a change of scale', () => {
 
 it('puts the label inside a fill whose center is a hole', () => {
   const fill = createTestFill([ROOM, createRectangle(100, 100, 300, 200).reverse()]);
-  expect(isInsideContours(fill.contours, getLabels(fill)[0])).toBe(true);
+  expect(isInsideContours(fill.contours, getTextPrimitives(fill)[0])).toBe(true);
 });
 
 it('puts the label in the largest of several pieces', () => {
   const fill = createTestFill([createRectangle(0, 0, 50, 50), createRectangle(500, 0, 400, 400)]);
-  expect(getLabels(fill)[0].x).toBeGreaterThan(500);
+  expect(getTextPrimitives(fill)[0].x).toBeGreaterThan(500);
 });
 
 it('keeps a long name within its bounds', () => {
@@ -58,7 +55,7 @@ it('keeps a long name within its bounds', () => {
     name: 'Plant room and cycle store',
   });
   const expected = getElementBounds(fill, SCALE);
-  expect(uniteBounds(expected, getPrimitivesBounds(getLabels(fill)))).toEqual(expected);
+  expect(uniteBounds(expected, getPrimitivesBounds(getTextPrimitives(fill)))).toEqual(expected);
 });
 
 it('multiplies every primitive, so that it hides no line', () => {

@@ -22,7 +22,7 @@ function getLines({ text, maxLineLength = Infinity }: Note): string[] {
   return paragraphs.flatMap((paragraph) => wrapText(paragraph, Infinity, fitsLine));
 }
 
-function getTextPrimitives(note: Note): TextPrimitive[] {
+function getNoteLinePrimitives(note: Note): TextPrimitive[] {
   const { position, angleRadians, align, font, color, opacity, blend } = note;
   const sizePx = note.textSizeMm * PX_PER_MM;
   const style = { sizePx, angleRadians, align, font, color, opacity, blend };
@@ -60,7 +60,7 @@ export const noteDefinition: ElementDefinition<Note> = {
     leaderTip: pointSchema.optional(),
   }),
 
-  getPrimitives: (note) => [...getLeaderPrimitives(note), ...getTextPrimitives(note)],
+  getPrimitives: (note) => [...getLeaderPrimitives(note), ...getNoteLinePrimitives(note)],
 
   transform(note, matrix) {
     const orientation = transformTextOrientation(note.angleRadians, matrix);

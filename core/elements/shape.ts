@@ -3,7 +3,7 @@ import Joi from 'joi';
 import { PX_PER_MM } from '@/constants/sheet';
 import { cutPolyline } from '@/core/geometry/cutPolyline';
 import { transformPoint } from '@/core/geometry/matrix';
-import { flattenPoints } from '@/core/geometry/points';
+import { flattenPoints, readPoints } from '@/core/geometry/points';
 import { addVector, getVector } from '@/core/geometry/vectors';
 import type { Shape, ShapeForm } from '@/types/drafting';
 import type { SheetPoint } from '@/types/geometry';
@@ -28,10 +28,7 @@ function getPolylines(shape: Shape): Coordinates[] {
 }
 
 function createPiece(shape: Shape, values: Coordinates): Shape {
-  const points = Array.from({ length: values.length / 2 }, (_, index) => ({
-    x: values[2 * index],
-    y: values[2 * index + 1],
-  }));
+  const points = readPoints(values, 2);
   return { ...shape, id: createId(), form: points.length === 2 ? 'line' : 'polyline', points };
 }
 

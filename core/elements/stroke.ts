@@ -1,17 +1,12 @@
 import Joi from 'joi';
 
-import {
-  MAX_STROKE_POINT_COUNT,
-  POINT_STEPS_PER_PX,
-  POINT_STRIDE,
-  PRESSURE_STEPS,
-  PX_PER_MM,
-} from '@/constants/sheet';
-import { expandBounds, getCoordinateBounds } from '@/core/geometry/bounds';
+import { POINT_STEPS_PER_PX, POINT_STRIDE, PRESSURE_STEPS, PX_PER_MM } from '@/constants/sheet';
+import { expandBounds, getCoordinateBounds, getLongSide } from '@/core/geometry/bounds';
 import { cutPolyline } from '@/core/geometry/cutPolyline';
 import { getMaxRadius } from '@/core/pens/outline';
 import { getDashPx, getStrokePrimitives } from '@/core/pens/passes';
 import { PENS } from '@/core/pens/pens';
+import { assertPointCount } from '@/core/records/pointCodec';
 import type { PenStyle, Stroke } from '@/types/elements';
 import { createId } from '@/utils/createId';
 
@@ -46,16 +41,12 @@ export function createStroke(style: PenStyle, values: ArrayLike<number>, order: 
 }
 
 function validatePoints(points: Float32Array): Float32Array {
-  const pointCount = points.length / POINT_STRIDE;
-  if (!Number.isInteger(pointCount) || pointCount < 1 || pointCount > MAX_STROKE_POINT_COUNT) {
-    throw new RangeError(`pointCount must be in 1..${MAX_STROKE_POINT_COUNT}, got ${pointCount}`);
-  }
+  assertPointCount(points);
   return points;
 }
 
 function isVisiblePiece(values: number[]): boolean {
-  const { minX, minY, maxX, maxY } = getCoordinateBounds(values, POINT_STRIDE);
-  return Math.max(maxX - minX, maxY - minY) >= MIN_PIECE_SIZE_PX;
+  return getLongSide(getCoordinateBounds(values, POINT_STRIDE)) >= MIN_PIECE_SIZE_PX;
 }
 
 /** Appends to each point its distance into the dash pattern. */
@@ -82,8 +73,7 @@ function cutDashedStroke(stroke: Stroke, dashPx: number[], capsule: Capsule): St
   if (!pieces) return null;
   return pieces.flatMap((piece) => {
     const values = piece.filter((_, index) => index % stride < POINT_STRIDE);
-    const dashOffsetPx =
-      Math.round((piece[POINT_STRIDE] % periodPx) * POINT_STEPS_PER_PX) / POINT_STEPS_PER_PX;
+    const dashOffsetPx = quantizeCoordinate(piece[POINT_STRIDE] % periodPx);
     return isVisiblePiece(values)
       ? [createStroke({ ...stroke, dashOffsetPx }, values, stroke.order)]
       : [];

@@ -5,6 +5,7 @@ import type { InkStyle } from '@/types/elements';
 import type { Bounds } from '@/types/geometry';
 import type { FillPrimitive, LinePrimitive, TextPrimitive } from '@/types/primitives';
 
+export const CAPTION_COLOR = '#6b6b6b';
 export const FRAME_INK: InkStyle = { color: COLORS.ink, opacity: 1, blend: 'normal' };
 
 function getRectangles(boxes: readonly Bounds[]): number[][] {

@@ -1,7 +1,12 @@
 import { findPaperSize, getPaperName } from '@/core/document/papers';
 import { getContentBounds, getPaperBounds } from '@/core/document/sheetBounds';
 import { getElementBounds } from '@/core/elements/elements';
-import { doBoundsIntersect, expandBounds, transformBounds } from '@/core/geometry/bounds';
+import {
+  doBoundsIntersect,
+  expandBounds,
+  intersectBounds,
+  transformBounds,
+} from '@/core/geometry/bounds';
 import { getPlacementMatrix, invertMatrix } from '@/core/geometry/matrix';
 import { getMapCredit } from '@/core/maps/getMapCredit';
 import { getAttributionPrimitives } from '@/core/maps/mapMarkings';
@@ -32,13 +37,7 @@ function getPrintableBounds(sheet: Sheet): Bounds | null {
   const content = getContentBounds(sheet);
   if (!content || !sheet.paper) return content;
   const paper = getPaperBounds(sheet.paper);
-  if (!doBoundsIntersect(content, paper)) return null;
-  return {
-    minX: Math.max(content.minX, paper.minX),
-    minY: Math.max(content.minY, paper.minY),
-    maxX: Math.min(content.maxX, paper.maxX),
-    maxY: Math.min(content.maxY, paper.maxY),
-  };
+  return doBoundsIntersect(content, paper) ? intersectBounds(content, paper) : null;
 }
 
 function hasPrintableInk(sheet: Sheet): boolean {
@@ -147,6 +146,15 @@ function getMapCreditPrimitives(
   );
 }
 
+/** Whether `options` asks for a title block or a scale bar that the page has no room for. */
+export function isFrameOmitted(
+  { frame, printedRatio }: ScaledDrawing,
+  options: PageOptions,
+): boolean {
+  const isRequested = options.hasTitleBlock || (options.hasScaleBar && printedRatio !== null);
+  return isRequested && frame.kind === 'none';
+}
+
 export function isEmptyPage(source: PageSource): boolean {
   return !source.paper && !source.contentBounds;
 }
@@ -160,8 +168,7 @@ export function layOutPage(
   const drawing = fitDrawing(source, options);
   if (!drawing) return { status: 'overflow', source };
 
-  const { paper, placement, printedRatio, frame } = drawing;
-  const isFrameRequested = options.hasTitleBlock || (options.hasScaleBar && printedRatio !== null);
+  const { paper, placement, printedRatio } = drawing;
   return {
     status: 'ready',
     source,
@@ -175,6 +182,6 @@ export function layOutPage(
       ...getFramePrimitives(drawing, source, options, context),
       ...getMapCreditPrimitives(drawing, source, context),
     ],
-    isFrameOmitted: isFrameRequested && frame.kind === 'none',
+    isFrameOmitted: isFrameOmitted(drawing, options),
   };
 }

@@ -10,7 +10,7 @@ import { isImperial } from '@/core/units/scale';
 import { findScalePreset, getScalePresets } from '@/core/units/scalePresets';
 import type { Paper } from '@/types/document';
 
-import { fitDrawing, isEmptyPage } from './layOutPage';
+import { fitDrawing, isEmptyPage, isFrameOmitted } from './layOutPage';
 import type { LayoutResult, PageLayout, PageOptions, PageSource } from './PageLayout';
 
 interface Offer {
@@ -38,9 +38,7 @@ function findLargerPaper(
     (isImperial(source.units) ? 'us' : 'iso');
   const holdsSheet = (paper: Paper, sheet: PageSource): boolean => {
     const drawing = fitDrawing(sheet, { ...options, paper });
-    const isFrameRequested =
-      options.hasTitleBlock || (options.hasScaleBar && sheet.scaleRatio !== null);
-    return drawing !== null && (drawing.frame.kind !== 'none' || !isFrameRequested);
+    return drawing !== null && !isFrameOmitted(drawing, options);
   };
   return PAPER_SIZES.filter((size) => size.series === series)
     .flatMap((size) => ORIENTATIONS.map((orientation) => createPaper(size, orientation)))

@@ -2,11 +2,9 @@ import type { Bounds } from '@/types/geometry';
 import type { FontName, Primitive } from '@/types/primitives';
 
 import { CELL_HEIGHT, COLUMN_WIDTH, type Frame } from './frameGeometry';
-import { createLabel, createOutlines, FRAME_INK } from './framePrimitives';
+import { CAPTION_COLOR, createLabel, createOutlines, FRAME_INK } from './framePrimitives';
 import type { MeasureText } from './PageLayout';
 import { wrapText } from './wrapText';
-
-const CAPTION_COLOR = '#6b6b6b';
 
 export interface TitleBlockText {
   readonly projectName: string;

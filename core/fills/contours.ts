@@ -11,7 +11,7 @@ import {
 import simplify from 'simplify-js';
 
 import type { Capsule } from '@/core/elements/ElementDefinition';
-import { flattenPoints, getAngle, offsetPoint } from '@/core/geometry/points';
+import { flattenPoints, getAngle, offsetPoint, readPoints } from '@/core/geometry/points';
 import { getWindingNumber } from '@/core/geometry/polygon';
 import type { Point } from '@/types/geometry';
 import type { Coordinates } from '@/types/primitives';
@@ -26,10 +26,7 @@ const CAP_SEGMENT_COUNT = 8;
 
 /** Not Clipper's `makePathD`, whose points have a `z` that no element's schema allows. */
 export function getContourPoints(contour: Coordinates): Point[] {
-  return Array.from({ length: contour.length / 2 }, (_, index) => ({
-    x: contour[2 * index],
-    y: contour[2 * index + 1],
-  }));
+  return readPoints(contour, 2);
 }
 
 /** In square sheet pixels, less the holes. */

@@ -1,12 +1,12 @@
-import { getNextOrder } from '@/core/document/elementList';
-import { createElementEdit, getLayer } from '@/core/document/operations';
+import { createElementEdit } from '@/core/document/operations';
+import { expandBounds, getPointBounds } from '@/core/geometry/bounds';
+import { isLayerEditable } from '@/core/selection/Selection';
+import { createElementBase } from '@/core/tools/activeLayer';
 import { getLegibleTextSizeMm } from '@/core/tools/textSizes';
 import type { ToolContext } from '@/core/tools/Tool';
-import { expandBounds, getPointBounds } from '@/core/geometry/bounds';
 import type { Fill, HatchKind } from '@/types/fills';
 import type { SheetPoint } from '@/types/geometry';
 import type { Coordinates } from '@/types/primitives';
-import { createId } from '@/utils/createId';
 
 import { isInsideContours } from './contours';
 
@@ -14,21 +14,18 @@ import { isInsideContours } from './contours';
 export function createFill(
   contours: readonly Coordinates[],
   hatch: HatchKind | null,
-  { editor, activeLayerId, penStyle, zoom }: ToolContext,
+  context: ToolContext,
 ): Fill {
   return {
     kind: 'fill',
-    id: createId(),
-    order: getNextOrder(getLayer(editor.sheet, activeLayerId).elements),
-    color: penStyle.color,
-    opacity: 1,
+    ...createElementBase(context),
     blend: 'multiply',
     contours,
     name: '',
     hatch,
     hatchAngleRadians: 0,
     isLabelVisible: true,
-    textSizeMm: getLegibleTextSizeMm(zoom),
+    textSizeMm: getLegibleTextSizeMm(context.zoom),
   };
 }
 
@@ -46,7 +43,7 @@ export function addFill(
 export function findFillAt(point: SheetPoint, { editor }: ToolContext): Fill | undefined {
   const bounds = expandBounds(getPointBounds([point]), 1);
   return editor.sheet.layers
-    .filter((layer) => layer.visible && !layer.locked)
+    .filter(isLayerEditable)
     .flatMap((layer) => editor.findElements(layer.id, bounds))
     .filter((element) => element.kind === 'fill')
     .filter((fill) => isInsideContours(fill.contours, point))

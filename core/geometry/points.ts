@@ -25,3 +25,11 @@ export function offsetPoint(point: Point, angleRadians: number, distance: number
 export function flattenPoints(points: readonly Point[]): number[] {
   return points.flatMap((point) => [point.x, point.y]);
 }
+
+/** `values` holds x and y at the start of every `stride` values. */
+export function readPoints(values: ArrayLike<number>, stride: number): Point[] {
+  return Array.from({ length: values.length / stride }, (_, index) => ({
+    x: values[index * stride],
+    y: values[index * stride + 1],
+  }));
+}

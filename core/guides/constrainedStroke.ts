@@ -1,12 +1,12 @@
 'worklet';
 
+import { formatDegrees, formatDirection, normalizeAngle, snapAngle } from '@/core/geometry/angles';
 import { getAngle, getDistance, offsetPoint } from '@/core/geometry/points';
 import { formatSheetLength } from '@/core/units/formatLength';
 import type { SheetPoint } from '@/types/geometry';
 import type { SheetScale } from '@/types/units';
 import { clamp } from '@/utils/clamp';
 
-import { formatDegrees, formatDirection, normalizeAngle, snapAngle } from './angles';
 import type { ArcConstraint, Constraint, StrokeGuide } from './Constraint';
 
 /** In screen points. Within this distance of its start, a stroke can still change its constraint. */

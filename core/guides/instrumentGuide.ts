@@ -1,12 +1,12 @@
 'worklet';
 
+import { snapAngle } from '@/core/geometry/angles';
 import { transformPoint } from '@/core/geometry/matrix';
 import { getAngle, getDistance, offsetPoint } from '@/core/geometry/points';
 import { getGraduation } from '@/core/units/graduation';
 import type { Point, SheetPoint } from '@/types/geometry';
 import type { SheetScale } from '@/types/units';
 
-import { snapAngle } from './angles';
 import type { Constraint, StrokeGuide } from './Constraint';
 import type { Instrument } from './Instrument';
 import {

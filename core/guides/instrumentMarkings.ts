@@ -1,11 +1,11 @@
 'worklet';
 
+import { formatDirection, RADIANS_PER_DEGREE } from '@/core/geometry/angles';
 import { flattenPoints, offsetPoint } from '@/core/geometry/points';
 import { getRulerTicks } from '@/core/units/rulerTicks';
 import type { Point } from '@/types/geometry';
 import type { SheetScale } from '@/types/units';
 
-import { formatDirection, RADIANS_PER_DEGREE } from './angles';
 import type { Instrument } from './Instrument';
 import { EDGE_GAP, getTriangleHeight, LOCAL_ORIGIN } from './instrumentShape';
 

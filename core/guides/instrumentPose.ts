@@ -1,11 +1,11 @@
 'worklet';
 
+import { snapAngle } from '@/core/geometry/angles';
 import { getAngle, getDistance, interpolatePoint, offsetPoint } from '@/core/geometry/points';
 import { getSheetPoint } from '@/core/viewport/viewport';
 import type { Bounds, SheetPoint, Viewport } from '@/types/geometry';
 import { clamp } from '@/utils/clamp';
 
-import { snapAngle } from './angles';
 import type { Instrument, InstrumentKind, InstrumentPose } from './Instrument';
 import { RULER_OVERHANG } from './instrumentShape';
 

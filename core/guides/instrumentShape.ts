@@ -1,10 +1,10 @@
 'worklet';
 
+import { RADIANS_PER_DEGREE } from '@/core/geometry/angles';
 import { getPlacementMatrix, invertMatrix, transformPoint } from '@/core/geometry/matrix';
 import { getAngle, getDistance, offsetPoint } from '@/core/geometry/points';
 import type { Matrix, Point, SheetPoint } from '@/types/geometry';
 
-import { RADIANS_PER_DEGREE } from './angles';
 import type { Instrument } from './Instrument';
 
 /** The body is drawn this far inside its guiding edges, so that it does not hide the ink on them. */

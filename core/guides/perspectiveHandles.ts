@@ -1,11 +1,11 @@
 'worklet';
 
+import { RADIANS_PER_DEGREE } from '@/core/geometry/angles';
 import { getAngle, getDistance, interpolatePoint, offsetPoint } from '@/core/geometry/points';
 import { getScreenPoint, getSheetPoint } from '@/core/viewport/viewport';
 import type { PerspectiveGuide } from '@/types/document';
 import type { Bounds, ScreenPoint, SheetPoint, Viewport } from '@/types/geometry';
 
-import { RADIANS_PER_DEGREE } from './angles';
 import { getHorizonAngle } from './perspectiveAxes';
 
 /** A horizon within this angle of level becomes level. */

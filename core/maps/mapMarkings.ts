@@ -1,6 +1,7 @@
 import { COLORS } from '@/constants/theme';
 import { createFills, createLabel, FRAME_INK } from '@/core/export/framePrimitives';
 import type { MeasureText } from '@/core/export/PageLayout';
+import { getCircleContour } from '@/core/geometry/polygon';
 import { transformCoordinates } from '@/core/geometry/transformCoordinates';
 import type { Bounds, Size } from '@/types/geometry';
 import type { Primitive } from '@/types/primitives';
@@ -9,10 +10,7 @@ const TEXT_SIZE_FRACTION = 1 / 70;
 const ARROW_RADIUS_FRACTION = 1 / 26;
 
 // In a circle of radius 1 about the origin.
-const DISC = Array.from({ length: 48 }, (_, index) => (index * Math.PI) / 24).flatMap((angle) => [
-  Math.cos(angle),
-  Math.sin(angle),
-]);
+const DISC = getCircleContour({ x: 0, y: 0 }, 1);
 const ARROW = [0, -0.2, 0.36, 0.74, 0, 0.52, -0.36, 0.74];
 const LETTER_N = [-0.15, -0.38, -0.15, -0.76, 0.15, -0.38, 0.15, -0.76];
 

@@ -3,7 +3,7 @@ import type { Size } from '@/types/geometry';
 import type { OrbitPose, Projection } from '@/types/models';
 
 import { getExtent } from './modelSpace';
-import { getCameraAxes } from './orbitPose';
+import { getOrbitAxes } from './orbitPose';
 
 /** How much of an orthographic image's width or height the model takes. */
 const FILL_FRACTION = 0.8;
@@ -29,7 +29,7 @@ export function fitPose(
       ? { azimuthRadians: 0, pitchRadians: Math.PI / 2 }
       : { azimuthRadians, pitchRadians: 0 };
   const pose = { ...INITIAL_POSE, projection, ...direction };
-  const { right, down } = getCameraAxes(pose);
+  const { right, down } = getOrbitAxes(pose);
   const pixelLength = Math.max(
     getExtent(modelSize, right) / width,
     getExtent(modelSize, down) / height,

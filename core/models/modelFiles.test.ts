@@ -15,6 +15,9 @@ it.each([
 
 it('accepts exactly 2 million triangles', () => {
   expect(() => assertTriangleCount(2_000_000)).not.toThrow();
+});
+
+it('refuses one triangle more', () => {
   expect(() => assertTriangleCount(2_000_001)).toThrow('2,000,001 triangles');
 });
 

@@ -1,7 +1,7 @@
-import { getDotProduct, scaleVector, type Vector3 } from '@/core/camera/vectors';
+import { getDotProduct3D, scaleVector, type Vector3 } from '@/core/camera/vectors';
 import type { ModelUnits, ModelView, UpAxis } from '@/types/models';
 
-import { getCameraAxes } from './orbitPose';
+import { getOrbitAxes } from './orbitPose';
 
 /** The section keeps the points whose dot product with `normal` is at most `offset`. */
 export interface SectionPlane {
@@ -25,13 +25,13 @@ export function getModelSpaceSize(fileSize: Vector3, upAxis: UpAxis): Vector3 {
 
 /** The length along `direction` of a box of `size`. */
 export function getExtent(size: Vector3, [x, y, z]: Vector3): number {
-  return getDotProduct(size, [Math.abs(x), Math.abs(y), Math.abs(z)]);
+  return getDotProduct3D(size, [Math.abs(x), Math.abs(y), Math.abs(z)]);
 }
 
 /** An elevation is cut by a plane that faces the viewer, and any other view by a level one. */
 export function getSectionNormal({ cameraPose }: ModelView): Vector3 {
   if (cameraPose.projection !== 'elevation') return [0, 0, 1];
-  return scaleVector(getCameraAxes(cameraPose).forward, -1);
+  return scaleVector(getOrbitAxes(cameraPose).forward, -1);
 }
 
 export function getSectionPlane(view: ModelView, fileSize: Vector3): SectionPlane | null {

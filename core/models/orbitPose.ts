@@ -1,5 +1,5 @@
 import type { CameraAxes, Lens } from '@/core/camera/projection';
-import { getCrossProduct, offsetVector, type Vector3 } from '@/core/camera/vectors';
+import { getCrossProduct3D, offsetVector, type Vector3 } from '@/core/camera/vectors';
 import type { Point, Size } from '@/types/geometry';
 import type { OrbitPose } from '@/types/models';
 import { clamp } from '@/utils/clamp';
@@ -12,12 +12,12 @@ const MAX_SPAN = 8;
 const MAX_PITCH_RADIANS = 1.5;
 const ORBIT_RADIANS_PER_POINT = 0.008;
 
-export function getCameraAxes({ azimuthRadians, pitchRadians }: OrbitPose): CameraAxes {
+export function getOrbitAxes({ azimuthRadians, pitchRadians }: OrbitPose): CameraAxes {
   const [sine, cosine] = [Math.sin(azimuthRadians), Math.cos(azimuthRadians)];
   const level = Math.cos(pitchRadians);
   const forward: Vector3 = [-sine * level, cosine * level, -Math.sin(pitchRadians)];
   const right: Vector3 = [cosine, sine, 0];
-  return { right, down: getCrossProduct(forward, right), forward };
+  return { right, down: getCrossProduct3D(forward, right), forward };
 }
 
 export function getPerspectiveLens({ width, height }: Size): Lens {
@@ -41,7 +41,7 @@ export function orbitPose(pose: OrbitPose, change: Point): OrbitPose {
 
 /** Moves the model by `change` in an image of `size`. */
 export function panPose(pose: OrbitPose, change: Point, size: Size): OrbitPose {
-  const { right, down } = getCameraAxes(pose);
+  const { right, down } = getOrbitAxes(pose);
   const pixelLength = getPixelLength(pose, size);
   const shifted = offsetVector(pose.target, right, -change.x * pixelLength);
   return { ...pose, target: offsetVector(shifted, down, -change.y * pixelLength) };

@@ -7,7 +7,7 @@ import type { Size } from '@/types/geometry';
 import type { ModelView } from '@/types/models';
 import type { Units } from '@/types/units';
 
-import { getCameraAxes, getPerspectiveLens, getPixelLength } from './orbitPose';
+import { getOrbitAxes, getPerspectiveLens, getPixelLength } from './orbitPose';
 
 const LONG_SIDE_PX = 3200;
 
@@ -32,7 +32,7 @@ export function planFrozenView(
     height: Math.round(viewportSize.height * magnification),
   };
   if (cameraPose.projection === 'perspective') {
-    const axes = getWorldAxes(getCameraAxes(cameraPose));
+    const axes = getWorldAxes(getOrbitAxes(cameraPose));
     const perspective = createPerspectiveGuide(getGuidePoints(getPerspectiveLens(imageSize), axes));
     return { imageSize, scale: 1, scaleRatio: null, perspective };
   }

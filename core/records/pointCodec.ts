@@ -34,17 +34,22 @@ function isValidPointCount(pointCount: number): boolean {
   return Number.isInteger(pointCount) && pointCount >= 1 && pointCount <= MAX_STROKE_POINT_COUNT;
 }
 
-/** Returns base64. Lossless for the output of `quantizePoints`. */
-export function encodePoints(points: Float32Array): string {
+/** Throws unless `points` holds a whole number of points that one stroke can store. */
+export function assertPointCount(points: Float32Array): void {
   const pointCount = points.length / POINT_STRIDE;
   if (!isValidPointCount(pointCount)) {
     throw new RangeError(`pointCount must be in 1..${MAX_STROKE_POINT_COUNT}, got ${pointCount}`);
   }
+}
+
+/** Returns base64. Lossless for the output of `quantizePoints`. */
+export function encodePoints(points: Float32Array): string {
+  assertPointCount(points);
   if (!points.every((value) => Math.abs(value) <= MAX_POINT_VALUE)) {
     throw new RangeError(`points must be finite and within ±${MAX_POINT_VALUE}`);
   }
   const bytes: number[] = [];
-  writeVarint(bytes, pointCount);
+  writeVarint(bytes, points.length / POINT_STRIDE);
   let [predictedX, predictedY, predictedTime] = [0, 0, 0];
   let [previousX, previousY, previousPressure, previousTime] = [0, 0, 0, 0];
   for (let index = 0; index < points.length; index += POINT_STRIDE) {

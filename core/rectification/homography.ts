@@ -1,4 +1,9 @@
-import { getCrossProduct, getDotProduct, scaleVector, type Vector3 } from '@/core/camera/vectors';
+import {
+  getCrossProduct3D,
+  getDotProduct3D,
+  scaleVector,
+  type Vector3,
+} from '@/core/camera/vectors';
 import type { Point } from '@/types/geometry';
 
 import type { Quadrilateral } from './quadrilateral';
@@ -24,25 +29,25 @@ export function createSquareHomography([first, second, third, fourth]: Quadrilat
 
 /** Proportional to the distance from the camera to the plane's `point`, and negative behind it. */
 export function getDepth(homography: Homography, { x, y }: Point): number {
-  return getDotProduct(homography[2], [x, y, 1]);
+  return getDotProduct3D(homography[2], [x, y, 1]);
 }
 
 export function applyHomography(homography: Homography, point: Point): Point {
   const vector: Vector3 = [point.x, point.y, 1];
   const depth = getDepth(homography, point);
   return {
-    x: getDotProduct(homography[0], vector) / depth,
-    y: getDotProduct(homography[1], vector) / depth,
+    x: getDotProduct3D(homography[0], vector) / depth,
+    y: getDotProduct3D(homography[1], vector) / depth,
   };
 }
 
 export function invertHomography([first, second, third]: Homography): Homography {
   const columns = [
-    getCrossProduct(second, third),
-    getCrossProduct(third, first),
-    getCrossProduct(first, second),
+    getCrossProduct3D(second, third),
+    getCrossProduct3D(third, first),
+    getCrossProduct3D(first, second),
   ];
-  const factor = 1 / getDotProduct(first, columns[0]);
+  const factor = 1 / getDotProduct3D(first, columns[0]);
   const getRow = (index: number): Vector3 =>
     scaleVector([columns[0][index], columns[1][index], columns[2][index]], factor);
   return [getRow(0), getRow(1), getRow(2)];

@@ -32,7 +32,7 @@ const MAX_PAPER_SIDE_MM = 280;
 const MARGIN_FRACTIONS = [0.15, 0.05];
 
 /** A rectangle of known real size, in `units`, and its corners on the sheet. */
-export interface Wall extends Size {
+export interface PhotoWall extends Size {
   readonly corners: Quadrilateral;
   readonly units: Units;
 }
@@ -61,13 +61,13 @@ function chooseMargin(wallToSheet: Homography): number {
   return MARGIN_FRACTIONS.find((margin) => getMinDepth(margin) > getMinDepth(0) / 2) ?? 0;
 }
 
-function chooseRatio({ width, height, units }: Wall): number {
+function chooseRatio({ width, height, units }: PhotoWall): number {
   const minRatio = (Math.max(width, height) * MM_PER_UNIT[units]) / MAX_PAPER_SIDE_MM;
   const ratios = getScalePresets(units).map(({ ratio }) => ratio);
   return ratios.find((ratio) => ratio >= minRatio) ?? Math.max(...ratios);
 }
 
-function assertUsableWall({ corners, width, height }: Wall, photo: Underlay): void {
+function assertUsableWall({ corners, width, height }: PhotoWall, photo: Underlay): void {
   const problem = findCornerProblem(corners, photo.placement.scale);
   if (problem) throw new UserFacingError(problem);
   if (!doBoundsIntersect(getPointBounds(corners), getUnderlayBounds(photo))) {
@@ -81,7 +81,7 @@ function assertUsableWall({ corners, width, height }: Wall, photo: Underlay): vo
 }
 
 /** Throws a UserFacingError that names the cause when `wall` cannot be rectified. */
-export function planElevation(wall: Wall, photo: Underlay): ElevationPlan {
+export function planElevation(wall: PhotoWall, photo: Underlay): ElevationPlan {
   assertUsableWall(wall, photo);
   const { width, height, units } = wall;
   const corners = sortCorners(wall.corners);

@@ -22,7 +22,7 @@ export const DIAGONAL_DIRECTIONS: readonly NamedDirection[] = [
 ];
 
 /** A direction's name, or else its angle counterclockwise from Right. */
-export function formatDirection(vector: Point): string {
+export function formatWallDirection(vector: Point): string {
   const { x, y } = resizeVector(vector, 1);
   const named = [...SQUARE_DIRECTIONS, ...DIAGONAL_DIRECTIONS].find((direction) => {
     const unit = resizeVector(direction.vector, 1);

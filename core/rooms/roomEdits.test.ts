@@ -1,6 +1,6 @@
 import { createTestRoom, L_READINGS, toPoints } from '@/testing/draftingFixtures';
 
-import { formatDirection, parseTurnDegrees } from './directions';
+import { formatWallDirection, parseTurnDegrees } from './directions';
 import { getRoomOutline } from './outline';
 import {
   addClosingWall,
@@ -55,7 +55,7 @@ it('measures a 45° wall along the wall', () => {
 });
 
 it('turns right from the wall before', () => {
-  expect(formatDirection(getTurnedDirection(THREE_WALLS, 2, 30))).toBe('240°');
+  expect(formatWallDirection(getTurnedDirection(THREE_WALLS, 2, 30))).toBe('240°');
 });
 
 it.each(['', '.', '1.2.3', '180'])('refuses the turn “%s”', (text) => {

@@ -5,6 +5,7 @@ import { getTextCorners } from '@/core/elements/primitiveBounds';
 import { expandBounds, getCoordinateBounds, getPointBounds } from '@/core/geometry/bounds';
 import { flattenPoints } from '@/core/geometry/points';
 import { getWindingNumber } from '@/core/geometry/polygon';
+import { getTouchArea } from '@/core/tools/activeLayer';
 import type { ToolContext } from '@/core/tools/Tool';
 import type { SheetElement } from '@/types/elements';
 import type { Bounds, SheetPoint } from '@/types/geometry';
@@ -14,8 +15,6 @@ import type { SheetScale } from '@/types/units';
 import { isLayerEditable } from './Selection';
 import { getSelectionFrame, isInsideFrame } from './selectionFrame';
 
-/** In screen points. */
-const TAP_RADIUS = 12;
 const SAMPLE_COUNT = 11;
 /** A loop may clip the end of an element and still take it. */
 const MIN_ENCLOSED_FRACTION = 0.7;
@@ -70,7 +69,7 @@ export function findElementsInLoop(loop: Coordinates, context: ToolContext): She
 /** The topmost element at `point`. A stencil is also hit in the blank space within its frame. */
 export function findElementAt(point: SheetPoint, context: ToolContext): SheetElement | undefined {
   const { sheet } = context.editor;
-  const touch = { start: point, end: point, radius: TAP_RADIUS / context.zoom };
+  const touch = getTouchArea(point, context.zoom);
   const bounds = expandBounds(getPointBounds([point]), touch.radius);
   const isTouched = (element: SheetElement): boolean => isElementTouched(element, sheet, touch);
   const matches = findInLayers(

@@ -1,5 +1,6 @@
 import { createElementEdit } from '@/core/document/operations';
 import { transformElement } from '@/core/elements/elements';
+import { getSnappedDegrees, RADIANS_PER_DEGREE, SNAP_STEP_DEGREES } from '@/core/geometry/angles';
 import { getAngle, getDistance } from '@/core/geometry/points';
 import { addVector, getDotProduct, getVector } from '@/core/geometry/vectors';
 import { movePlacement } from '@/core/stencils/movePlacement';
@@ -16,8 +17,6 @@ import { formatSheetSize, type SelectionFrame } from './selectionFrame';
 import type { SelectionGesture } from './SelectionGesture';
 import { getFrameOverlay, transformFrame, type SelectionHandle } from './selectionHandles';
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
-const SNAP_STEP_DEGREES = 15;
 const SNAP_TOLERANCE_DEGREES = 4;
 const MIN_RESIZE_FACTOR = 0.05;
 const MAX_RESIZE_FACTOR = 20;
@@ -32,14 +31,7 @@ interface TransformOptions {
   readonly onDrop: (replace: (element: SheetElement) => SheetElement) => void;
 }
 
-/** A whole degree, or the multiple of 15° that is near. */
-function snapDegrees(angleRadians: number): number {
-  const degrees = angleRadians / RADIANS_PER_DEGREE;
-  const nearest = Math.round(degrees / SNAP_STEP_DEGREES) * SNAP_STEP_DEGREES;
-  return Math.abs(degrees - nearest) <= SNAP_TOLERANCE_DEGREES ? nearest : Math.round(degrees);
-}
-
-function getResizeMatrix(anchor: SheetPoint, from: SheetPoint, to: SheetPoint): Matrix {
+function getCornerDragMatrix(anchor: SheetPoint, from: SheetPoint, to: SheetPoint): Matrix {
   const diagonal = getVector(anchor, from);
   const factor = getDotProduct(getVector(anchor, to), diagonal) / getDotProduct(diagonal, diagonal);
   return getMoveMatrix(anchor, anchor, clamp(factor, MIN_RESIZE_FACTOR, MAX_RESIZE_FACTOR));
@@ -52,7 +44,7 @@ export function createTransformGesture(options: TransformOptions): SelectionGest
   let matrix: Matrix | null = null;
   /** A single stencil after a move, which may also have fitted it to a wall. */
   let movedStencil: SheetElement | null = null;
-  let degrees = snapDegrees(frame.angleRadians);
+  let degrees = getSnappedDegrees(frame.angleRadians, SNAP_TOLERANCE_DEGREES);
 
   function translateTo(point: SheetPoint, context: ToolContext): Matrix {
     const [first] = elements;
@@ -63,7 +55,7 @@ export function createTransformGesture(options: TransformOptions): SelectionGest
 
   function rotateTo(point: SheetPoint): Matrix {
     const turn = getAngle(frame.center, point) - getAngle(frame.center, downPoint);
-    const nextDegrees = snapDegrees(frame.angleRadians + turn);
+    const nextDegrees = getSnappedDegrees(frame.angleRadians + turn, SNAP_TOLERANCE_DEGREES);
     if (nextDegrees !== degrees && nextDegrees % SNAP_STEP_DEGREES === 0) options.onSnap();
     degrees = nextDegrees;
     return getRotationMatrix(frame.center, degrees * RADIANS_PER_DEGREE - frame.angleRadians);
@@ -84,7 +76,7 @@ export function createTransformGesture(options: TransformOptions): SelectionGest
         if (getDistance(point, downPoint) * zoom < TAP_DISTANCE) return;
         editor.applyDraft([createElementEdit(layer.id, elements, [])]);
       }
-      if (handle.mode === 'resize') matrix = getResizeMatrix(handle.anchor, downPoint, point);
+      if (handle.mode === 'resize') matrix = getCornerDragMatrix(handle.anchor, downPoint, point);
       else matrix = handle.mode === 'move' ? translateTo(point, context) : rotateTo(point);
     },
     finish({ editor }) {

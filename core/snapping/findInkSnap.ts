@@ -17,7 +17,7 @@ import type { Snap } from './Snap';
 const MAX_ELEMENT_COUNT = 100;
 const MAX_SEGMENT_COUNT = 100;
 
-function findNearbyElements(editor: SheetEditor, bounds: Bounds): SheetElement[] {
+function findTopmostElements(editor: SheetEditor, bounds: Bounds): SheetElement[] {
   return editor.sheet.layers
     .filter((layer) => layer.visible)
     .flatMap((layer) => editor.findElements(layer.id, bounds).slice(-MAX_ELEMENT_COUNT))
@@ -61,7 +61,7 @@ export function findInkSnap(
   excluded?: SheetPoint,
 ): Snap | null {
   const bounds = expandBounds(getPointBounds([point]), radius);
-  const elements = findNearbyElements(editor, bounds);
+  const elements = findTopmostElements(editor, bounds);
   let nearest: Snap | null = null;
   let minDistance = radius;
 

@@ -1,4 +1,4 @@
-import { matchesQuery } from './matchesQuery';
+import { matchesWordStems } from './matchesWordStems';
 import type { SymbolDefinition } from './SymbolDefinition';
 import { BATHROOM } from './symbols/bathroom';
 import { DRAWING_SYMBOLS } from './symbols/drawingSymbols';
@@ -33,9 +33,9 @@ export const SYMBOL_CATEGORIES: readonly SymbolCategory[] = [
 export function findSymbols(query: string): SymbolDefinition[] {
   const matches = SYMBOL_CATEGORIES.flatMap(({ label, symbols }) =>
     symbols.filter(({ name, keywords = '', view = 'plan' }) =>
-      matchesQuery(`${name} ${keywords} ${view} ${label}`, query),
+      matchesWordStems(`${name} ${keywords} ${view} ${label}`, query),
     ),
   );
-  const nameMatches = matches.filter(({ name }) => matchesQuery(name, query));
+  const nameMatches = matches.filter(({ name }) => matchesWordStems(name, query));
   return [...new Set([...nameMatches, ...matches])];
 }

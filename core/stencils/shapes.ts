@@ -96,7 +96,7 @@ export function getDrawingBounds(drawing: Drawing): Bounds {
 }
 
 /** Stretches an organic drawing, whose extent is not known in advance, to the given size. */
-export function fitDrawing(drawing: Drawing, width: number, height: number): Drawing {
+export function stretchDrawing(drawing: Drawing, width: number, height: number): Drawing {
   const { minX, minY, maxX, maxY } = getDrawingBounds(drawing);
   const [scaleX, scaleY] = [width / (maxX - minX), height / (maxY - minY)];
   return mapDrawing(drawing, (pathData) => svgpath(pathData).scale(scaleX, scaleY).toString());

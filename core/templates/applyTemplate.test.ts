@@ -9,7 +9,7 @@ const SHEET = createSheet({
   paper: { widthMm: 210, heightMm: 297 },
 });
 
-test.each([
+it.each([
   ['siteSurvey', true],
   ['titleBlock', true],
   ['grid', false],
@@ -17,7 +17,7 @@ test.each([
   expect(hasTemplateTitleBlock(applyTemplate(SHEET, template))).toBe(expected);
 });
 
-test('a hidden template has no title block', () => {
+it('a hidden template has no title block', () => {
   const sheet = applyTemplate(SHEET, 'siteSurvey');
   const layers = sheet.layers.map((layer) => ({ ...layer, visible: false }));
 

@@ -1,6 +1,11 @@
 import { PX_PER_MM } from '@/constants/sheet';
 import { getPaperName } from '@/core/document/papers';
-import { createLabel, createOutlines, FRAME_INK } from '@/core/export/framePrimitives';
+import {
+  CAPTION_COLOR,
+  createLabel,
+  createOutlines,
+  FRAME_INK,
+} from '@/core/export/framePrimitives';
 import { getCircleContour } from '@/core/geometry/polygon';
 import { formatRatio } from '@/core/units/formatScale';
 import type { Paper } from '@/types/document';
@@ -9,8 +14,6 @@ import type { Primitive } from '@/types/primitives';
 import type { SheetScale } from '@/types/units';
 
 import { getGridLines, getRuling } from './rulings';
-
-const CAPTION_COLOR = '#6b6b6b';
 
 /** A cell of a form. Without `value`, it is left blank for handwriting or a note. */
 interface Field {

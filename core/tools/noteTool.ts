@@ -7,6 +7,7 @@ import type { SheetPoint } from '@/types/geometry';
 
 import { createElementBase, findTouchedElement } from './activeLayer';
 import { HANDLE_TOUCH_RADIUS, TAP_DISTANCE } from './overlays';
+import { createTapTool } from './tapTool';
 import { getLegibleTextSizeMm } from './textSizes';
 import type { Tool, ToolContext } from './Tool';
 
@@ -103,13 +104,8 @@ export function createNoteTool({ onEdit }: { onEdit: (note: Note) => void }): To
 
 /** Takes no gestures, and shows the leader of a note that has no text to be saved with yet. */
 export function createNotePreviewTool(note: Note): Tool {
-  const ignoreEvent = (): void => undefined;
   return {
-    editsActiveLayer: false,
-    pointerDown: ignoreEvent,
-    pointerMove: ignoreEvent,
-    pointerUp: ignoreEvent,
-    cancel: ignoreEvent,
+    ...createTapTool(() => undefined),
     getPreview: ({ editor }) => ({
       ink: getElementPrimitives({ ...note, text: '' }, editor.sheet),
     }),

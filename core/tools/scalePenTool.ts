@@ -6,7 +6,12 @@ import { Snapper } from '@/core/snapping/Snapper';
 import type { ScaleLine } from '@/types/elements';
 import type { SheetPoint } from '@/types/geometry';
 
-import { createElementBase, findElementAt, findTouchedElement, getTouchArea } from './activeLayer';
+import {
+  createElementBase,
+  findElementById,
+  findTouchedElement,
+  getTouchArea,
+} from './activeLayer';
 import { getSegmentHandles, getSegmentLength, SegmentDrag } from './SegmentDrag';
 import { getLegibleTextSizeMm } from './textSizes';
 import type { Tool, ToolContext } from './Tool';
@@ -38,7 +43,7 @@ export function createScalePenTool(options: { onLabelTap: (line: ScaleLine) => v
   /** Read from the sheet, since an undo or a typed length replaces the line. */
   function findSelectedLine(context: ToolContext): ScaleLine | null {
     if (!selection) return null;
-    return findElementAt('scaleLine', selection.id, selection.start, context);
+    return findElementById('scaleLine', selection.id, selection.start, context);
   }
 
   function selectAt(point: SheetPoint, context: ToolContext): void {

@@ -1,6 +1,7 @@
 import { getElementPrimitives } from '@/core/elements/elements';
 import { getPrimitivesBounds } from '@/core/elements/primitiveBounds';
 import { createSelectionDriver, getStencil } from '@/testing/createSelectionDriver';
+import { createTestRoom } from '@/testing/draftingFixtures';
 
 import { createStencilTool } from './stencilTool';
 
@@ -62,26 +63,15 @@ it('places nothing when a second finger cancels', () => {
 
 describe('a door near a measured room', () => {
   // The room is 4 × 3 m inside, from (0, 0) to (400, 300), with walls of 300 mm.
-  const vectors = [
-    { x: 400, y: 0 },
-    { x: 0, y: 300 },
-    { x: -400, y: 0 },
-    { x: 0, y: -300 },
-  ];
-  const room = {
-    kind: 'room',
-    id: 'room',
-    order: 0,
-    color: '#000000',
-    opacity: 1,
-    blend: 'normal',
-    name: 'Study',
-    start: { x: 0, y: 0 },
-    walls: vectors.map((vector) => ({ vector, openings: [] })),
-    wallThicknessPx: 30,
-    textSizeMm: 2.5,
-    isErrorAccepted: false,
-  };
+  const room = createTestRoom(
+    [
+      [400, 0],
+      [0, 300],
+      [-400, 0],
+      [0, -300],
+    ],
+    { wallThicknessPx: 30 },
+  );
   const createDoorDriver = () =>
     createSelectionDriver(createStencilTool, [room], { stencil: getStencil('Single door') });
 

@@ -1,15 +1,15 @@
 import { getGuidePoints } from '@/core/camera/guidePoints';
 import { createLens, TYPICAL_FOCAL_LENGTH_MM } from '@/core/camera/projection';
 import {
-  getCrossProduct,
-  getDotProduct,
+  getCrossProduct3D,
+  getDotProduct3D,
   normalizeVector,
   type Vector3,
 } from '@/core/camera/vectors';
 import type { Point } from '@/types/geometry';
 
 import { computeGradients, type RgbaImage } from './gradients';
-import { findLineSegments, type LineSegment } from './lineSegments';
+import { findLineSegments, type ImageSegment } from './lineSegments';
 import {
   findVanishingCandidates,
   getAgreement,
@@ -40,7 +40,7 @@ interface AxisFrame {
   readonly focalLength: number;
 }
 
-function getDirection([x, y, w]: VanishingPoint, focalLength: number): Vector3 {
+function getAxisDirection([x, y, w]: VanishingPoint, focalLength: number): Vector3 {
   return normalizeVector([x, y, w * focalLength]);
 }
 
@@ -56,20 +56,20 @@ function createFrames(
   return [assumedFocalLength, impliedFocalLength]
     .filter((focalLength) => focalLength >= MIN_FOCAL_LENGTH && focalLength <= MAX_FOCAL_LENGTH)
     .flatMap((focalLength) => {
-      const firstAxis = getDirection(first, focalLength);
-      const secondAxis = getDirection(second, focalLength);
-      if (Math.abs(getDotProduct(firstAxis, secondAxis)) > MAX_PERPENDICULAR_COSINE) return [];
-      const [x, y, z] = getCrossProduct(firstAxis, secondAxis);
+      const firstAxis = getAxisDirection(first, focalLength);
+      const secondAxis = getAxisDirection(second, focalLength);
+      if (Math.abs(getDotProduct3D(firstAxis, secondAxis)) > MAX_PERPENDICULAR_COSINE) return [];
+      const [x, y, z] = getCrossProduct3D(firstAxis, secondAxis);
       return { points: [first, second, [x, y, z / focalLength]], focalLength };
     });
 }
 
-function getBestAgreement(segment: LineSegment, { points }: AxisFrame): number {
+function getBestAgreement(segment: ImageSegment, { points }: AxisFrame): number {
   return Math.max(...points.map((point) => getAgreement(segment, point)));
 }
 
 function* findBestFrame(
-  segments: readonly LineSegment[],
+  segments: readonly ImageSegment[],
   assumedFocalLength: number,
 ): Generator<void, AxisFrame | null> {
   const candidates = yield* findVanishingCandidates(segments);
@@ -92,13 +92,13 @@ function* findBestFrame(
 }
 
 /** Fits each point to its own segments, which also corrects for a photo that is cropped off center. */
-function refineDirections(segments: readonly LineSegment[], frame: AxisFrame): Vector3[] {
+function refineDirections(segments: readonly ImageSegment[], frame: AxisFrame): Vector3[] {
   return frame.points.map((point) => {
     const ownSegments = segments.filter(
       (segment) => getAgreement(segment, point) === getBestAgreement(segment, frame),
     );
     const refined = isSignificant(ownSegments, point) ? refinePoint(ownSegments, point) : point;
-    return getDirection(refined, frame.focalLength);
+    return getAxisDirection(refined, frame.focalLength);
   });
 }
 
@@ -118,7 +118,7 @@ export function* detectPerspective(
   const lens = createLens(image, focalLengthMm ?? TYPICAL_FOCAL_LENGTH_MM);
   const frame = yield* findBestFrame(segments, lens.focalLengthPx / longSidePx);
   if (!frame) return null;
-  const getVerticality = (axis: Vector3): number => Math.abs(getDotProduct(axis, gravity));
+  const getVerticality = (axis: Vector3): number => Math.abs(getDotProduct3D(axis, gravity));
   const [vertical, first, second] = refineDirections(segments, frame).sort(
     (left, right) => getVerticality(right) - getVerticality(left),
   );

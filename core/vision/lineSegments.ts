@@ -9,7 +9,7 @@ const SEED_MAGNITUDES = [20, 6];
 const MAX_SEGMENT_COUNT = 500;
 
 /** Positions and lengths are fractions of the image's long side, from the image's center. */
-export interface LineSegment {
+export interface ImageSegment {
   readonly centerX: number;
   readonly centerY: number;
   readonly unitX: number;
@@ -46,7 +46,7 @@ function growRegion(gradients: Gradients, remaining: Float32Array, seedIndex: nu
 function fitSegment(
   { width, height, magnitudes }: Gradients,
   region: number[],
-): LineSegment | null {
+): ImageSegment | null {
   if (region.length < MIN_LENGTH_PX) return null;
   let [weightSum, sumX, sumY, sumXX, sumXY, sumYY] = [0, 0, 0, 0, 0, 0];
   for (const index of region) {
@@ -82,10 +82,10 @@ function fitSegment(
 }
 
 /** Returns the longest straight edges, longest first. Yields after each row. */
-export function* findLineSegments(gradients: Gradients): Generator<void, LineSegment[]> {
+export function* findLineSegments(gradients: Gradients): Generator<void, ImageSegment[]> {
   const { width, height } = gradients;
   const remaining = gradients.magnitudes.slice();
-  const segments: LineSegment[] = [];
+  const segments: ImageSegment[] = [];
 
   function scanRow(row: number, minMagnitude: number): void {
     for (let index = row * width, end = index + width; index < end; index++) {

@@ -1,15 +1,15 @@
 import {
-  getCrossProduct,
-  getDotProduct,
+  getCrossProduct3D,
+  getDotProduct3D,
   normalizeVector,
   offsetVector,
   type Vector3,
 } from '@/core/camera/vectors';
 import { createRandom } from '@/utils/createRandom';
 
-import type { LineSegment } from './lineSegments';
+import type { ImageSegment } from './lineSegments';
 
-/** Homogeneous (x, y, w) in the coordinates of `LineSegment`, so that it can be at infinity. */
+/** Homogeneous (x, y, w) in the coordinates of `ImageSegment`, so that it can be at infinity. */
 export type VanishingPoint = Vector3;
 
 const TOLERANCE_RADIANS = (2 * Math.PI) / 180;
@@ -18,7 +18,7 @@ const TRIAL_COUNT = 150;
 const REFINEMENT_COUNT = 6;
 
 /** 1 when `segment` points exactly at `point`, falling to 0 at the tolerance. */
-export function getAgreement(segment: LineSegment, point: VanishingPoint): number {
+export function getAgreement(segment: ImageSegment, point: VanishingPoint): number {
   const x = point[0] - segment.centerX * point[2];
   const y = point[1] - segment.centerY * point[2];
   const cross = segment.unitX * y - segment.unitY * x;
@@ -26,7 +26,7 @@ export function getAgreement(segment: LineSegment, point: VanishingPoint): numbe
   return error < 1 ? 1 - error : 0;
 }
 
-function getSupport(segments: readonly LineSegment[], point: VanishingPoint): number {
+function getSupport(segments: readonly ImageSegment[], point: VanishingPoint): number {
   let support = 0;
   for (let index = 0; index < segments.length; index++) {
     support += segments[index].length * getAgreement(segments[index], point);
@@ -34,12 +34,12 @@ function getSupport(segments: readonly LineSegment[], point: VanishingPoint): nu
   return support;
 }
 
-function getLine({ centerX, centerY, unitX, unitY }: LineSegment): Vector3 {
+function getLine({ centerX, centerY, unitX, unitY }: ImageSegment): Vector3 {
   return [-unitY, unitX, unitY * centerX - unitX * centerY];
 }
 
 /** Whether more segments agree with `point` than would with some point by chance. */
-export function isSignificant(segments: readonly LineSegment[], point: VanishingPoint): boolean {
+export function isSignificant(segments: readonly ImageSegment[], point: VanishingPoint): boolean {
   const inlierCount = segments.filter((segment) => getAgreement(segment, point) > 0).length;
   const chanceCount = (segments.length * 2 * TOLERANCE_RADIANS) / Math.PI;
   return inlierCount >= chanceCount + 4 * Math.sqrt(chanceCount) + 3;
@@ -47,7 +47,7 @@ export function isSignificant(segments: readonly LineSegment[], point: Vanishing
 
 /** Minimizes the angles between the segments and `initial`, by reweighted least squares. */
 export function refinePoint(
-  segments: readonly LineSegment[],
+  segments: readonly ImageSegment[],
   initial: VanishingPoint,
 ): VanishingPoint {
   let point = initial;
@@ -69,9 +69,9 @@ export function refinePoint(
     }
     // Multiplying by the adjugate is one inverse iteration towards the smallest eigenvector.
     const next = normalizeVector([
-      getDotProduct(getCrossProduct(rows[1], rows[2]), point),
-      getDotProduct(getCrossProduct(rows[2], rows[0]), point),
-      getDotProduct(getCrossProduct(rows[0], rows[1]), point),
+      getDotProduct3D(getCrossProduct3D(rows[1], rows[2]), point),
+      getDotProduct3D(getCrossProduct3D(rows[2], rows[0]), point),
+      getDotProduct3D(getCrossProduct3D(rows[0], rows[1]), point),
     ]);
     if (!next.every(Number.isFinite)) break;
     point = next;
@@ -81,14 +81,14 @@ export function refinePoint(
 
 /** RANSAC over the intersections of two segments. `segments` must be sorted longest first. */
 function* findStrongestPoint(
-  segments: readonly LineSegment[],
+  segments: readonly ImageSegment[],
   getRandom: () => number,
 ): Generator<void, VanishingPoint | null> {
   // Squaring favors the long segments, whose direction is the most exact.
   const pickLine = (): Vector3 => getLine(segments[Math.floor(getRandom() ** 2 * segments.length)]);
   let best: { point: VanishingPoint; support: number } | null = null;
   for (let trial = 0; trial < TRIAL_COUNT; trial++) {
-    const point = getCrossProduct(pickLine(), pickLine());
+    const point = getCrossProduct3D(pickLine(), pickLine());
     const support = getSupport(segments, point);
     if (support > (best?.support ?? 0)) best = { point, support };
     yield;
@@ -98,7 +98,7 @@ function* findStrongestPoint(
 
 /** Returns the points at which significant groups of segments converge. */
 export function* findVanishingCandidates(
-  segments: readonly LineSegment[],
+  segments: readonly ImageSegment[],
 ): Generator<void, VanishingPoint[]> {
   const getRandom = createRandom(1);
   const candidates: VanishingPoint[] = [];

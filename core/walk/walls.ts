@@ -3,7 +3,7 @@ import simplify from 'simplify-js';
 import { POINT_STRIDE, PX_PER_MM } from '@/constants/sheet';
 import { getElementPrimitives } from '@/core/elements/elements';
 import { transformPoint } from '@/core/geometry/matrix';
-import { getDistance } from '@/core/geometry/points';
+import { getDistance, readPoints } from '@/core/geometry/points';
 import { getSolidFaces } from '@/core/rooms/openings';
 import { getWallLayouts } from '@/core/rooms/wallLayout';
 import type { Sheet } from '@/types/document';
@@ -19,13 +19,6 @@ const MIN_LENGTH_PX = 3 * PX_PER_MM;
 
 /** The foot of a wall, in meters on the ground. */
 export type WallFoot = readonly [start: Point, end: Point];
-
-function readPoints(values: ArrayLike<number>, stride: number): Point[] {
-  return Array.from({ length: values.length / stride }, (_, index) => ({
-    x: values[index * stride],
-    y: values[index * stride + 1],
-  }));
-}
 
 /** Dimensions, annotations, stencils and fills are not walls. */
 function getWallLines(element: SheetElement, sheet: Sheet): Point[][] {

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { createLens, TYPICAL_FOCAL_LENGTH_MM } from '@/core/camera/projection';
-import { getDotProduct, normalizeVector } from '@/core/camera/vectors';
+import { getDotProduct3D, normalizeVector } from '@/core/camera/vectors';
 
 import { readSavedVanishingPoints } from '../support/camera';
 import { openImageCanvas } from '../support/canvas';
@@ -30,7 +30,7 @@ export const checkVanishingPoints: SampleCheck<Expected> = async ({ path, expect
   const getRay = (x, y) => normalizeVector([x - width / 2, y - height / 2, lens.focalLengthPx]);
   const actualRays = actualPoints.map(({ x, y }) => getRay(x / importScale, y / importScale));
   const errors = expected.vanishing_points.map(({ point_px: [x, y] }) => {
-    const cosines = actualRays.map((ray) => Math.abs(getDotProduct(ray, getRay(x, y))));
+    const cosines = actualRays.map((ray) => Math.abs(getDotProduct3D(ray, getRay(x, y))));
     return (Math.acos(Math.min(1, Math.max(...cosines))) * 180) / Math.PI;
   });
   console.log(

@@ -3,7 +3,7 @@ import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { getWorldAxes } from '@/core/camera/guidePoints';
 import { getCameraAxes } from '@/core/camera/motionSample';
 import { createLens } from '@/core/camera/projection';
-import { getDotProduct, normalizeVector } from '@/core/camera/vectors';
+import { getDotProduct3D, normalizeVector } from '@/core/camera/vectors';
 import { createStreetScene, projectStreetScene, SKY_COLOR } from '@/dev/fakes/streetScene';
 import { createPhotoFixture, fillPath } from '@/testing/photoFixtures';
 import { createRandom } from '@/utils/createRandom';
@@ -53,7 +53,7 @@ function createStreetPhoto(seed, axes, lens) {
 
 function getErrorDegrees(lens, { x, y }, expectedAxis) {
   const ray = normalizeVector([x - lens.width / 2, y - lens.height / 2, lens.focalLengthPx]);
-  return Math.acos(Math.min(1, Math.abs(getDotProduct(ray, expectedAxis)))) / RADIANS_PER_DEGREE;
+  return Math.acos(Math.min(1, Math.abs(getDotProduct3D(ray, expectedAxis)))) / RADIANS_PER_DEGREE;
 }
 
 it.each(Array.from({ length: 20 }, (_, index) => index + 1))(

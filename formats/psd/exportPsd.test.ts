@@ -12,7 +12,7 @@ import {
 } from '@/testing/createExportFixture';
 import { createImageUnderlay } from '@/testing/createLibraryFixture';
 import { createTestSheet } from '@/testing/createToolDriver';
-import { flattenPsdLayers, listPsdLayers, readPsdComposite } from '@/testing/imageMagick';
+import { flattenPsdLayers, readPsdLayers, readPsdComposite } from '@/testing/imageMagick';
 
 import { exportPsd } from './exportPsd';
 import * as psdMemory from './psdMemory';
@@ -44,7 +44,7 @@ const exportSheet = (source, options = {}) =>
 afterEach(() => jest.restoreAllMocks());
 
 it('holds the underlay and each visible layer, with its blend', async () => {
-  expect(listPsdLayers(await exportSheet(sheet))).toEqual([
+  expect(readPsdLayers(await exportSheet(sheet))).toEqual([
     { name: 'plan.png', compose: 'Over' },
     { name: expect.stringMatching(/^W/), compose: 'Over' },
     { name: 'Shade', compose: 'Multiply' },
@@ -125,7 +125,7 @@ describe('a layer of marker and other ink', () => {
 it('multiplies a layer of marker ink alone', async () => {
   const layers = [createLayerWith([createLine({ blend: 'multiply' }, [50, 50, 350, 50])])];
   const psd = await exportSheet({ ...sheet, underlay: null, layers });
-  expect(listPsdLayers(psd)).toEqual([{ name: 'Layer', compose: 'Multiply' }]);
+  expect(readPsdLayers(psd)).toEqual([{ name: 'Layer', compose: 'Multiply' }]);
 });
 
 it('joins the strips of a large layer', async () => {
@@ -156,7 +156,7 @@ it('refuses layers that exceed the working memory, and names a resolution that f
     .mockImplementation((...counts) => 1000 * estimate(...counts));
   const { maxDpi } = await exportSheet(sheet).catch((error) => error);
   expect(maxDpi).toBeLessThan(254);
-  expect(listPsdLayers(await exportSheet(sheet, { dpi: maxDpi }))).toHaveLength(3);
+  expect(readPsdLayers(await exportSheet(sheet, { dpi: maxDpi }))).toHaveLength(3);
 });
 
 it('stops when it is cancelled', async () => {

@@ -1,7 +1,7 @@
 import { createSheet } from '@/core/document/createSheet';
 import { getSeriesName } from '@/core/document/defaultNames';
 import { createSheetUpdate } from '@/core/document/operations';
-import { planElevation, type Wall } from '@/core/rectification/planElevation';
+import { planElevation, type PhotoWall } from '@/core/rectification/planElevation';
 import { formatRatio } from '@/core/units/formatScale';
 import { rectifyPhoto } from '@/formats/photos/rectifyPhoto';
 import { useApp } from '@/hooks/app/useApp';
@@ -23,7 +23,7 @@ interface Rectification extends Omit<CancellableTask, 'runTask'> {
    */
   readonly createsSheet: boolean;
   /** Rejects with a UserFacingError for a wall that cannot be rectified. */
-  rectifyWall(wall: Wall): Promise<void>;
+  rectifyWall(wall: PhotoWall): Promise<void>;
 }
 
 export function useRectification(photo: Underlay): Rectification {
@@ -38,7 +38,7 @@ export function useRectification(photo: Underlay): Rectification {
     sheet.layers.some((layer) => layer.elements.length > 0),
   );
 
-  async function createElevation(wall: Wall, context: TaskContext): Promise<void> {
+  async function createElevation(wall: PhotoWall, context: TaskContext): Promise<void> {
     const plan = planElevation(wall, photo);
     const underlay = await rectifyPhoto(photo, plan, { files: services.files, library }, context);
     const { scaleRatio } = plan;

@@ -2,7 +2,7 @@ import { MathUtils, OrthographicCamera, PerspectiveCamera, Vector3, type Camera 
 
 import {
   DISTANCE_IN_SPANS,
-  getCameraAxes,
+  getOrbitAxes,
   getPerspectiveLens,
   getPixelLength,
 } from '@/core/models/orbitPose';
@@ -13,7 +13,7 @@ import type { OrbitPose } from '@/types/models';
 const NEAR_FRACTION = 0.02;
 
 export function createCamera(pose: OrbitPose, size: Size): Camera {
-  const { down, forward } = getCameraAxes(pose);
+  const { down, forward } = getOrbitAxes(pose);
   const target = new Vector3(...pose.target);
   // No point of the model is this far from the target.
   const radius = target.length() + 1;

@@ -1,30 +1,10 @@
 'worklet';
 
-import {
-  PaintStyle,
-  Skia,
-  StrokeJoin,
-  type SkCanvas,
-  type SkPaint,
-  type SkPath,
-} from '@shopify/react-native-skia';
+import { PaintStyle, StrokeJoin, type SkCanvas, type SkPaint } from '@shopify/react-native-skia';
 
 import { createInkPaint } from '@/rendering/drawPath';
-import { addPolylines } from '@/rendering/skiaGeometry';
+import { createPath } from '@/rendering/skiaGeometry';
 import type { Coordinates } from '@/types/primitives';
-
-/** Leaves out the empty `polylines`, which are behind the camera. The caller disposes of the path. */
-export function createPath(polylines: readonly Coordinates[], isClosed: boolean): SkPath {
-  const builder = Skia.PathBuilder.Make();
-  addPolylines(
-    builder,
-    polylines.filter((values) => values.length > 0),
-    isClosed,
-  );
-  const path = builder.detach();
-  builder.dispose();
-  return path;
-}
 
 /** The caller disposes of the paint. */
 export function createLinePaint(color: string, opacity: number, width: number): SkPaint {

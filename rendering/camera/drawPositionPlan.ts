@@ -9,11 +9,11 @@ import { transformBounds, uniteBounds } from '@/core/geometry/bounds';
 import { transformPoint } from '@/core/geometry/matrix';
 import { flattenPoints, offsetPoint } from '@/core/geometry/points';
 import { createInkPaint } from '@/rendering/drawPath';
-import { concatMatrix } from '@/rendering/skiaGeometry';
+import { concatMatrix, createPath } from '@/rendering/skiaGeometry';
 import type { Matrix, Point } from '@/types/geometry';
 
 import type { WalkScene } from './createWalkScene';
-import { createLinePaint, createPath } from './drawPolylines';
+import { createLinePaint } from './drawPolylines';
 
 export const POSITION_PLAN_SIZE = 112;
 const PADDING = 10;

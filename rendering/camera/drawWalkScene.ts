@@ -16,9 +16,10 @@ import { transformPoint } from '@/core/geometry/matrix';
 import { getAngle, getDistance, interpolatePoint } from '@/core/geometry/points';
 import type { WallFoot } from '@/core/walk/walls';
 import { createInkPaint } from '@/rendering/drawPath';
+import { createPath } from '@/rendering/skiaGeometry';
 
 import type { WalkScene } from './createWalkScene';
-import { createLinePaint, createPath } from './drawPolylines';
+import { createLinePaint } from './drawPolylines';
 
 const GROUND_OPACITY = 0.8;
 const WALL_OPACITY = 0.7;

@@ -2,7 +2,6 @@
 
 import {
   PaintStyle,
-  Skia,
   StrokeCap,
   type SkCanvas,
   type SkFont,
@@ -12,7 +11,7 @@ import {
 import { COLORS } from '@/constants/theme';
 import { createInkPaint } from '@/rendering/drawPath';
 import { REFERENCE_FONT_SIZE } from '@/rendering/InkResources';
-import { addPolylines } from '@/rendering/skiaGeometry';
+import { createPath } from '@/rendering/skiaGeometry';
 import type { Point } from '@/types/geometry';
 import type { Coordinates } from '@/types/primitives';
 
@@ -39,14 +38,11 @@ export function drawGuideLines(
   opacity: number,
   lineWidth: number,
 ): void {
-  const builder = Skia.PathBuilder.Make();
-  addPolylines(builder, polylines, false);
-  const path = builder.detach();
+  const path = createPath(polylines, false);
   const paint = createGuidePaint(color, opacity, lineWidth);
   canvas.drawPath(path, paint);
   paint.dispose();
   path.dispose();
-  builder.dispose();
 }
 
 export function drawDisc(

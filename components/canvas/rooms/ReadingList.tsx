@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Touchable } from '@/components/ui/Touchable';
 import { COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { getVectorLength } from '@/core/geometry/vectors';
-import { formatDirection } from '@/core/rooms/directions';
+import { formatWallDirection } from '@/core/rooms/directions';
 import { canAddClosingWall } from '@/core/rooms/roomEdits';
 import { formatGap } from '@/core/rooms/roomStatus';
 import { formatSheetLength } from '@/core/units/formatLength';
@@ -20,7 +20,7 @@ import { PaperNotice } from './PaperNotice';
 function ReadingRow({ editor, index }: { editor: RoomEditor; index: number }): ReactElement {
   const { vector } = editor.room.walls[index];
   const length = formatSheetLength(getVectorLength(vector), editor.scaleRatio, editor.units);
-  const direction = formatDirection(vector);
+  const direction = formatWallDirection(vector);
   return (
     <View style={styles.row}>
       <Touchable

@@ -11,7 +11,7 @@ import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/theme';
 import { findSymbols, SYMBOL_CATEGORIES } from '@/core/stencils/catalog';
 import { formatStencilSize } from '@/core/stencils/formatStencilSize';
-import { matchesQuery } from '@/core/stencils/matchesQuery';
+import { matchesWordStems } from '@/core/stencils/matchesWordStems';
 import { getSymbolStencil } from '@/core/stencils/symbolStencil';
 import { useAccountRecords } from '@/hooks/app/useAccountRecords';
 import { useCanvasControls } from '@/hooks/canvas/CanvasControls';
@@ -49,7 +49,7 @@ export function StencilPanel({ initialCategoryLabel, onChoose }: StencilPanelPro
   const category = SYMBOL_CATEGORIES.find(({ label }) => label === categoryLabel);
   const symbols = query ? findSymbols(query) : (category?.symbols ?? []);
   const records = allRecords.filter(({ name }) =>
-    query ? matchesQuery(name, query) : categoryLabel === CUSTOM_CATEGORY_LABEL,
+    query ? matchesWordStems(name, query) : categoryLabel === CUSTOM_CATEGORY_LABEL,
   );
   const isOverview = !query && categoryLabel === null;
 

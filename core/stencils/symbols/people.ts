@@ -2,7 +2,7 @@ import {
   drawCircle,
   drawEllipse,
   drawRect,
-  fitDrawing,
+  stretchDrawing,
   joinDrawings,
   mirrorPath,
   radiatePath,
@@ -17,7 +17,7 @@ function defineFigure(
   clothes: string,
 ): SymbolDefinition {
   const drawing = { tint: [silhouette], detail: [silhouette], fine: [clothes] };
-  return { ...figure, view: 'elevation', draw: () => fitDrawing(drawing, ...figure.size) };
+  return { ...figure, view: 'elevation', draw: () => stretchDrawing(drawing, ...figure.size) };
 }
 
 /** Seen from above, facing up. */
@@ -97,7 +97,7 @@ export const PEOPLE: readonly SymbolDefinition[] = [
           'M225 370L215 580L340 745Q385 790 410 755L300 560L325 380M228 245L328 255',
         ],
       };
-      return fitDrawing(figure, 1080, 1330);
+      return stretchDrawing(figure, 1080, 1330);
     },
   },
   {

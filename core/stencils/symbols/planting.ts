@@ -12,7 +12,7 @@ import {
 import {
   drawCircle,
   drawLine,
-  fitDrawing,
+  stretchDrawing,
   mirrorPath,
   movePath,
   radiatePath,
@@ -26,7 +26,7 @@ function definePlant(
   plant: Omit<SymbolDefinition, 'draw'>,
   draw: (random: Random) => Drawing,
 ): SymbolDefinition {
-  return { ...plant, draw: () => fitDrawing(draw(createRandom(plant.size[0])), ...plant.size) };
+  return { ...plant, draw: () => stretchDrawing(draw(createRandom(plant.size[0])), ...plant.size) };
 }
 
 function drawLimbs(random: Random, count: number, depth: number, length: number): string[] {

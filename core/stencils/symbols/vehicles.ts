@@ -1,7 +1,7 @@
 import {
   drawCircle,
   drawRect,
-  fitDrawing,
+  stretchDrawing,
   joinDrawings,
   mirrorDrawing,
   mirrorPath,
@@ -131,7 +131,7 @@ export const VEHICLES: readonly SymbolDefinition[] = [
     size: [2180, 4800],
     keywords: 'car estate wagon 4x4',
     draw: () =>
-      fitDrawing(
+      stretchDrawing(
         joinDrawings(drawCarPlan(4800, 4230, 4620), {
           fine: [mirrorPath(drawRect(510, 2150, 45, 1900, 22)), drawRect(-380, 2120, 760, 620, 60)],
         }),

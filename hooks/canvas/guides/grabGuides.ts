@@ -3,7 +3,7 @@
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { getDistance, interpolatePoint } from '@/core/geometry/points';
-import { formatDirection, isSnapEntered } from '@/core/guides/angles';
+import { formatDirection, isSnapEntered } from '@/core/geometry/angles';
 import { findGrabTarget, type GrabTarget } from '@/core/guides/findGrabTarget';
 import type { Instrument } from '@/core/guides/Instrument';
 import { dragInstrument, turnInstrument } from '@/core/guides/instrumentPose';

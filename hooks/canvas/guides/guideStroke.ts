@@ -3,7 +3,7 @@
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { getDistance } from '@/core/geometry/points';
-import { isSnapEntered } from '@/core/guides/angles';
+import { isSnapEntered } from '@/core/geometry/angles';
 import {
   formatConstrainedStroke,
   getConstrainedPoint,

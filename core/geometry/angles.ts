@@ -2,7 +2,7 @@
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 
-const SNAP_STEP_DEGREES = 15;
+export const SNAP_STEP_DEGREES = 15;
 const SNAP_TOLERANCE_DEGREES = 3;
 
 /** Returns the equivalent angle in -π..π. */
@@ -10,12 +10,16 @@ export function normalizeAngle(angleRadians: number): number {
   return Math.atan2(Math.sin(angleRadians), Math.cos(angleRadians));
 }
 
-/** Returns the nearest multiple of 15° when it is within 3°, and otherwise the nearest degree. */
-export function snapAngle(angleRadians: number): number {
+/** In degrees: the nearest multiple of 15° within `toleranceDegrees`, or else the nearest degree. */
+export function getSnappedDegrees(angleRadians: number, toleranceDegrees: number): number {
   const degrees = angleRadians / RADIANS_PER_DEGREE;
   const stepDegrees = Math.round(degrees / SNAP_STEP_DEGREES) * SNAP_STEP_DEGREES;
-  const isNearStep = Math.abs(degrees - stepDegrees) <= SNAP_TOLERANCE_DEGREES;
-  return (isNearStep ? stepDegrees : Math.round(degrees)) * RADIANS_PER_DEGREE;
+  return Math.abs(degrees - stepDegrees) <= toleranceDegrees ? stepDegrees : Math.round(degrees);
+}
+
+/** Returns the nearest multiple of 15° when it is within 3°, and otherwise the nearest degree. */
+export function snapAngle(angleRadians: number): number {
+  return getSnappedDegrees(angleRadians, SNAP_TOLERANCE_DEGREES) * RADIANS_PER_DEGREE;
 }
 
 /** Whether a turn from `fromRadians` has just arrived at a multiple of 15°. */
