@@ -1,18 +1,19 @@
 import { Canvas, Picture } from '@shopify/react-native-skia';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 
 import { COLORS } from '@/constants/theme';
+import { useApp } from '@/hooks/app/useApp';
 import { useCanvasSurface, type CanvasSurfaceLayout } from '@/hooks/canvas/useCanvasSurface';
 
 /** The sheet itself: one Skia view that shows one picture, with every drawing gesture. */
 export function CanvasSurface(layout: CanvasSurfaceLayout): ReactElement {
-  const { frame, gesture, onLayout } = useCanvasSurface(layout);
+  const { frame, createGesture, onLayout } = useCanvasSurface(layout);
+  const { PointerArea } = useApp().services.pointers;
   // New children would make Skia build its scene graph again.
   const picture = useMemo(() => <Picture picture={frame} />, [frame]);
   return (
-    <GestureDetector gesture={gesture}>
+    <PointerArea createGesture={createGesture}>
       <View
         accessible
         role="img"
@@ -23,7 +24,7 @@ export function CanvasSurface(layout: CanvasSurfaceLayout): ReactElement {
       >
         <Canvas style={styles.canvas}>{picture}</Canvas>
       </View>
-    </GestureDetector>
+    </PointerArea>
   );
 }
 

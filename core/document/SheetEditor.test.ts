@@ -2,6 +2,7 @@ import { createStroke } from '@/core/elements/stroke';
 import { createTestSheet, TEST_PEN_STYLE } from '@/testing/createToolDriver';
 
 import { createElementEdit } from './operations';
+import { getContentBounds } from './sheetBounds';
 import { SheetEditor } from './SheetEditor';
 
 const EVERYWHERE = { minX: -1e6, minY: -1e6, maxX: 1e6, maxY: 1e6 };
@@ -80,4 +81,16 @@ it('cancels a step that is not accepted', () => {
   const stroke = createStroke(TEST_PEN_STYLE, [0, 0, 0.5, 0], 0);
   editor.apply([createElementEdit(sheet.layers[0].id, [], [stroke])]);
   expect([editor.sheet, editor.canUndo]).toEqual([sheet, false]);
+});
+
+it('reports the content bounds that are left after an undo', () => {
+  const { editor, createAddition } = createEditor();
+  editor.getContentBounds();
+  [0, 10, 500].forEach((order) => editor.apply([createAddition(order)]));
+  editor.undo();
+  expect(editor.getContentBounds()).toEqual(getContentBounds(editor.sheet));
+});
+
+it('reports no content bounds for an empty sheet', () => {
+  expect(createEditor().editor.getContentBounds()).toBeNull();
 });

@@ -4,6 +4,7 @@ import type { SheetElement } from '@/types/elements';
 import type { Bounds } from '@/types/geometry';
 
 import { applyOperation, invertOperations, type Operation } from './operations';
+import { getContentBounds } from './sheetBounds';
 import { SheetIndex } from './SheetIndex';
 
 type Listener = (operations: readonly Operation[]) => void;
@@ -46,6 +47,11 @@ export class SheetEditor {
   /** Returns the layer's elements whose bounds meet `bounds`, in paint order. */
   findElements(layerId: string, bounds: Bounds): SheetElement[] {
     return this.index.findElements(layerId, bounds);
+  }
+
+  /** As the function of that name, but from the index, without reading an element again. */
+  getContentBounds(): Bounds | null {
+    return getContentBounds(this.currentSheet, ({ id }) => this.index.getLayerBounds(id));
   }
 
   /** Applies `operations` as one undo step, together with the draft if there is one. */

@@ -36,6 +36,12 @@ export class SheetIndex {
     return entries.map((entry) => entry.element).sort(compareElements);
   }
 
+  /** Null for an empty layer. */
+  getLayerBounds(layerId: string): Bounds | null {
+    const { minX, minY, maxX, maxY } = this.getTree(layerId).toJSON() as Bounds;
+    return minX <= maxX ? { minX, minY, maxX, maxY } : null;
+  }
+
   /** `sheet` is the result of `operation`. */
   update(sheet: Sheet, operation: Operation): void {
     this.sheet = sheet;

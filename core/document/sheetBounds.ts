@@ -2,7 +2,7 @@ import { PX_PER_MM } from '@/constants/sheet';
 import { getElementBounds } from '@/core/elements/elements';
 import { transformBounds, uniteBounds } from '@/core/geometry/bounds';
 import { getPlacementMatrix } from '@/core/geometry/matrix';
-import type { Paper, Sheet, Underlay } from '@/types/document';
+import type { Layer, Paper, Sheet, Underlay } from '@/types/document';
 import type { Bounds } from '@/types/geometry';
 
 export function getPaperBounds(paper: Paper): Bounds {
@@ -14,13 +14,20 @@ export function getUnderlayBounds({ widthPx, heightPx, placement }: Underlay): B
   return transformBounds(sourceBounds, getPlacementMatrix(placement));
 }
 
+function measureLayer(layer: Layer, sheet: Sheet): Bounds | null {
+  let bounds: Bounds | null = null;
+  for (const element of layer.elements.flat()) {
+    bounds = uniteBounds(bounds, getElementBounds(element, sheet));
+  }
+  return bounds;
+}
+
 /** The bounds of the visible layers and the visible underlay, or null when nothing is visible. */
-export function getContentBounds(sheet: Sheet): Bounds | null {
+export function getContentBounds(sheet: Sheet, getLayerBounds = measureLayer): Bounds | null {
   let bounds = sheet.underlay?.visible ? getUnderlayBounds(sheet.underlay) : null;
   for (const layer of sheet.layers.filter((candidate) => candidate.visible)) {
-    for (const element of layer.elements.flat()) {
-      bounds = uniteBounds(bounds, getElementBounds(element, sheet));
-    }
+    const layerBounds = getLayerBounds(layer, sheet);
+    if (layerBounds) bounds = uniteBounds(bounds, layerBounds);
   }
   return bounds;
 }

@@ -40,7 +40,7 @@ export function getChangedBounds(sheet: Sheet, operation: Operation): Bounds | n
       const { before, after } = operation;
       const states = isScaleChange(operation) ? [sheet, { ...sheet, ...after }] : [];
       return uniteAllBounds([
-        ...states.map(getContentBounds),
+        ...states.map((sheet) => getContentBounds(sheet)),
         ...[before, after].map(({ underlay }) =>
           underlay?.visible ? getUnderlayBounds(underlay) : null,
         ),

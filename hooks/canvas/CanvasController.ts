@@ -4,7 +4,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import { SPACING } from '@/constants/theme';
 import { getNextOrder } from '@/core/document/elementList';
 import { createElementEdit, getLayer } from '@/core/document/operations';
-import { getContentBounds, getPaperBounds } from '@/core/document/sheetBounds';
+import { getPaperBounds } from '@/core/document/sheetBounds';
 import { SheetEditor } from '@/core/document/SheetEditor';
 import { createStroke } from '@/core/elements/stroke';
 import { expandBounds, uniteBounds } from '@/core/geometry/bounds';
@@ -100,7 +100,7 @@ export class CanvasController implements CanvasSession {
 
   resetView = (): void => {
     const { sheet } = this.editor;
-    const content = getContentBounds(sheet);
+    const content = this.editor.getContentBounds();
     const bounds = sheet.paper ? uniteBounds(content, getPaperBounds(sheet.paper)) : content;
     const { presenter } = this;
     presenter.setViewport(

@@ -36,7 +36,7 @@ function getChangedTouches(event: GestureTouchEvent, pointerKind: PointerKind): 
 export function createCanvasGesture(
   state: FrameState,
   onEvent: CanvasEventHandler,
-  pointerKind: PointerKind = 'any',
+  pointerKind: PointerKind,
 ): PanGesture {
   return Gesture.Pan()
     .minDistance(0)

@@ -72,3 +72,18 @@ it('publishes a touch to the JavaScript thread, so that sync waits for it', asyn
   await driver.drag([100, 100]);
   expect(modes).toEqual(['finger', 'idle']);
 });
+
+it('changes only the scene, once, when a stroke is committed', async () => {
+  const driver = createCanvasDriver();
+  await driver.pointerDown(100, 100);
+  await driver.pointerMove(200, 120);
+  await jest.advanceTimersByTimeAsync(200);
+  const { scene, guides, liveStrokes } = driver.session.frameState;
+  const changes = [];
+  scene.addListener(1, () => changes.push('scene'));
+  guides.settings.addListener(1, () => changes.push('guides'));
+  liveStrokes.addListener(1, ({ length }) => length > 0 && changes.push('liveStroke'));
+  await driver.pointerUp(200, 120);
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(changes).toEqual(['scene']);
+});

@@ -1,15 +1,16 @@
 import type { SkPicture } from '@shopify/react-native-skia';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import type { PanGesture } from 'react-native-gesture-handler';
 import { useAnimatedReaction, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useApp, useSettings } from '@/hooks/app/useApp';
 import { useFrameDisposal } from '@/hooks/app/useFrameDisposal';
+import { useLayoutSize } from '@/hooks/app/useLayoutSize';
 import { drawFrame } from '@/rendering/frame/drawFrame';
 import { drawGuides } from '@/rendering/guides/drawGuides';
 import { recordPicture } from '@/rendering/skiaGeometry';
+import type { PointerAreaProps, PointerKind } from '@/services/pointers/Pointers';
 
 import { useCanvasSession, type EdgeInsets } from './CanvasSession';
 import { createCanvasGesture } from './createCanvasGesture';
@@ -23,7 +24,7 @@ export interface CanvasSurfaceLayout {
 
 interface CanvasSurfaceLogic {
   readonly frame: DerivedValue<SkPicture>;
-  readonly gesture: PanGesture;
+  readonly createGesture: PointerAreaProps['createGesture'];
   readonly onLayout: (event: LayoutChangeEvent) => void;
 }
 
@@ -33,7 +34,7 @@ export function useCanvasSurface(layout: CanvasSurfaceLayout): CanvasSurfaceLogi
   const { fonts } = useApp().inkResources;
   const monoFont = fonts.mono;
   const isGridVisible = useSettings((settings) => settings.isGridVisible);
-  const [size, setSize] = useState({ width: 0, height: 0 });
+  const { size, onLayout } = useLayoutSize();
   const { top, right, bottom, left } = layout.insets;
   const scaleBarX = layout.scaleBarPosition.left;
   const scaleBarY = size.height - layout.scaleBarPosition.bottom;
@@ -75,21 +76,10 @@ export function useCanvasSurface(layout: CanvasSurfaceLayout): CanvasSurfaceLogi
 
   useFrameDisposal(frame);
 
-  const gesture = useMemo(
-    () => createCanvasGesture(frameState, handleEvent),
+  const createGesture = useCallback(
+    (pointerKind: PointerKind) => createCanvasGesture(frameState, handleEvent, pointerKind),
     [frameState, handleEvent],
   );
 
-  return {
-    frame,
-    gesture,
-    onLayout({
-      nativeEvent: {
-        layout: { width, height },
-      },
-    }) {
-      // A screen that another covers can report an empty layout.
-      if (width > 0 && height > 0) setSize({ width, height });
-    },
-  };
+  return { frame, createGesture, onLayout };
 }

@@ -99,6 +99,23 @@ it('holds back the scene until an edit is wholly rendered', () => {
   expect(builder.update(0)).toEqual({ scene: null, isComplete: false });
 });
 
+it('draws a translucent stroke once when its rendering was interrupted', async () => {
+  const layer = createInkedLayer({}, false);
+  const { editor, builder } = openSheet([layer]);
+  const stroke = createStroke(
+    { ...TEST_PEN_STYLE, widthMm: 8, opacity: 0.5 },
+    [50, 50, 0.5, 0, 450, 450, 0.5, 9],
+    12,
+  );
+  editor.apply([createElementEdit(layer.id, [], [stroke])]);
+  // The deadline passes after one step, which draws the stroke without publishing the tile.
+  jest.spyOn(performance, 'now').mockReturnValueOnce(0).mockReturnValueOnce(2);
+  builder.update(1);
+  editor.apply([createElementEdit(layer.id, [], [createRandomStroke(13)])]);
+  const { scene } = builder.update(Infinity);
+  expect(await getDifferenceFromExport(scene, editor.sheet)).toBeLessThan(0.001);
+});
+
 it('shows the previous level while the tiles of a new zoom are missing', async () => {
   const { editor, builder } = openSheet([createInkedLayer()]);
   builder.setView({ bounds, pixelScale: 2 }, false);
