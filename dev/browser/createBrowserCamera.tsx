@@ -49,6 +49,7 @@ export function createBrowserCamera(motion: Motion, controls: PreviewControls): 
         });
       });
     }, [onReady, width, height]);
+    if (controls.isCameraCrashing) throw new Error('isCameraCrashing is set');
     return (
       <canvas
         ref={canvasRef}

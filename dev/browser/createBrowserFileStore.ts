@@ -3,7 +3,12 @@ import { createStore, delMany, get, keys, set } from 'idb-keyval';
 import type { FilePath, FileStore } from '@/services/files/FileStore';
 
 import { fetchBytes } from './fetchBytes';
-import { assertStorageAvailable, type PreviewControls } from './previewControls';
+import {
+  applyReadFaults,
+  assertStorageAvailable,
+  waitWhileStalled,
+  type PreviewControls,
+} from './previewControls';
 
 const getDirectoryPrefix = (directory: FilePath): string => directory.replace(/\/?$/, '/');
 
@@ -11,6 +16,7 @@ export function createBrowserFileStore(controls: PreviewControls): FileStore {
   const store = createStore('plumbleaf-files', 'files');
 
   async function read(path: FilePath): Promise<Uint8Array<ArrayBuffer>> {
+    await applyReadFaults(controls, 'files');
     const bytes = await get<Uint8Array<ArrayBuffer>>(path, store);
     if (!bytes) throw new Error(`File does not exist: ${path}`);
     return bytes;
@@ -35,6 +41,7 @@ export function createBrowserFileStore(controls: PreviewControls): FileStore {
       const parts: Uint8Array<ArrayBuffer>[] = [];
       return {
         async append(bytes) {
+          await waitWhileStalled(controls);
           assertStorageAvailable(controls);
           parts.push(bytes.slice());
         },
@@ -51,6 +58,9 @@ export function createBrowserFileStore(controls: PreviewControls): FileStore {
     },
     remove: async (path) => delMany(await findPathsAtOrUnder(path), store),
     getUri: async (path) => URL.createObjectURL(new Blob([await read(path)])),
-    readUri: fetchBytes,
+    async readUri(uri) {
+      await applyReadFaults(controls, 'files');
+      return fetchBytes(uri);
+    },
   };
 }

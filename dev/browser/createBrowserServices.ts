@@ -4,6 +4,7 @@ import { createFakeMotion } from '@/dev/fakes/createFakeMotion';
 import { createFakeMediaStore } from '@/dev/fakes/createFakeMediaStore';
 import { createSampleMapTiles } from '@/dev/fakes/createSampleMapTiles';
 import { createBundledFonts } from '@/services/fonts/createBundledFonts';
+import type { MapTiles } from '@/services/maps/MapTiles';
 import { createBlobMediaStore } from '@/services/media/createBlobMediaStore';
 import { createMediaWorker } from '@/services/mediaWorker/createMediaWorker';
 import { SingleGestureArea } from '@/services/pointers/SingleGestureArea';
@@ -21,7 +22,18 @@ import { createBrowserNetwork } from './createBrowserNetwork';
 import { createBrowserPickers } from './createBrowserPickers';
 import { createBrowserSharing } from './createBrowserSharing';
 import { createIframeHost } from './createIframeHost';
-import { installPreviewControls } from './previewControls';
+import { installPreviewControls, waitWhileStalled, type PreviewControls } from './previewControls';
+
+function createBrowserMapTiles(controls: PreviewControls): MapTiles {
+  const mapTiles = createSampleMapTiles(window.devicePixelRatio > 1 ? 512 : 256, controls);
+  return {
+    ...mapTiles,
+    async fetchTile(tile) {
+      await waitWhileStalled(controls);
+      return mapTiles.fetchTile(tile);
+    },
+  };
+}
 
 export function createBrowserServices(): Services {
   const fakeBilling = createFakeBilling();
@@ -50,9 +62,7 @@ export function createBrowserServices(): Services {
     keyValue: createBrowserKeyValueStore(controls),
     incomingDocuments: createBrowserIncomingDocuments(),
     location: { getPosition: async () => controls.position },
-    mapTiles: controls.isMapConfigured
-      ? createSampleMapTiles(window.devicePixelRatio > 1 ? 512 : 256, controls)
-      : null,
+    mapTiles: controls.isMapConfigured ? createBrowserMapTiles(controls) : null,
     mediaWorker: createMediaWorker(createIframeHost()),
     motion,
     network: createBrowserNetwork(),

@@ -5,6 +5,10 @@ import type { SampleMapState } from '@/dev/fakes/createSampleMapTiles';
 import type { Permission } from '@/services/permissions/Permissions';
 import type { GeoPoint } from '@/types/maps';
 
+type StoreName = 'files' | 'keyValue';
+
+const STALL_POLL_INTERVAL_MS = 50;
+
 /**
  * `window.plumbleafPreview` steers the browser's stand-ins. A test, or a developer in the console,
  * assigns its fields at any time. Fields assigned before the page loads override the defaults.
@@ -22,6 +26,12 @@ export interface PreviewControls
   isCameraCovered: boolean;
   /** Makes every write to the key-value store and the file store fail. */
   isStorageFull: boolean;
+  /** Makes every read from this store fail. */
+  unreadableStore: StoreName | null;
+  /** Delays reads and exports, from storage and from the map provider, until it is false again. */
+  isStalled: boolean;
+  /** Makes the camera's view throw while it renders. */
+  isCameraCrashing: boolean;
   /** The stand-ins append what a phone would have done, such as "haptics:snap". */
   events: string[];
 }
@@ -44,6 +54,9 @@ export function installPreviewControls(billingState: FakeBillingState): PreviewC
     hasMotionSensors: true,
     motionSamples: [],
     isStorageFull: false,
+    unreadableStore: null,
+    isStalled: false,
+    isCameraCrashing: false,
     isMediaFailing: false,
     mediaDelayMs: 0,
     events: [],
@@ -54,4 +67,16 @@ export function installPreviewControls(billingState: FakeBillingState): PreviewC
 
 export function assertStorageAvailable(controls: PreviewControls): void {
   if (controls.isStorageFull) throw new Error('ENOSPC: No space left on device');
+}
+
+export async function waitWhileStalled(controls: PreviewControls): Promise<void> {
+  while (controls.isStalled) {
+    await new Promise((resolve) => setTimeout(resolve, STALL_POLL_INTERVAL_MS));
+  }
+}
+
+/** Delays or fails a read, as `isStalled` and `unreadableStore` specify. */
+export async function applyReadFaults(controls: PreviewControls, store: StoreName): Promise<void> {
+  await waitWhileStalled(controls);
+  if (controls.unreadableStore === store) throw new Error('EIO: Input/output error');
 }

@@ -12,14 +12,14 @@ test('sign-in', async ({ page, openApp }) => {
   await saveScreenshots(page, 'sign-in');
   await submitPassword(page, email, 'wrong password');
   await expect(page.getByText("don't match")).toBeVisible();
-  await saveScreenshots(page, 'sign-in-refused', ['phone']);
+  await saveScreenshots(page, 'sign-in-refused');
   await tapButton(page, 'Forgot password?');
-  await saveScreenshots(page, 'reset-password', ['phone']);
+  await saveScreenshots(page, 'reset-password');
   await tapButton(page, 'Send code');
   await fillField(page, 'Six-digit code', '408');
-  await saveScreenshots(page, 'code-entry', ['phone', 'small-phone']);
+  await saveScreenshots(page, 'code-entry');
   await enterEmailedCode(page, email);
-  await saveScreenshots(page, 'new-password', ['phone']);
+  await saveScreenshots(page, 'new-password');
 });
 
 test('new account', async ({ page, openApp }) => {
@@ -27,14 +27,14 @@ test('new account', async ({ page, openApp }) => {
   await tapButton(page, 'Sign in');
   await tapButton(page, 'Create account');
   await tapButton(page, 'Create account');
-  await saveScreenshots(page, 'create-account-invalid', ['phone']);
+  await saveScreenshots(page, 'create-account-invalid');
   await fillField(page, 'E-mail address', `anastasia.konstantinopoulou.${createEmail()}`);
   await fillField(page, 'New password', 'long enough');
   await tapButton(page, 'Create account');
   await page.getByLabel('Six-digit code').waitFor();
   await tapButton(page, 'Not now');
   await tapButton(page, 'Settings');
-  await saveScreenshots(page, 'settings-unconfirmed', ['small-phone']);
+  await saveScreenshots(page, 'settings-unconfirmed');
 });
 
 test('trial and account deletion', async ({ page, openApp }) => {
@@ -45,14 +45,14 @@ test('trial and account deletion', async ({ page, openApp }) => {
   await page.getByRole('radio', { name: 'Pro' }).tap();
   await setPreviewControls(page, { nextOutcome: 'refused' });
   await tapButton(page, 'Start free trial');
-  await saveScreenshots(page, 'upgrade-refused', ['phone']);
+  await saveScreenshots(page, 'upgrade-refused');
   await tapButton(page, 'Start free trial');
   await tapButton(page, 'Plan');
   await expect(page.getByText('You now have')).toBeHidden();
-  await saveScreenshots(page, 'upgrade-trial', ['phone']);
+  await saveScreenshots(page, 'upgrade-trial');
   await tapButton(page, 'Close');
   await page.getByRole('button', { name: 'Delete account' }).scrollIntoViewIfNeeded();
-  await saveScreenshots(page, 'settings-signed-in', ['phone']);
+  await saveScreenshots(page, 'settings-signed-in');
   await tapButton(page, 'Delete account');
-  await saveScreenshots(page, 'delete-account', ['phone']);
+  await saveScreenshots(page, 'delete-account');
 });

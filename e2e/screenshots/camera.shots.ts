@@ -8,50 +8,50 @@ test('perspective finder and rectification', async ({ page, touch, openApp }) =>
   await openApp({ tier: 'pro' });
   await openPerspectiveFinder(page);
   await getButton(page, 'Capture').tap({ trial: true });
-  await saveScreenshots(page, 'ar-finder', ['phone-landscape', 'phone']);
+  await saveScreenshots(page, 'ar-finder');
   await captureSheet(page, 'Capture');
-  await saveScreenshots(page, 'ar-finder-sheet', ['phone']);
+  await saveScreenshots(page, 'ar-finder-sheet');
 
   await chooseMenuItem(page, 'More', 'Rectify photo');
   await getButton(page, 'Close panel').tap({ trial: true });
-  await saveScreenshots(page, 'rectify-corners', ['phone']);
+  await saveScreenshots(page, 'rectify-corners');
   await touch.drag({ x: 126, y: 242 }, { x: 320, y: 400 });
-  await saveScreenshots(page, 'rectify-crossed', ['phone']);
+  await saveScreenshots(page, 'rectify-crossed');
   await touch.drag({ x: 320, y: 400 }, { x: 100, y: 200 });
   await tapButton(page, 'Enter size');
   await typeLength(page, '6');
   await tapButton(page, 'Next');
   await typeLength(page, '9');
-  await saveScreenshots(page, 'rectify-height', ['phone', 'small-phone']);
+  await saveScreenshots(page, 'rectify-height');
   await tapButton(page, 'Rectify');
   await expect(page.getByText(/^True to scale/)).toBeVisible({ timeout: 60_000 });
-  await saveScreenshots(page, 'rectify-result', ['phone']);
+  await saveScreenshots(page, 'rectify-result');
 });
 
 test('sketch walk', async ({ page, touch, openApp }) => {
   await openApp({ tier: 'pro', hasMotionSensors: false });
   await openBlankCanvas(page);
   await openSketchWalk(page);
-  await saveScreenshots(page, 'ar-no-sensors', ['phone']);
+  await saveScreenshots(page, 'ar-no-sensors');
   await tapButton(page, 'Close');
 
   await setPreviewControls(page, { hasMotionSensors: true, refusedPermissions: ['camera'] });
   await openSketchWalk(page);
-  await saveScreenshots(page, 'ar-refused', ['phone']);
+  await saveScreenshots(page, 'ar-refused');
   await setPreviewControls(page, { refusedPermissions: [] });
   await tapButton(page, 'Try again');
-  await saveScreenshots(page, 'ar-walk-empty', ['phone']);
+  await saveScreenshots(page, 'ar-walk-empty');
   await tapButton(page, 'Back to the sheet');
   await waitForCanvas(page);
 
   await drawRoom(touch);
   await openSketchWalk(page);
   await getButton(page, 'Snapshot').tap({ trial: true });
-  await saveScreenshots(page, 'ar-walk', ['phone']);
+  await saveScreenshots(page, 'ar-walk');
   await tapButton(page, 'Walls');
-  await saveScreenshots(page, 'ar-walk-walls', ['phone', 'tablet']);
+  await saveScreenshots(page, 'ar-walk-walls');
   await tapButton(page, 'Walk settings');
-  await saveScreenshots(page, 'ar-walk-settings', ['small-phone', 'phone-landscape']);
+  await saveScreenshots(page, 'ar-walk-settings');
   await captureSheet(page, 'Snapshot');
-  await saveScreenshots(page, 'ar-walk-snapshot', ['phone']);
+  await saveScreenshots(page, 'ar-walk-snapshot');
 });

@@ -2,16 +2,17 @@ import {
   closePanel,
   drawCalibrationLine,
   getScaleChip,
-  openImageCanvas,
   openLayers,
   runLayerAction,
   selectTool,
   typeLength,
+  waitForCanvas,
 } from '../support/canvas';
 import { test } from '../support/fixtures';
 import { createPlanImage } from '../support/planImage';
-import { tapButton } from '../support/projects';
-import { saveScreenshots } from '../support/screenshots';
+import { continueOffline, createImageSheet, createProject, tapButton } from '../support/projects';
+import { saveMenuScreenshots, saveScreenshots } from '../support/screenshots';
+import { LONG_PROJECT_NAME, LONG_SHEET_NAME } from './longNames';
 
 const WAVE = Array.from({ length: 16 }, (_, index) => ({
   x: 50 + index * 10,
@@ -20,7 +21,10 @@ const WAVE = Array.from({ length: 16 }, (_, index) => ({
 
 test.beforeEach(async ({ page, openApp }) => {
   await openApp();
-  await openImageCanvas(page, createPlanImage());
+  await continueOffline(page);
+  await createProject(page, LONG_PROJECT_NAME);
+  await createImageSheet(page, { ...createPlanImage(), name: `${LONG_SHEET_NAME}.png` });
+  await waitForCanvas(page);
 });
 
 test('drawing', async ({ page, touch }) => {
@@ -37,6 +41,12 @@ test('drawing', async ({ page, touch }) => {
   await closePanel(page);
   await selectTool(page, 'Eraser');
   await saveScreenshots(page, 'canvas-eraser');
+  await saveMenuScreenshots(page, 'canvas-menu', 'More');
+  await selectTool(page, 'Measure', 'Scale pen');
+  await saveScreenshots(page, 'canvas-scale-required');
+  await selectTool(page, 'Magic lasso');
+  await page.getByText(/is part of/).waitFor();
+  await saveScreenshots(page, 'upgrade-locked-tool');
 });
 
 test('layers', async ({ page, touch }) => {
@@ -46,7 +56,8 @@ test('layers', async ({ page, touch }) => {
   await tapButton(page, 'Hide Layer 1');
   await tapButton(page, 'Add layer');
   await saveScreenshots(page, 'canvas-layers');
-  await runLayerAction(page, 'Survey', 'Adjust position');
+  await saveMenuScreenshots(page, 'canvas-layer-menu', 'Actions for Layer 1');
+  await runLayerAction(page, LONG_SHEET_NAME, 'Adjust position');
   await saveScreenshots(page, 'canvas-underlay');
 });
 

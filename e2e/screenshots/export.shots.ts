@@ -4,20 +4,20 @@ import { setPreviewControls, test } from '../support/fixtures';
 import { createPlanImage } from '../support/planImage';
 import { createBlankSheet, tapButton } from '../support/projects';
 import { saveScreenshots } from '../support/screenshots';
+import { LONG_SHEET_NAME } from './longNames';
 
 test.beforeEach(({ openApp }) => openApp());
 
 test('export of a set', async ({ page, touch }) => {
-  const savePhoneScreenshot = (name: string) => saveScreenshots(page, `export-${name}`, ['phone']);
   await openImageCanvas(page, createPlanImage());
   await calibrate(page, touch, { x: 24, y: 265 }, { x: 366, y: 265 }, '9');
   await selectTool(page, 'Measure', 'Scale pen');
   await touch.drag({ x: 24, y: 245 }, { x: 366, y: 245 });
   await openExport(page);
-  await savePhoneScreenshot('odd-scale');
+  await saveScreenshots(page, 'export-odd-scale');
   await tapButton(page, 'Close');
   await tapButton(page, 'Back');
-  await createBlankSheet(page, { name: 'Section', paper: 'A1' });
+  await createBlankSheet(page, { name: LONG_SHEET_NAME, paper: 'A1' });
   await tapButton(page, 'Back');
   await tapButton(page, 'Export set');
   await chooseExportOption(page, 'Paper', 'A4');
@@ -27,29 +27,30 @@ test('export of a set', async ({ page, touch }) => {
 
   for (const row of ['Sheets', 'Paper', 'Scale']) {
     await tapButton(page, row);
-    await savePhoneScreenshot(row.toLowerCase());
+    await saveScreenshots(page, `export-${row.toLowerCase()}`);
     await tapButton(page, 'Done');
   }
   await chooseExportOption(page, 'Scale', '1:20');
-  await saveScreenshots(page, 'export-does-not-fit', ['phone', 'small-phone']);
+  await saveScreenshots(page, 'export-does-not-fit');
   await chooseExportOption(page, 'Paper', 'A0');
   await selectFormat(page, 'JPEG');
   await getPreviewImage(page).waitFor();
-  await savePhoneScreenshot('resolution-refused');
+  await saveScreenshots(page, 'export-resolution-refused');
 
   await selectFormat(page, 'PNG');
+  await setPreviewControls(page, { isStalled: true });
   await tapButton(page, 'Share PNG');
-  await page.screenshot({ path: 'screenshots/export-progress.phone.png' });
+  await saveScreenshots(page, 'export-progress');
   await tapButton(page, 'Cancel');
-  await setPreviewControls(page, { isStorageFull: true });
+  await setPreviewControls(page, { isStalled: false, isStorageFull: true });
   await tapButton(page, 'Share PNG');
   await page.getByText("Couldn't export").waitFor();
-  await savePhoneScreenshot('failed');
+  await saveScreenshots(page, 'export-failed');
 });
 
 test('export of an empty sheet', async ({ page }) => {
   await openBlankCanvas(page);
   await tapButton(page, 'Export');
   await page.getByText('This sheet is empty').waitFor();
-  await saveScreenshots(page, 'export-empty', ['phone']);
+  await saveScreenshots(page, 'export-empty');
 });

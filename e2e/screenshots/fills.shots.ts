@@ -17,22 +17,22 @@ test('fills and templates', async ({ page, openApp, touch }) => {
   for (const [corner] of [...sides, sides[0]]) await touch.tap(corner);
   await nameFill(page, touch, { x: 170, y: 270 }, 'Living room');
   await chooseOption(page, 'Timber');
-  await saveScreenshots(page, 'fill-panel', ['small-phone', 'phone']);
+  await saveScreenshots(page, 'fill-panel');
   await closePanel(page);
   await selectTool(page, 'Fill', 'Smart fill');
-  await saveScreenshots(page, 'fill-smart', ['small-phone']);
+  await saveScreenshots(page, 'fill-smart');
   await tapButton(page, 'Gap tolerance');
-  await saveScreenshots(page, 'fill-gap', ['phone']);
+  await saveScreenshots(page, 'fill-gap');
   await closePanel(page);
   await tapButton(page, 'Area schedule');
-  await saveScreenshots(page, 'fill-schedule', ['phone']);
+  await saveScreenshots(page, 'fill-schedule');
   await closePanel(page);
 
   await chooseMenuItem(page, 'More', 'Save as template');
   await tapButton(page, 'Save template');
   await tapButton(page, 'Back');
   await openTemplates(page);
-  await saveScreenshots(page, 'templates', ['small-phone', 'phone']);
+  await saveScreenshots(page, 'templates');
 });
 
 test('palettes', async ({ page, openApp }) => {
@@ -41,13 +41,13 @@ test('palettes', async ({ page, openApp }) => {
   await tapButton(page, 'Color');
   await chooseOption(page, 'Terracotta');
   await chooseOption(page, 'Palettes');
-  await saveScreenshots(page, 'palettes', ['small-phone']);
+  await saveScreenshots(page, 'palettes');
   await closePanel(page);
   await createPalette(page, 'Courtyard house');
   await chooseOption(page, 'Harmony');
   await tapButton(page, 'Analogous');
-  await saveScreenshots(page, 'palette-harmony', ['phone']);
+  await saveScreenshots(page, 'palette-harmony');
   await chooseOption(page, 'Sample');
   await tapButton(page, 'Add underlay colors');
-  await saveScreenshots(page, 'palette-sample', ['phone']);
+  await saveScreenshots(page, 'palette-sample');
 });

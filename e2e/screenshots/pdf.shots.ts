@@ -3,7 +3,7 @@ import { createEncryptedPdf, createPdf } from '@/testing/pdfFixtures';
 import { getScaleChip, openLayers, closePanel } from '../support/canvas';
 import { getPreviewImage } from '../support/export';
 import { pickFile } from '../support/files';
-import { test } from '../support/fixtures';
+import { setPreviewControls, test } from '../support/fixtures';
 import {
   createPdfFile,
   dropFile,
@@ -32,10 +32,14 @@ function createPlanSet() {
 test('a drawing set', async ({ page, touch, openApp }) => {
   await openApp({ tier: 'plus' });
   await continueOffline(page);
+  await setPreviewControls(page, { isStalled: true });
   await dropFile(
     page,
     createPdfFile(await createPlanSet(), 'Harbour Road tender drawings rev C.pdf'),
   );
+  await page.getByText('Opening the PDF').waitFor();
+  await saveScreenshots(page, 'pdf-loading');
+  await setPreviewControls(page, { isStalled: false });
   await getPageCard(page, 2).tap();
   await page.getByRole('img', { name: 'Preview of Page 6' }).waitFor();
   await saveScreenshots(page, 'pdf-manager');
@@ -43,36 +47,38 @@ test('a drawing set', async ({ page, touch, openApp }) => {
   await page.getByRole('button', { name: /^Open Page 2 / }).tap();
   await getScaleChip(page).tap();
   await page.getByRole('radio', { name: 'Use 1:50' }).waitFor();
-  await saveScreenshots(page, 'pdf-printed-scale', ['phone']);
+  await saveScreenshots(page, 'pdf-printed-scale');
   await page.getByRole('radio', { name: 'Use 1:50' }).tap();
-  await saveScreenshots(page, 'pdf-scale-offer', ['phone']);
+  await saveScreenshots(page, 'pdf-scale-offer', {
+    deviceNames: ['small-phone-large-text', 'phone-landscape'],
+  });
   await touch.drag({ x: 90, y: 330 }, { x: 220, y: 420 });
   await saveScreenshots(page, 'pdf-canvas');
   await openLayers(page);
-  await saveScreenshots(page, 'pdf-layers', ['phone']);
+  await saveScreenshots(page, 'pdf-layers');
   await closePanel(page);
   await tapButton(page, 'Back');
   await tapButton(page, 'Export set');
   await page.getByRole('switch', { name: 'Only marked pages' }).first().tap();
   await getPreviewImage(page).waitFor();
-  await saveScreenshots(page, 'pdf-export', ['phone']);
+  await saveScreenshots(page, 'pdf-export');
 });
 
 test('refused PDFs', async ({ page, openApp }) => {
   await openApp({ tier: 'plus' });
   await openPdfManager(page, createPdfFile(await createPdf(Array(240).fill({}))));
   await page.getByText('This PDF has 240 pages').waitFor();
-  await saveScreenshots(page, 'pdf-refused', ['phone']);
+  await saveScreenshots(page, 'pdf-refused');
   const file = createPdfFile(await createEncryptedPdf({ userPassword: 'lintel' }));
   await pickFile(page, file, () => tapButton(page, 'Choose another file'));
   await submitPassword(page, 'wrong');
   await page.getByRole('alert').waitFor();
-  await saveScreenshots(page, 'pdf-password', ['phone']);
+  await saveScreenshots(page, 'pdf-password');
 });
 
 test('a PDF on the free tier', async ({ page, openApp }) => {
   await openApp();
   await dropFile(page, createPdfFile(await createPdf([{}])));
   await page.getByText('PDF markup is part of Plus').waitFor();
-  await saveScreenshots(page, 'pdf-locked', ['phone']);
+  await saveScreenshots(page, 'pdf-locked');
 });

@@ -1,61 +1,77 @@
+import { waitForCanvas } from '../support/canvas';
 import { expect, setPreviewControls, test } from '../support/fixtures';
 import { pickFile } from '../support/files';
 import { captureMap, getSearchField, openMapPicker } from '../support/maps';
-import {
-  chooseOption,
-  createHouseFile,
-  createTextFile,
-  freezeView,
-  openModel,
-} from '../support/models';
+import { chooseOption, createHouseFile, createTextFile, openModel } from '../support/models';
 import { tapButton } from '../support/projects';
 import { saveScreenshots } from '../support/screenshots';
 
 test('map picker', async ({ page, touch, openApp }) => {
-  await openApp({ tier: 'pro' });
+  await openApp({ tier: 'pro', refusedPermissions: ['location'] });
+  await setPreviewControls(page, { isStalled: true });
   await openMapPicker(page);
+  await saveScreenshots(page, 'map-loading');
+  await setPreviewControls(page, { isStalled: false });
+  await tapButton(page, 'My location');
+  await saveScreenshots(page, 'map-location-refused');
+  await tapButton(page, 'Not now');
+  await setPreviewControls(page, { refusedPermissions: [] });
   await tapButton(page, 'My location');
   await saveScreenshots(page, 'map-picker');
   await getSearchField(page).fill('sao paulo');
   await page.getByText(/GeoNames|Couldn't reach/).waitFor();
-  await saveScreenshots(page, 'map-search', ['phone']);
+  await saveScreenshots(page, 'map-search');
   await getSearchField(page).fill(`48°51'30"N 2°17'40"E`);
-  await saveScreenshots(page, 'map-coordinates', ['phone']);
+  await saveScreenshots(page, 'map-coordinates');
   await setPreviewControls(page, { isMapOffline: true });
   await getSearchField(page).press('Enter');
   await page.getByText('You may be offline').waitFor();
-  await saveScreenshots(page, 'map-offline', ['small-phone']);
+  await saveScreenshots(page, 'map-offline');
   await setPreviewControls(page, { isMapOffline: false });
   await tapButton(page, 'Retry');
   await touch.pinch({ center: { x: 195, y: 400 }, startDistance: 60, endDistance: 300 });
+  await setPreviewControls(page, { isStalled: true });
+  await tapButton(page, 'Capture map');
+  await saveScreenshots(page, 'map-progress');
+  await tapButton(page, 'Cancel');
+  await setPreviewControls(page, { isStalled: false });
   await captureMap(page);
-  await saveScreenshots(page, 'map-sheet', ['phone']);
+  await saveScreenshots(page, 'map-sheet');
 });
 
 test('unconfigured map', async ({ page, openApp }) => {
   await openApp({ tier: 'pro', isMapConfigured: false });
   await openMapPicker(page);
   await page.getByRole('button', { name: 'Choose another source' }).tap({ trial: true });
-  await saveScreenshots(page, 'map-unconfigured', ['phone']);
+  await saveScreenshots(page, 'map-unconfigured');
 });
 
 test('3D model view', async ({ page, touch, openApp }) => {
   await openApp({ tier: 'pro' });
   await openModel(page, createTextFile('House.skp', 'SketchUp'));
   await page.getByRole('button', { name: 'Choose another file' }).tap({ trial: true });
-  await saveScreenshots(page, 'model-unsupported', ['phone']);
+  await saveScreenshots(page, 'model-unsupported');
+  await setPreviewControls(page, { isStalled: true });
   await pickFile(page, createHouseFile(), () => tapButton(page, 'Choose another file'));
+  await page.getByText('Opening the model').waitFor();
+  await saveScreenshots(page, 'model-loading');
+  await setPreviewControls(page, { isStalled: false });
   await chooseOption(page, 'Z is up');
   await expect(page.getByRole('img', { name: 'Model view' })).toBeVisible();
-  await saveScreenshots(page, 'model-units', ['small-phone', 'phone']);
+  await saveScreenshots(page, 'model-units');
   await tapButton(page, 'Use this size');
   await saveScreenshots(page, 'model-perspective');
   await chooseOption(page, 'Elevation');
   await chooseOption(page, 'Lines');
   await page.getByRole('slider', { name: 'Section cut' }).tap();
-  await saveScreenshots(page, 'model-section', ['phone']);
+  await saveScreenshots(page, 'model-section');
   await chooseOption(page, 'Perspective');
   await touch.drag({ x: 250, y: 350 }, { x: 220, y: 360 });
-  await freezeView(page);
-  await saveScreenshots(page, 'model-sheet', ['phone']);
+  await setPreviewControls(page, { isStalled: true });
+  await tapButton(page, 'Freeze view');
+  await saveScreenshots(page, 'model-progress');
+  await setPreviewControls(page, { isStalled: false });
+  await expect(page.getByRole('dialog')).toBeHidden({ timeout: 90_000 });
+  await waitForCanvas(page);
+  await saveScreenshots(page, 'model-sheet');
 });

@@ -1,40 +1,92 @@
 import type { Page } from '@playwright/test';
 import { resolve } from 'node:path';
 
-const SCREEN_SIZES = {
-  'small-phone': { width: 360, height: 640 },
-  phone: { width: 390, height: 844 },
-  'phone-landscape': { width: 844, height: 390 },
-  tablet: { width: 1180, height: 820 },
+import { setFontScale } from './fontScale';
+
+/** `insets` is the safe area: a status bar, a camera cutout or a home indicator. */
+export const DEVICES = {
+  'small-phone': { width: 360, height: 640, insets: { top: 24 }, fontScale: 1 },
+  'small-phone-landscape': { width: 640, height: 360, insets: { top: 24 }, fontScale: 1 },
+  'small-phone-large-text': { width: 360, height: 640, insets: { top: 24 }, fontScale: 1.3 },
+  phone: { width: 390, height: 844, insets: { top: 47, bottom: 34 }, fontScale: 1 },
+  'phone-landscape': {
+    width: 844,
+    height: 390,
+    insets: { left: 47, right: 47, bottom: 21 },
+    fontScale: 1,
+  },
+  tablet: { width: 768, height: 1024, insets: { top: 24, bottom: 20 }, fontScale: 1 },
+  'tablet-landscape': { width: 1180, height: 820, insets: { top: 24, bottom: 20 }, fontScale: 1 },
 };
 
-type ScreenSize = keyof typeof SCREEN_SIZES;
+export type DeviceName = keyof typeof DEVICES;
+
+interface ScreenshotOptions {
+  deviceNames?: DeviceName[];
+  /** Runs before each capture, for a state that a resize or a timeout ends, such as a menu. */
+  enterState?: () => Promise<unknown>;
+  /** Runs after each capture. */
+  leaveState?: () => Promise<unknown>;
+}
 
 const OUTPUT_DIRECTORY = resolve(__dirname, '../../screenshots');
-const MAX_CAPTURE_COUNT = 6;
+const MAX_CAPTURE_COUNT = 4;
+
+/** The safe area reaches the app at the end of a CSS transition. */
+function waitForLayout(page: Page) {
+  return page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    const transitions = document.getAnimations().filter((item) => item instanceof CSSTransition);
+    await Promise.allSettled(transitions.map(({ finished }) => finished));
+    await new Promise(requestAnimationFrame);
+  });
+}
 
 /** Captures until two frames are equal, which lets transitions and tile rendering finish. */
 async function captureStableFrame(page: Page, path: string) {
   let previousFrame: Buffer | undefined;
   for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount++) {
-    const frame = await page.screenshot({ path });
+    const frame = await page.screenshot({ path, animations: 'disabled' });
     if (previousFrame?.equals(frame)) return;
     previousFrame = frame;
   }
 }
 
-/** Writes `screenshots/<name>.<size>.png` for each size, then restores the viewport. */
-export async function saveScreenshots(
-  page: Page,
-  name: string,
-  sizes = Object.keys(SCREEN_SIZES) as ScreenSize[],
-) {
-  const originalViewport = page.viewportSize() ?? SCREEN_SIZES.phone;
-  for (const size of sizes) {
-    await page.setViewportSize(SCREEN_SIZES[size]);
-    await captureStableFrame(page, resolve(OUTPUT_DIRECTORY, `${name}.${size}.png`));
+/** Writes `screenshots/<name>.<device>.png` for each device, then restores the viewport. */
+export async function saveScreenshots(page: Page, name: string, options: ScreenshotOptions = {}) {
+  const { deviceNames = Object.keys(DEVICES), enterState, leaveState } = options;
+  const originalViewport = page.viewportSize();
+  const session = await page.context().newCDPSession(page);
+
+  async function emulateDevice({ width, height, insets }) {
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.setViewportSize({ width, height });
+    await waitForLayout(page);
   }
-  await page.setViewportSize(originalViewport);
-  // The resize event arrives with the next frame, and would close a menu that opens before it.
-  await page.evaluate(() => new Promise(requestAnimationFrame));
+
+  for (const deviceName of deviceNames) {
+    const device = DEVICES[deviceName];
+    await emulateDevice(device);
+    await enterState?.();
+    await setFontScale(page, device.fontScale);
+    await captureStableFrame(page, resolve(OUTPUT_DIRECTORY, `${name}.${deviceName}.png`));
+    await setFontScale(page, 1);
+    await leaveState?.();
+  }
+  await emulateDevice({ ...originalViewport, insets: {} });
+}
+
+/** Captures the menu that the button `menuLabel` opens. */
+export function saveMenuScreenshots(page: Page, name: string, menuLabel: string) {
+  const firstItem = page.getByRole('menuitem').first();
+  return saveScreenshots(page, name, {
+    async enterState() {
+      await page.getByRole('button', { name: menuLabel, exact: true }).tap();
+      await firstItem.waitFor();
+    },
+    async leaveState() {
+      await page.keyboard.press('Escape');
+      await firstItem.waitFor({ state: 'hidden' });
+    },
+  });
 }
