@@ -5,6 +5,7 @@ import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 
 import { ACTION_BUTTON_CLEARANCE } from '@/components/ui/ActionButton';
 import { COLORS, RADIUS, SPACING, TABLET_MIN_WIDTH } from '@/constants/theme';
+import { useGrowingList } from '@/hooks/sheets/useGrowingList';
 import { useSheetActions } from '@/hooks/sheets/useSheetActions';
 import type { SheetSummary } from '@/types/document';
 
@@ -13,6 +14,8 @@ import { SheetRow } from './SheetRow';
 const ROW_PADDING = 10;
 const PHONE_THUMBNAIL_SIZE = 92;
 const TABLET_THUMBNAIL_SIZE = 148;
+/** Mounting 200 sortable cards at once would block touches for half a second. */
+const MOUNT_BATCH_SIZE = 40;
 
 interface SheetListProps {
   projectId: string;
@@ -25,6 +28,7 @@ interface SheetListProps {
  */
 export function SheetList({ projectId, sheets }: SheetListProps): ReactElement {
   const { moveSheet } = useSheetActions(projectId);
+  const mountedSheets = useGrowingList(sheets, MOUNT_BATCH_SIZE);
   const { width, height } = useWindowDimensions();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const [pageIndex, setPageIndex] = useState(0);
@@ -66,7 +70,7 @@ export function SheetList({ projectId, sheets }: SheetListProps): ReactElement {
       <Sortable.Grid
         key={failedMoveCount}
         customHandle
-        data={sheets as SheetSummary[]}
+        data={mountedSheets}
         renderItem={renderItem}
         columns={columnCount}
         rowGap={SPACING.sm}
