@@ -27,7 +27,7 @@ const INTERFACE_FONTS = {
 
 /** Loads what the first screen needs. It reads only the device, so it never waits for a network. */
 export async function loadApp(services: Services): Promise<StoreApi<App>> {
-  const { keyValue, files, fonts, mediaWorker } = services;
+  const { keyValue, fonts } = services;
   const feedback = createFeedback();
   const [fontFiles] = await Promise.all([fonts.loadFontFiles(), loadAsync(INTERFACE_FONTS)]);
   const settingsStore = await createSettingsStore(keyValue, (error) =>
@@ -45,7 +45,7 @@ export async function loadApp(services: Services): Promise<StoreApi<App>> {
     feedback,
     inkResources,
     getUnderlaySource: (underlay) =>
-      createUnderlaySource(underlay, { files, mediaWorker, library: session.library }),
+      createUnderlaySource(underlay, { ...services, library: session.library }),
   });
   const appStore = createStore(() => createAppState(sessions.store.getState()));
   sessions.store.subscribe((state) => appStore.setState(createAppState(state)));

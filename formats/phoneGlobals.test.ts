@@ -22,7 +22,7 @@ import { createTestNote, createTestRoom, L_READINGS } from '@/testing/draftingFi
 import { runAfterEntry, runWithPhoneGlobals } from '@/testing/phoneGlobals';
 import { createPhotoFixture } from '@/testing/photoFixtures';
 import { readPdfText } from '@/testing/poppler';
-import { createTestInkResources } from '@/testing/skia';
+import { createTestInkResources, testImageEncoder } from '@/testing/skia';
 
 import { EXPORT_FORMATS } from './export/exportFormats';
 import { importImage } from './images/importImage';
@@ -113,7 +113,9 @@ it('imports an image', async () => {
   };
   const file = { uri: 'picked', type: 'image', name: 'Plan', byteCount: PNG_BYTES.length };
 
-  const actual = await runAfterEntry(() => importImage(file, { files, library, imageDecoder }));
+  const actual = await runAfterEntry(() =>
+    importImage(file, { files, library, imageDecoder, imageEncoder: testImageEncoder }),
+  );
 
   expect(actual).toMatchObject({ widthPx: 4, heightPx: 3 });
 });

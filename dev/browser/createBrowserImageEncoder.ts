@@ -1,4 +1,4 @@
-import { ImageFormat } from '@shopify/react-native-skia';
+import { AlphaType, ImageFormat } from '@shopify/react-native-skia';
 
 import { readRgbaPixels } from '@/formats/raster/readRgbaPixels';
 import type { ImageEncoder } from '@/services/images/ImageEncoder';
@@ -11,7 +11,8 @@ export function createBrowserImageEncoder(): ImageEncoder {
       worker ??= new Worker('/imageEncoder.js');
       const pixels = readRgbaPixels(image);
       const size = { width: image.width(), height: image.height() };
-      const request = { ...size, pixels, formatName: ImageFormat[format], quality };
+      const isOpaque = image.getImageInfo().alphaType === AlphaType.Opaque;
+      const request = { ...size, pixels, isOpaque, formatName: ImageFormat[format], quality };
       const { port1, port2 } = new MessageChannel();
       worker.postMessage(request, [port2, pixels.buffer]);
       return new Promise((resolve, reject) => {

@@ -3,11 +3,11 @@
 importScripts('/canvaskit.js');
 const canvasKitPromise = CanvasKitInit();
 
-async function encodePixels({ width, height, pixels, formatName, quality }) {
+async function encodePixels({ width, height, pixels, isOpaque, formatName, quality }) {
   const { AlphaType, ColorSpace, ColorType, ImageFormat, MakeImage } = await canvasKitPromise;
   const format = {
     colorType: ColorType.RGBA_8888,
-    alphaType: AlphaType.Unpremul,
+    alphaType: isOpaque ? AlphaType.Opaque : AlphaType.Unpremul,
     colorSpace: ColorSpace.SRGB,
   };
   const image = MakeImage({ width, height, ...format }, pixels, width * 4);

@@ -4,6 +4,7 @@ import { decodeImage, openImage, renderImage } from '@/rendering/renderImage';
 import { getTileAddresses, type TileAddress } from '@/rendering/tiles/tileGrid';
 import { UNDERLAY_TILE_SIZE as TILE_SIZE } from '@/rendering/UnderlaySource';
 import type { FilePath, FileStore } from '@/services/files/FileStore';
+import type { ImageEncoder } from '@/services/images/ImageEncoder';
 import type { Size } from '@/types/geometry';
 import { throwIfAborted } from '@/utils/runInSlices';
 import { UserFacingError } from '@/utils/UserFacingError';
@@ -14,9 +15,9 @@ import { readImageHeader } from './readImageHeader';
 
 /**
  * Skia keeps no decoded copy of a large image, so each draw decodes it again. Tiles are cut from
- * bands of this many tile rows, which trades memory against the number of decodes.
+ * bands of at most this many tiles, or 64 MB, which trades memory against the number of decodes.
  */
-const BAND_ROW_COUNT = 2;
+const MAX_BAND_TILE_COUNT = 16;
 const DAMAGED_MESSAGE = "This sheet's image is damaged and can't be shown.";
 
 export interface TilePyramid {
@@ -63,15 +64,18 @@ export function getTileSize({ width, height }: Size, { level, column, row }: Til
 
 async function writeFullSizeTiles(image: SkImage, size: Size, write: TileWriter): Promise<void> {
   const addresses = getLevelAddresses(size, 0);
-  for (let firstRow = 0; firstRow * TILE_SIZE < size.height; firstRow += BAND_ROW_COUNT) {
+  const bandRowCount = Math.floor(MAX_BAND_TILE_COUNT / Math.ceil(size.width / TILE_SIZE));
+  for (let firstRow = 0; firstRow * TILE_SIZE < size.height; firstRow += bandRowCount) {
     const top = firstRow * TILE_SIZE;
-    const height = Math.min(BAND_ROW_COUNT * TILE_SIZE, size.height - top);
+    const height = Math.min(bandRowCount * TILE_SIZE, size.height - top);
+    await yieldToEventLoop();
     const band = await renderImage({ ...size, height }, (canvas) =>
       canvas.drawImage(image, 0, -top),
     );
     try {
+      await yieldToEventLoop();
       for (const address of addresses) {
-        if (address.row < firstRow || address.row >= firstRow + BAND_ROW_COUNT) continue;
+        if (address.row < firstRow || address.row >= firstRow + bandRowCount) continue;
         const tile = await renderImage(getTileSize(size, address), (canvas) =>
           canvas.drawImage(band, -address.column * TILE_SIZE, top - address.row * TILE_SIZE),
         );
@@ -101,6 +105,7 @@ function renderReducedTile(pyramid: TilePyramid, address: TileAddress): Promise<
       };
       canvas.drawImageRectOptions(child, source, destination, FilterMode.Linear, MipmapMode.None);
       child.dispose();
+      await yieldToEventLoop();
     }
   });
 }
@@ -109,6 +114,7 @@ function renderReducedTile(pyramid: TilePyramid, address: TileAddress): Promise<
 export async function buildTilePyramid(
   pyramid: TilePyramid,
   bytes: Uint8Array,
+  imageEncoder: ImageEncoder,
   { signal, onProgress }: BuildOptions = {},
 ): Promise<void> {
   const { files, size } = pyramid;
@@ -121,7 +127,10 @@ export async function buildTilePyramid(
   let writtenCount = 0;
 
   const writeTile: TileWriter = async (address, tile) => {
-    await files.write(getTilePath(pyramid, address), encodeAndDispose(tile, format));
+    await files.write(
+      getTilePath(pyramid, address),
+      await encodeAndDispose(tile, format, imageEncoder),
+    );
     onProgress?.(++writtenCount / tileCount);
     await yieldToEventLoop();
     throwIfAborted(signal);

@@ -1,6 +1,7 @@
 import type { TileAddress } from '@/rendering/tiles/tileGrid';
 import type { UnderlaySource } from '@/rendering/UnderlaySource';
 import type { FileStore } from '@/services/files/FileStore';
+import type { ImageEncoder } from '@/services/images/ImageEncoder';
 import type { Library } from '@/storage/projects/Library';
 import type { Underlay } from '@/types/document';
 import { createTaskQueue } from '@/utils/createTaskQueue';
@@ -17,6 +18,7 @@ import {
 
 export interface AssetAccess {
   readonly files: FileStore;
+  readonly imageEncoder: ImageEncoder;
   readonly library: Pick<Library, 'addAsset' | 'getAssetPath' | 'cacheDirectory'>;
 }
 
@@ -37,7 +39,7 @@ async function buildIfMissing(
   address: TileAddress,
   options?: BuildOptions,
 ): Promise<void> {
-  const { files, library } = access;
+  const { files, imageEncoder, library } = access;
   const pyramid = getPyramid(underlay, access);
   const tilePath = getTilePath(pyramid, address);
   if (await files.exists(tilePath)) return;
@@ -48,7 +50,7 @@ async function buildIfMissing(
     if (!(await files.exists(assetPath))) {
       throw new UserFacingError(`The image “${underlay.name}” isn't on this device.`);
     }
-    await buildTilePyramid(pyramid, await files.read(assetPath), options);
+    await buildTilePyramid(pyramid, await files.read(assetPath), imageEncoder, options);
   });
 }
 

@@ -1,7 +1,7 @@
 import { PNG } from 'pngjs';
 
 import { createLibraryFixture } from '@/testing/createLibraryFixture';
-import { readPixels } from '@/testing/skia';
+import { readPixels, testImageEncoder } from '@/testing/skia';
 import { CancelledError } from '@/utils/runInSlices';
 
 import { createImageUnderlaySource } from './imageUnderlaySource';
@@ -25,7 +25,12 @@ async function setUp(widthPx = 1100, heightPx = 40) {
   const bytes = createPng(widthPx, heightPx);
   fileContents.set(FILE.uri, bytes);
   const normalizeImage = jest.fn(async () => ({ bytes, widthPx, heightPx }));
-  const dependencies = { files, library, imageDecoder: { normalizeImage } };
+  const dependencies = {
+    files,
+    library,
+    imageDecoder: { normalizeImage },
+    imageEncoder: testImageEncoder,
+  };
   const importSource = async () =>
     createImageUnderlaySource(await importImage(FILE, dependencies), dependencies);
   return { ...fixture, bytes, normalizeImage, dependencies, importSource };
@@ -90,8 +95,8 @@ describe('importImage', () => {
 
 describe('createImageUnderlaySource', () => {
   it('serves an edge tile of the second band at full size', async () => {
-    const source = await (await setUp(1030, 2100)).importSource();
-    const actual = readPixels(await source.loadTile(0, 1, 2));
+    const source = await (await setUp(6150, 2100)).importSource();
+    const actual = readPixels(await source.loadTile(0, 6, 2));
     expect([actual.width, actual.height]).toEqual([6, 52]);
     expect([actual.getPixel(5, 43)[3], actual.getPixel(5, 44)]).toEqual([0, RED]);
   });

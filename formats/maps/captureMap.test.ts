@@ -6,7 +6,7 @@ import { decodeImage, renderImage } from '@/rendering/renderImage';
 import { createLibraryFixture } from '@/testing/createLibraryFixture';
 import { runWithPhoneGlobals } from '@/testing/phoneGlobals';
 import { fillPath } from '@/testing/photoFixtures';
-import { createTestInkResources, readPixels } from '@/testing/skia';
+import { createTestInkResources, readPixels, testImageEncoder } from '@/testing/skia';
 
 import { captureMap } from './captureMap';
 
@@ -31,7 +31,7 @@ async function capture(fetchTile) {
   const fixture = await createLibraryFixture();
   const mapTiles = { attribution: '© Mappers', maxZoom: 18, fetchTile };
   const sheet = await runWithPhoneGlobals(() =>
-    captureMap(REQUEST, { ...fixture, mapTiles, inkResources }),
+    captureMap(REQUEST, { ...fixture, mapTiles, inkResources, imageEncoder: testImageEncoder }),
   );
   const bytes = await fixture.files.read(fixture.library.getAssetPath(sheet.underlay.assetId));
   return { ...fixture, sheet, pixels: readPixels(await decodeImage(bytes)) };

@@ -68,7 +68,7 @@ export async function captureMap(
   dependencies: CaptureDependencies,
   { signal, onProgress }: BuildOptions = {},
 ): Promise<Sheet> {
-  const { mapTiles, inkResources } = dependencies;
+  const { mapTiles, imageEncoder, inkResources } = dependencies;
   const { attribution, maxZoom } = mapTiles;
   const getHalfOptions = (start: number): BuildOptions => ({
     signal,
@@ -96,7 +96,7 @@ export async function captureMap(
   }
 
   const image = await renderImage(plan, (canvas) => runInSlices(drawMap(canvas), signal));
-  const bytes = encodeAndDispose(image, tileImages[0].format);
+  const bytes = await encodeAndDispose(image, tileImages[0].format, imageEncoder);
 
   const { scale, scaleRatio } = fitToStandardRatio(plan, plan.metersPerPixel, units);
   const underlay = await storeUnderlay(

@@ -3,6 +3,7 @@ import { getAssetIds } from '@/core/records/references';
 import { renderImage } from '@/rendering/renderImage';
 import { createLibraryFixture } from '@/testing/createLibraryFixture';
 import { runWithPhoneGlobals } from '@/testing/phoneGlobals';
+import { testImageEncoder } from '@/testing/skia';
 
 import { freezeView } from './freezeView';
 import { openModelFile } from './openModelFile';
@@ -28,7 +29,7 @@ async function createAccess() {
     }),
   };
   const files = { ...fixture.files, readUri: async () => MODEL_BYTES };
-  return { ...fixture, files, mediaWorker, removeInput };
+  return { ...fixture, files, mediaWorker, imageEncoder: testImageEncoder, removeInput };
 }
 
 async function storeFrozenSheet(access) {

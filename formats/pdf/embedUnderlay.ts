@@ -33,8 +33,11 @@ async function paintTiles(
     const image = await source.loadTile(level, column, row);
     const size = { width: image.width(), height: image.height() };
     const matrix = getImageMatrix(column * UNDERLAY_TILE_SIZE, row * UNDERLAY_TILE_SIZE, size);
-    form.paintObject(embedFlattenedImage(context, image), { matrix });
-    image.dispose();
+    try {
+      form.paintObject(await embedFlattenedImage(context, image, content.imageEncoder), { matrix });
+    } finally {
+      image.dispose();
+    }
   }
 }
 

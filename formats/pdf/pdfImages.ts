@@ -3,6 +3,7 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import {
   AlphaType,
   ColorType,
+  ImageFormat,
   Skia,
   type SkCanvas,
   type SkImage,
@@ -14,6 +15,7 @@ import { getImageDataChunks } from '@/formats/raster/pngChunks';
 import { readRgbaPixels, RGBA_BYTE_COUNT } from '@/formats/raster/readRgbaPixels';
 import { createSkiaData } from '@/rendering/createSkiaData';
 import { createSurface } from '@/rendering/createSurface';
+import type { ImageEncoder } from '@/services/images/ImageEncoder';
 import type { Matrix, Size } from '@/types/geometry';
 
 const ALPHA_OFFSET = 3;
@@ -43,23 +45,22 @@ function getImageEntries({ width, height }: Size): Record<string, string | numbe
 }
 
 /** Skia writes an image that is declared opaque as RGB, which is the PNG layout that PDF reads. */
-function encodeRgbPng(pixels: Uint8Array, { width, height }: Size): Uint8Array {
+function createOpaqueImage(pixels: Uint8Array, { width, height }: Size): SkImage {
   const data = createSkiaData(pixels);
   const info = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
   const image = Skia.Image.MakeImage(info, data, width * RGBA_BYTE_COUNT);
   data.dispose();
   if (!image) throw new Error(`Skia could not create an image of ${width} × ${height} px`);
-  return encodeAndDispose(image, 'png');
+  return image;
 }
 
-/** Embeds the colors of RGBA `pixels` without loss. Skia does all of the per-pixel work. */
-function embedColors(
+function embedRgbPng(
   context: PDFContext,
-  pixels: Uint8Array,
+  png: Uint8Array,
   size: Size,
   entries: { SMask?: PDFRef; Interpolate?: boolean } = {},
 ): PDFRef {
-  const data = concatBytes(...getImageDataChunks(encodeRgbPng(pixels, size)));
+  const data = concatBytes(...getImageDataChunks(png));
   return context.register(
     context.stream(data, {
       ...getImageEntries(size),
@@ -79,15 +80,23 @@ export function embedRgbaPixels(context: PDFContext, pixels: Uint8Array, size: S
   }
   const maskEntries = { ...getImageEntries(size), ColorSpace: 'DeviceGray', Interpolate: true };
   const SMask = context.register(context.flateStream(alpha, maskEntries));
-  return embedColors(context, pixels, size, { SMask, Interpolate: true });
+  const colors = createOpaqueImage(pixels, size);
+  const png = colors.encodeToBytes(ImageFormat.PNG, 100);
+  colors.dispose();
+  return embedRgbPng(context, png, size, { SMask, Interpolate: true });
 }
 
-/** Embeds `image` over white. */
-export function embedFlattenedImage(context: PDFContext, image: SkImage): PDFRef {
+/** Embeds `image` over white, without loss. */
+export async function embedFlattenedImage(
+  context: PDFContext,
+  image: SkImage,
+  imageEncoder: ImageEncoder,
+): Promise<PDFRef> {
   const size = { width: image.width(), height: image.height() };
   const pixels = renderRgbaPixels(size, (canvas) => {
     canvas.clear(Skia.Color(COLORS.exportPaper));
     canvas.drawImage(image, 0, 0);
   });
-  return embedColors(context, pixels, size);
+  const png = await encodeAndDispose(createOpaqueImage(pixels, size), 'png', imageEncoder);
+  return embedRgbPng(context, png, size);
 }

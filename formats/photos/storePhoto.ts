@@ -15,6 +15,6 @@ export async function storePhoto(
   options: BuildOptions,
 ): Promise<Underlay> {
   const image = await renderImage({ width: properties.widthPx, height: properties.heightPx }, draw);
-  const bytes = encodeAndDispose(image, 'jpeg');
+  const bytes = await encodeAndDispose(image, 'jpeg', access.imageEncoder);
   return storeUnderlay(bytes, { ...properties, type: 'photo' }, access, options);
 }

@@ -44,7 +44,7 @@ export function useWalkSnapshot(
       drawWalkScene(canvas, pose, lens, scene, wallHeightMeters);
     }
     const placement = { x: 0, y: 0, scale: 1, angleRadians: 0 };
-    const access = { files: services.files, library };
+    const access = { ...services, library };
     return {
       underlay: await storePhoto(
         { name, widthPx, heightPx, placement },

@@ -84,7 +84,7 @@ export function useMapPickerLogic(projectId: string, mapTiles: MapTiles): MapPic
   async function addMapSheet(): Promise<void> {
     const name = getSeriesName('Map', getSheets());
     const request = { name, camera: control.camera.get(), frameSize, units } as const;
-    const dependencies = { files: services.files, library, mapTiles, inkResources };
+    const dependencies = { ...services, library, mapTiles, inkResources };
     try {
       await runTask(async (context) =>
         addSheets([await captureMap(request, dependencies, context)]),

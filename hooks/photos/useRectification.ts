@@ -40,7 +40,7 @@ export function useRectification(photo: Underlay): Rectification {
 
   async function createElevation(wall: PhotoWall, context: TaskContext): Promise<void> {
     const plan = planElevation(wall, photo);
-    const underlay = await rectifyPhoto(photo, plan, { files: services.files, library }, context);
+    const underlay = await rectifyPhoto(photo, plan, { ...services, library }, context);
     const { scaleRatio } = plan;
     const text = `True to scale at ${formatRatio(scaleRatio, wall.units)}, in the plane of the wall only.`;
     if (createsSheet) {
