@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createDrawingSet, createEncryptedPdf } from '@/testing/pdfFixtures';
-import { readPdfText } from '@/testing/poppler';
+import { readPdfText, renderPdfPage } from '@/testing/poppler';
 import { readDisplayedSizes } from '@/testing/popplerGeometry';
 
 import { getReadout, getScaleChip, selectTool, waitForCanvas } from './support/canvas';
@@ -110,6 +110,21 @@ test('a PDF opens with its password only, and is exported without one', async ({
   await tapButton(page, 'Export');
   const { bytes } = await captureSharedFile(page, () => tapButton(page, 'Share PDF'));
   expect(readPdfText(bytes)).toContain('Confidential plan');
+});
+
+test('a PDF with an owner password only is imported, and its export is not blank', async ({
+  page,
+  openApp,
+}) => {
+  const original = await createEncryptedPdf({ ownerPassword: 'owner' });
+  await openApp({ tier: 'plus' });
+  await openPdfManager(page, createPdfFile(original, 'Façade 🌿.PDF'));
+  await importAllPages(page, 1);
+  await tapButton(page, 'Export');
+  const { bytes } = await captureSharedFile(page, () => tapButton(page, 'Share PDF'));
+  const countDarkValues = (pdf) =>
+    renderPdfPage(pdf, 36).data.filter((value) => value < 128).length;
+  expect(countDarkValues(bytes) / countDarkValues(original)).toBeCloseTo(1, 1);
 });
 
 test('200 A1 pages are imported, and only those near the screen are decoded', async ({
