@@ -6,11 +6,13 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
-const store = createDeviceKeyValueStore();
 const ENTRIES = Array.from({ length: 1200 }, (_, index) => [`key${index}`, `value${index}`]);
 const KEYS = ENTRIES.map(([key]) => key);
 
+let store;
+
 beforeEach(async () => {
+  store = createDeviceKeyValueStore();
   await AsyncStorage.clear();
   jest.clearAllMocks();
 });
@@ -45,4 +47,31 @@ it('sends no empty write, which AsyncStorage rejects', async () => {
 it('rejects when a write fails', async () => {
   AsyncStorage.multiSet.mockRejectedValueOnce(new Error('database or disk is full'));
   await expect(store.setMany(ENTRIES)).rejects.toThrow('disk is full');
+});
+
+describe('after a failed write', () => {
+  const LARGE_ENTRY = ['blob', 'x'.repeat(2000)];
+
+  beforeEach(async () => {
+    AsyncStorage.multiSet.mockRejectedValueOnce(new Error('Failed to write manifest file.'));
+    await expect(store.setMany([LARGE_ENTRY])).rejects.toThrow();
+    AsyncStorage.multiSet.mockClear();
+  });
+
+  it('first writes a value of at most 1024 characters, which makes iOS save its manifest', async () => {
+    await store.setMany([LARGE_ENTRY]);
+    const [[[, firstValue]]] = AsyncStorage.multiSet.mock.calls[0];
+    expect(firstValue.length).toBeLessThanOrEqual(1024);
+  });
+
+  it('writes no entry while the manifest cannot be saved', async () => {
+    AsyncStorage.multiSet.mockRejectedValueOnce(new Error('Failed to write manifest file.'));
+    await expect(store.setMany([LARGE_ENTRY])).rejects.toThrow();
+    expect(AsyncStorage.multiSet).not.toHaveBeenCalledWith([LARGE_ENTRY]);
+  });
+
+  it('lists no key of its own', async () => {
+    await store.setMany([LARGE_ENTRY]);
+    expect(await store.getAllKeys()).toEqual(['blob']);
+  });
 });

@@ -4,6 +4,7 @@ import type { KeyValueStore } from './KeyValueStore';
 
 // Android binds each key as an SQLite variable, and SQLite before 3.32 allows 999 in a statement.
 const MAX_BATCH_KEY_COUNT = 500;
+const FLUSH_KEY = 'manifestFlush';
 
 /** No batch is empty, which AsyncStorage's `multiSet` rejects. */
 function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
@@ -13,6 +14,18 @@ function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
 }
 
 export function createDeviceKeyValueStore(): KeyValueStore {
+  let isManifestStale = false;
+
+  /**
+   * iOS lists its keys in a manifest file. When writing that fails, the keys stay listed in memory
+   * only, and writing a large value again then succeeds without the file. A small value is stored
+   * in the manifest itself, so writing one always saves it.
+   */
+  async function flushManifest(): Promise<void> {
+    await AsyncStorage.multiSet([[FLUSH_KEY, '1']]);
+    isManifestStale = false;
+  }
+
   return {
     async getMany(keys) {
       const valuesByKey = new Map<string, string | null>();
@@ -25,11 +38,17 @@ export function createDeviceKeyValueStore(): KeyValueStore {
       return keys.map((key) => valuesByKey.get(key) ?? null);
     },
     async setMany(entries) {
-      for (const batch of splitIntoBatches(entries)) await AsyncStorage.multiSet(batch);
+      if (isManifestStale) await flushManifest();
+      try {
+        for (const batch of splitIntoBatches(entries)) await AsyncStorage.multiSet(batch);
+      } catch (error) {
+        isManifestStale = true;
+        throw error;
+      }
     },
     async removeMany(keys) {
       for (const batch of splitIntoBatches(keys)) await AsyncStorage.multiRemove(batch);
     },
-    getAllKeys: () => AsyncStorage.getAllKeys(),
+    getAllKeys: async () => (await AsyncStorage.getAllKeys()).filter((key) => key !== FLUSH_KEY),
   };
 }
