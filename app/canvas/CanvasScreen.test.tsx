@@ -174,7 +174,8 @@ describe('pens on a photo', () => {
     widthPx: 4032,
     heightPx: 3024,
   };
-  const getDrawnWidthMm = (session) => session.frameState.inputSettings.get().freehandStyle.widthMm;
+  const getDrawnWidthMm = (session) =>
+    session.frameState.inputSettings.get().freehandPen.style.widthMm;
   const renderPhoto = () =>
     renderCanvasScreen({
       sheet: createSheet({ name: 'Site', units: 'm', scaleRatio: null, underlay }),

@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
 import { COLORS } from '@/constants/theme';
 import { getNameFromFile } from '@/core/document/defaultNames';
-import { useApp } from '@/hooks/app/useApp';
+import { useFileChooser } from '@/hooks/app/useFileChooser';
 import { useModelFile } from '@/hooks/models/useModelFile';
 import { MODEL_MIME_TYPES } from '@/hooks/sheets/sources/modelSource';
 import type { RootStackParams } from '@/types/navigation';
@@ -17,16 +17,11 @@ type ModelViewScreenProps = StackScreenProps<RootStackParams, 'ModelView'>;
 
 function ModelLoader({ route, navigation }: ModelViewScreenProps): ReactElement {
   const { projectId, source } = route.params;
-  const { services, feedback } = useApp();
   const opened = useModelFile(source);
   const name = 'file' in source ? getNameFromFile(source.file.name) : source.name;
-
-  function chooseAnotherFile(): void {
-    services.pickers.pickDocument(MODEL_MIME_TYPES).then(
-      (file) => file && navigation.setParams({ source: { file } }),
-      (error) => feedback.showError(error, "Couldn't open the file."),
-    );
-  }
+  const chooseAnotherFile = useFileChooser(MODEL_MIME_TYPES, (file) =>
+    navigation.setParams({ source: { file } }),
+  );
 
   if (opened.status === 'ready') {
     const savedView = 'saved' in source ? source.saved.view : undefined;

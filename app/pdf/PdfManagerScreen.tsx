@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
 import { COLORS } from '@/constants/theme';
 import { getNameFromFile } from '@/core/document/defaultNames';
-import { useApp } from '@/hooks/app/useApp';
+import { useFileChooser } from '@/hooks/app/useFileChooser';
 import { usePdfFile } from '@/hooks/pdf/usePdfFile';
 import { PDF_MIME_TYPES } from '@/hooks/sheets/sources/pdfSource';
 import { useFeatureGate } from '@/hooks/tiers/useFeatureGate';
@@ -19,17 +19,12 @@ type PdfManagerProps = StackScreenProps<RootStackParams, 'PdfManager'>;
 
 function PdfManager({ route, navigation }: PdfManagerProps): ReactElement {
   const { file, projectId } = route.params;
-  const { services, feedback } = useApp();
   const { isLocked, requireFeature } = useFeatureGate();
   const opened = usePdfFile(file);
   const name = getNameFromFile(file.name);
-
-  function chooseAnotherFile(): void {
-    services.pickers.pickDocument(PDF_MIME_TYPES).then(
-      (nextFile) => nextFile && navigation.setParams({ file: nextFile }),
-      (error) => feedback.showError(error, "Couldn't open the file."),
-    );
-  }
+  const chooseAnotherFile = useFileChooser(PDF_MIME_TYPES, (nextFile) =>
+    navigation.setParams({ file: nextFile }),
+  );
 
   // "Open in" arrives here on any tier.
   if (isLocked('pdfImport')) {

@@ -1,12 +1,12 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
+import { OrientationControl } from '@/components/sheets/OrientationControl';
 import { UnitsControl } from '@/components/sheets/UnitsControl';
 import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { FormScrollView, FormSection } from '@/components/ui/FormScrollView';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
 import { PX_PER_MM } from '@/constants/sheet';
 import { PAPER_SIZES } from '@/core/document/papers';
@@ -19,11 +19,6 @@ import type { RootStackParams } from '@/types/navigation';
 const PAPER_CHOICES = PAPER_SIZES.map((size) => ({ value: size, label: size.name }));
 
 const SIZE_CHOICES = [{ value: null, label: 'Unbounded' }, ...PAPER_CHOICES];
-
-const ORIENTATION_SEGMENTS = [
-  { value: 'landscape', label: 'Landscape' },
-  { value: 'portrait', label: 'Portrait' },
-] as const;
 
 export function BlankSheetScreen({
   route,
@@ -56,9 +51,7 @@ export function BlankSheetScreen({
             onChange={(size) => updateForm({ size })}
           />
           {paper && (
-            <SegmentedControl
-              label="Orientation"
-              segments={ORIENTATION_SEGMENTS}
+            <OrientationControl
               value={form.orientation}
               onChange={(orientation) => updateForm({ orientation })}
             />

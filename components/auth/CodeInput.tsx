@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { FieldError } from '@/components/ui/FieldError';
 import { COLORS, RADIUS, SPACING } from '@/constants/theme';
 import { CODE_LENGTH } from '@/core/account/credentials';
 
@@ -40,11 +41,7 @@ export function CodeInput({ code, error, onChange }: CodeInputProps): ReactEleme
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
-      {!!error && (
-        <AppText role="alert" variant="caption" color="error">
-          {error}
-        </AppText>
-      )}
+      <FieldError error={error} />
     </View>
   );
 }

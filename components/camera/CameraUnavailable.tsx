@@ -13,15 +13,13 @@ interface CameraUnavailableProps {
   onRetry: () => void;
 }
 
-function CameraProblem({
-  featureName,
-  status,
-  onRetry,
-}: CameraUnavailableProps): ReactElement | null {
+interface CameraProblemProps extends CameraUnavailableProps {
+  status: Exclude<CameraStatus, 'ready' | 'loading'>;
+}
+
+function CameraProblem({ featureName, status, onRetry }: CameraProblemProps): ReactElement {
   const { permissions } = useApp().services;
   switch (status) {
-    case 'loading':
-      return null;
     case 'refused':
       return (
         <EmptyState
@@ -58,7 +56,7 @@ function CameraProblem({
 export function CameraUnavailable(props: CameraUnavailableProps): ReactElement {
   return (
     <CameraMessage title={props.featureName}>
-      {props.status !== 'loading' && <CameraProblem {...props} />}
+      {props.status !== 'loading' && <CameraProblem {...props} status={props.status} />}
     </CameraMessage>
   );
 }

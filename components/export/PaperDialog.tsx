@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { SegmentedControl, type Segment } from '@/components/ui/SegmentedControl';
+import { OrientationControl } from '@/components/sheets/OrientationControl';
 import {
   createPaper,
   findPaperSize,
@@ -14,11 +14,6 @@ import type { Paper } from '@/types/document';
 
 import { ChoiceDialog, type Choice } from './ChoiceDialog';
 import type { OptionDialogProps } from './OptionDialogProps';
-
-const ORIENTATION_SEGMENTS: readonly Segment<Orientation>[] = [
-  { value: 'landscape', label: 'Landscape' },
-  { value: 'portrait', label: 'Portrait' },
-];
 
 function describeSize({ series, shortSideMm, longSideMm }: PaperSize): string {
   const units = series === 'iso' ? 'mm' : 'in';
@@ -55,12 +50,7 @@ export function PaperDialog({ logic, onClose }: OptionDialogProps): ReactElement
   ];
   return (
     <ChoiceDialog title="Paper" choices={choices} onClose={onClose}>
-      <SegmentedControl
-        label="Orientation"
-        segments={ORIENTATION_SEGMENTS}
-        value={orientation}
-        onChange={selectOrientation}
-      />
+      <OrientationControl value={orientation} onChange={selectOrientation} />
     </ChoiceDialog>
   );
 }

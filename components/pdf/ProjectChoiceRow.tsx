@@ -5,7 +5,8 @@ import { ChoiceRow } from '@/components/export/ChoiceRow';
 import { AppDialog } from '@/components/ui/AppDialog';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
-import { useLibraryState } from '@/hooks/app/useApp';
+import { findProjects } from '@/core/document/projectList';
+import { useActiveProjects } from '@/hooks/projects/useActiveProjects';
 
 const NEW_PROJECT = { id: null, name: 'New project' };
 
@@ -17,10 +18,7 @@ interface ProjectChoiceRowProps {
 
 export function ProjectChoiceRow({ projectId, onChange }: ProjectChoiceRowProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const projects = Object.values(useLibraryState((state) => state.projects))
-    .filter((project) => project.deletedAt === null)
-    .sort((first, second) => second.updatedAt - first.updatedAt);
-  const choices = [NEW_PROJECT, ...projects];
+  const choices = [NEW_PROJECT, ...findProjects(useActiveProjects(), '', 'updated')];
   const closeDialog = (): void => setIsOpen(false);
   return (
     <>

@@ -11,6 +11,7 @@ import {
 } from '@/constants/theme';
 
 import { AppText } from './AppText';
+import { FieldError } from './FieldError';
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
@@ -52,11 +53,7 @@ export function TextField({
         />
         {!!accessory && <View style={styles.accessory}>{accessory}</View>}
       </View>
-      {!!error && (
-        <AppText role="alert" variant="caption" color="error">
-          {error}
-        </AppText>
-      )}
+      <FieldError error={error} />
     </View>
   );
 }

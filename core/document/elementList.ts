@@ -60,3 +60,9 @@ export function editElementList(
 export function getNextOrder(list: ElementList): number {
   return Math.floor(list.at(-1)?.at(-1)?.order ?? -1) + 1;
 }
+
+/** Scans the list. */
+export function findElementById(list: ElementList, id: string): SheetElement | undefined {
+  const hasId = (element: SheetElement): boolean => element.id === id;
+  return list.find((chunk) => chunk.some(hasId))?.find(hasId);
+}

@@ -66,7 +66,7 @@ export function useSignInLogic(initialPurpose: CodePurpose | undefined): SignInL
     setStep(nextStep);
   }
 
-  function finish(text: string): void {
+  function closeWithMessage(text: string): void {
     feedback.showMessage({ text });
     if (navigation.isFocused()) navigation.goBack();
   }
@@ -84,7 +84,9 @@ export function useSignInLogic(initialPurpose: CodePurpose | undefined): SignInL
       if (step.purpose === 'setPassword' || wasPasswordRemoved) {
         showStep({ name: 'newPassword', wasPasswordRemoved });
       } else {
-        finish(user ? 'Your e-mail address is confirmed.' : `Signed in as ${values.email}.`);
+        closeWithMessage(
+          user ? 'Your e-mail address is confirmed.' : `Signed in as ${values.email}.`,
+        );
       }
     });
   }
@@ -101,7 +103,7 @@ export function useSignInLogic(initialPurpose: CodePurpose | undefined): SignInL
       if (!values) return;
       runRequest('submit', async () => {
         await sessions.switchUser(await auth.signInWithPassword(values.email, values.password));
-        finish(`Signed in as ${values.email}.`);
+        closeWithMessage(`Signed in as ${values.email}.`);
       });
     },
     createAccount() {
@@ -138,7 +140,7 @@ export function useSignInLogic(initialPurpose: CodePurpose | undefined): SignInL
       if (!values) return;
       runRequest('submit', async () => {
         await auth.changePassword(values.password);
-        finish('Your new password is saved.');
+        closeWithMessage('Your new password is saved.');
       });
     },
     leaveScreen() {

@@ -1,3 +1,4 @@
+import { findElementById } from '@/core/document/elementList';
 import { createElementEdit, getLayer } from '@/core/document/operations';
 import type { Sheet } from '@/types/document';
 import type { SheetElement } from '@/types/elements';
@@ -12,10 +13,7 @@ interface LayerElement<T> {
 }
 
 function findElement(sheet: Sheet, layerId: string, id?: string): SheetElement | undefined {
-  if (id === undefined) return undefined;
-  const hasId = (element: SheetElement): boolean => element.id === id;
-  const chunk = getLayer(sheet, layerId).elements.find((elements) => elements.some(hasId));
-  return chunk?.find(hasId);
+  return id === undefined ? undefined : findElementById(getLayer(sheet, layerId).elements, id);
 }
 
 /** The committed version of `original`, which the user may drag or undo while a panel edits it. */

@@ -1,5 +1,7 @@
 import { useEffect } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
+import { findElementById } from '@/core/document/elementList';
 import { parseName } from '@/core/document/names';
 import { createElementEdit } from '@/core/document/operations';
 import { useApp } from '@/hooks/app/useApp';
@@ -18,7 +20,7 @@ interface FillEditor {
 
 function findFill({ layers }: Sheet, fillId: string): { layerId: string; fill: Fill } | null {
   for (const layer of layers) {
-    const fill = layer.elements.flat().find((element) => element.id === fillId);
+    const fill = findElementById(layer.elements, fillId);
     if (fill?.kind === 'fill') return { layerId: layer.id, fill };
   }
   return null;
@@ -30,10 +32,7 @@ export function useFillEditor(fillId: string): FillEditor | null {
   const { editor } = useCanvasSession();
   const { closePanel } = useCanvasControls();
   const offerUndo = useUndoOffer();
-  const found = findFill(
-    useCanvasState((state) => state.sheet),
-    fillId,
-  );
+  const found = useCanvasState(useShallow(({ sheet }) => findFill(sheet, fillId)));
   const isMissing = found === null;
   useEffect(() => {
     if (isMissing) closePanel();

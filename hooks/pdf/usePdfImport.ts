@@ -3,6 +3,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { createPdfSheets } from '@/core/pdf/pdfSheets';
 import type { PdfFile } from '@/formats/pdfImport/openPdfFile';
 import { useApp, useAppNavigation } from '@/hooks/app/useApp';
+import { createShowSheetsAction } from '@/hooks/sheets/createShowSheetsAction';
 import { ProjectLimitError } from '@/storage/projects/Library';
 import type { Sheet } from '@/types/document';
 import { throwIfAborted } from '@/utils/runInSlices';
@@ -56,15 +57,7 @@ export function usePdfImport(
   );
 
   function showSheets(targetId: string, sheets: readonly Sheet[]): void {
-    const params = { projectId: targetId };
-    const routes = [
-      { name: 'Projects' as const },
-      { name: 'Project' as const, params },
-      ...(sheets.length === 1
-        ? [{ name: 'Canvas' as const, params: { ...params, sheetId: sheets[0].id } }]
-        : []),
-    ];
-    navigation.reset({ index: routes.length - 1, routes });
+    navigation.dispatch((state) => createShowSheetsAction(state, targetId, sheets));
   }
 
   async function storeSheets(signal: AbortSignal): Promise<void> {

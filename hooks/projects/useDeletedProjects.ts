@@ -14,9 +14,10 @@ export function useDeletedProjects(): DeletedProject[] {
   const projects = useLibraryState((state) => state.projects);
   const [now] = useState(Date.now);
   return Object.values(projects)
-    .flatMap((project) => {
-      if (project.deletedAt === null) return [];
-      return { project, remainingDayCount: getRemainingDayCount(project.deletedAt, now) };
-    })
-    .sort((first, second) => second.remainingDayCount - first.remainingDayCount);
+    .filter((project): project is Project & { deletedAt: number } => project.deletedAt !== null)
+    .sort((first, second) => second.deletedAt - first.deletedAt)
+    .map((project) => ({
+      project,
+      remainingDayCount: getRemainingDayCount(project.deletedAt, now),
+    }));
 }

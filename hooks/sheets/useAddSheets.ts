@@ -1,7 +1,7 @@
-import { CommonActions } from '@react-navigation/native';
-
 import { useApp, useAppNavigation } from '@/hooks/app/useApp';
 import type { Sheet } from '@/types/document';
+
+import { createShowSheetsAction } from './createShowSheetsAction';
 
 /**
  * Returns a function that stores new sheets and closes every screen above Project. A single sheet
@@ -12,14 +12,6 @@ export function useAddSheets(projectId: string): (sheets: readonly Sheet[]) => P
   const navigation = useAppNavigation();
   return async (sheets) => {
     await library.addSheets(projectId, sheets);
-    navigation.dispatch((state) => {
-      const projectIndex = state.routes.findIndex(({ name }) => name === 'Project');
-      const canvasRoute = { name: 'Canvas', params: { projectId, sheetId: sheets[0].id } };
-      const routes = [
-        ...state.routes.slice(0, projectIndex + 1),
-        ...(sheets.length === 1 ? [canvasRoute] : []),
-      ];
-      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
-    });
+    navigation.dispatch((state) => createShowSheetsAction(state, projectId, sheets));
   };
 }

@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 
-import { parseName } from '@/core/document/names';
 import type { AccountRecord } from '@/core/records/accountRecord';
 import { useAccountRecords } from '@/hooks/app/useAccountRecords';
 import { useApp, useAppNavigation } from '@/hooks/app/useApp';
+import { useSavedDrawingActions } from '@/hooks/app/useSavedDrawingActions';
 import { useLibraryAction } from '@/hooks/projects/useLibraryAction';
 import { useAddSheets } from '@/hooks/sheets/useAddSheets';
 import type { TemplateKind } from '@/types/templates';
@@ -20,10 +20,11 @@ interface TemplatesLogic {
 }
 
 export function useTemplatesLogic(projectId: string): TemplatesLogic {
-  const { library, feedback, services } = useApp();
+  const { library } = useApp();
   const navigation = useAppNavigation();
   const addSheets = useAddSheets(projectId);
   const runAction = useLibraryAction();
+  const { renameDrawing, deleteDrawing } = useSavedDrawingActions('template');
   const isAddingRef = useRef(false);
 
   return {
@@ -38,27 +39,7 @@ export function useTemplatesLogic(projectId: string): TemplatesLogic {
       });
       isAddingRef.current = false;
     },
-    renameTemplate: ({ id, name }) =>
-      feedback.requestText({
-        title: 'Rename template',
-        label: 'Template name',
-        initialText: name,
-        submitLabel: 'Rename',
-        onSubmit: (text) =>
-          library.putRecord('template', { id, name: parseName('template', text) }),
-      }),
-    deleteTemplate: ({ id, name }) =>
-      runAction("Couldn't delete the template.", async () => {
-        // A template whose content is unreadable can still be deleted, but not restored.
-        const content = await library.loadRecordContent('template', id).catch(() => undefined);
-        await library.removeRecord('template', id);
-        services.haptics.play('destructive');
-        const restoreTemplate = (): Promise<void> =>
-          runAction("Couldn't restore the template.", () =>
-            library.putRecord('template', { id, name }, content),
-          );
-        const action = content && { label: 'Undo', onPress: restoreTemplate };
-        feedback.showMessage({ text: `Deleted “${name}”.`, action });
-      }),
+    renameTemplate: renameDrawing,
+    deleteTemplate: deleteDrawing,
   };
 }

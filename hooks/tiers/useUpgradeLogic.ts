@@ -5,9 +5,10 @@ import { useStore } from 'zustand';
 import type { PaidTier } from '@/core/tiers/entitlement';
 import { includesTier, PROJECT_LIMITS, TIER_LABELS, type Tier } from '@/core/tiers/tiers';
 import { getUpgradePrompt } from '@/core/tiers/upgradePrompt';
-import { useApp, useAppNavigation, useLibraryState } from '@/hooks/app/useApp';
+import { useApp, useAppNavigation } from '@/hooks/app/useApp';
 import { useAsyncValue } from '@/hooks/app/useAsyncValue';
 import { useSignInGate } from '@/hooks/auth/useSignInGate';
+import { useActiveProjects } from '@/hooks/projects/useActiveProjects';
 import type { BillingOutcome, Offer } from '@/services/billing/Billing';
 
 const FAILURE_MESSAGES: Readonly<Record<Exclude<BillingOutcome, 'success'>, string>> = {
@@ -45,9 +46,7 @@ export function useUpgradeLogic(reason: string | undefined): UpgradeLogic {
   const entitlement = useStore(entitlementStore);
   const currentTier = entitlement.tier;
   const paidTier = entitlement.source === 'trial' ? 'free' : currentTier;
-  const projectCount = useLibraryState(
-    (state) => Object.values(state.projects).filter(({ deletedAt }) => deletedAt === null).length,
-  );
+  const projectCount = useActiveProjects().length;
   const { title, suggestedTier } = getUpgradePrompt(reason, currentTier, projectCount);
   const [selectedTier, selectTier] = useState(suggestedTier);
   const [pendingRequest, setPendingRequest] = useState<UpgradeLogic['pendingRequest']>(null);

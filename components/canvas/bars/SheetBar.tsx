@@ -20,7 +20,7 @@ import { SheetPager } from './SheetPager';
 /** On a narrower tablet, two names would both be cut to a few letters. */
 const MIN_WIDTH_WITH_PROJECT_NAME = 1000;
 
-function Breadcrumb(): ReactElement {
+function SheetPath(): ReactElement {
   const { width } = useWindowDimensions();
   const { projectId } = useCanvasSession();
   const projectName = useLibraryState(({ projects }) => projects[projectId]?.name);
@@ -53,7 +53,7 @@ export function SheetBar(): ReactElement {
   return (
     <FloatingBar style={styles.bar}>
       <IconButton icon="chevron-left" label="Back" onPress={navigation.goBack} />
-      {isTablet && <Breadcrumb />}
+      {isTablet && <SheetPath />}
       <Touchable
         aria-label={`Scale: ${scaleText}`}
         onPress={() => togglePanel(<ScalePanel />)}

@@ -6,8 +6,8 @@ import { createCustomStencil } from '@/core/stencils/customStencil';
 import { formatStencilSize } from '@/core/stencils/formatStencilSize';
 import { useApp } from '@/hooks/app/useApp';
 import { useAsyncValue } from '@/hooks/app/useAsyncValue';
+import { useSavedDrawingActions } from '@/hooks/app/useSavedDrawingActions';
 import { useCanvasState } from '@/hooks/canvas/CanvasSession';
-import { useCustomStencilActions } from '@/hooks/stencils/useCustomStencilActions';
 import type { Stencil } from '@/types/stencils';
 
 import { StencilTile } from './StencilTile';
@@ -20,7 +20,7 @@ interface CustomStencilTileProps {
 export function CustomStencilTile({ record, onPress }: CustomStencilTileProps): ReactElement {
   const { library } = useApp();
   const units = useCanvasState((state) => state.sheet.units);
-  const { renameStencil, deleteStencil } = useCustomStencilActions(record);
+  const { renameDrawing, deleteDrawing } = useSavedDrawingActions('stencil');
   const result = useAsyncValue(
     useCallback(
       async () =>
@@ -41,12 +41,12 @@ export function CustomStencilTile({ record, onPress }: CustomStencilTileProps): 
         icon="dots-horizontal"
         label={`Actions for ${record.name}`}
         actions={[
-          { label: 'Rename', icon: 'pencil-outline', onPress: renameStencil },
+          { label: 'Rename', icon: 'pencil-outline', onPress: () => renameDrawing(record) },
           {
             label: 'Delete',
             icon: 'trash-can-outline',
             isDestructive: true,
-            onPress: deleteStencil,
+            onPress: () => deleteDrawing(record),
           },
         ]}
       />

@@ -13,7 +13,7 @@ function ScalePenOptions(): ReactElement {
   const tool = useMemo(
     () =>
       createScalePenTool({
-        onLabelTap: ({ id }) => openPanel(<ScaleLineLengthPanel key={id} lineId={id} />),
+        onLabelTap: (line) => openPanel(<ScaleLineLengthPanel key={line.id} original={line} />),
       }),
     [openPanel],
   );
