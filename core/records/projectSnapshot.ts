@@ -5,7 +5,7 @@ import type { Project, SheetSummary } from '@/types/document';
 import type { RecordingSummary } from '@/types/recording';
 
 import { hashSchema } from './hashes';
-import { validateRecord } from './recordText';
+import { CorruptRecordError, validateRecord } from './recordText';
 import { idSchema, SHEET_PROPERTY_KEYS } from './sheetProperties';
 
 export interface SheetEntry extends SheetSummary {
@@ -75,7 +75,7 @@ export function validateSheetEntries({ id, sheets }: Pick<ProjectSnapshot, 'id' 
     if (!validEntries.has(entry)) validEntries.add(validateRecord(sheetEntrySchema, entry));
   }
   if (new Set(sheets.map((entry) => entry.id)).size !== sheets.length) {
-    throw new RangeError(`The sheet ids of record ${id} must be unique`);
+    throw new CorruptRecordError(`The sheet ids of record ${id} must be unique`);
   }
 }
 

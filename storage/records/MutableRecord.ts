@@ -1,4 +1,12 @@
-import { NewerVersionError, parseRecord, serializeRecord } from '@/core/records/recordText';
+import type { Schema } from 'joi';
+
+import {
+  CorruptRecordError,
+  NewerVersionError,
+  parseRecord,
+  serializeRecord,
+  validateRecord,
+} from '@/core/records/recordText';
 import type { KeyValueStore } from '@/services/keyValue/KeyValueStore';
 
 import { writeValues } from './storageErrors';
@@ -7,6 +15,10 @@ export interface RecordFormat<T> {
   readonly version: number;
   /** Returns `value`, or throws. Runs before every write as well as on read. */
   validate(value: unknown): T;
+}
+
+export function createRecordFormat<T>(version: number, schema: Schema<T>): RecordFormat<T> {
+  return { version, validate: (value) => validateRecord(schema, value) };
 }
 
 interface Slot {
@@ -62,7 +74,7 @@ export class MutableRecord<T> {
         this.inactiveValues = inactive ? [inactive.value] : [];
       } else if (slotTexts[1] !== null) {
         // A torn slot 0 without a slot 1 is only a first write that never finished.
-        throw new Error(`Both slots of ${key} are corrupt`);
+        throw new CorruptRecordError(`Both slots of ${key} are corrupt`);
       }
     } catch (error) {
       this.readError = error;

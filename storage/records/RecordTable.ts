@@ -39,6 +39,12 @@ export class RecordTable<T> {
     return [...this.records].filter(([, record]) => record.readError).map(([key]) => key);
   }
 
+  /** Throws the reason why the stored record cannot be used, and so cannot be written. */
+  assertReadable(key: string): void {
+    const readError = this.records.get(key)?.readError;
+    if (readError) throw readError;
+  }
+
   /** Lets the unreadable records be overwritten. Returns whether there were any. */
   discardUnreadable(): boolean {
     const keys = this.getUnreadableKeys();

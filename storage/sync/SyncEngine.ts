@@ -6,13 +6,13 @@ import type { SyncClient } from '@/services/sync/SyncClient';
 import type { LibraryContext } from '@/storage/projects/LibraryContext';
 import { hasUnsyncedEdits } from '@/storage/records/LocalRecord';
 import { throwIfAborted } from '@/utils/runInSlices';
-import { getErrorMessage } from '@/utils/UserFacingError';
 
 import { downloadAsset, listMissingAssetIds, uploadAsset } from './assetTransfer';
 import { ItemFailures } from './ItemFailures';
 import { applyPulledRecord, hasLocalEdits, pullRecords } from './pullRecords';
 import { listUnsyncedKeys, pushRecord } from './pushRecord';
 import { RetryLoop } from './RetryLoop';
+import { getSyncErrorMessage } from './syncErrors';
 import { getSyncStatus, type SyncState } from './SyncState';
 
 const EDIT_DELAY_MS = 3000;
@@ -80,7 +80,7 @@ export class SyncEngine {
         await task(run);
         this.failures[name] = run.itemFailure;
       } catch (error) {
-        if (!signal.aborted) this.failures[name] = getErrorMessage(error, "Couldn't sync.");
+        if (!signal.aborted) this.failures[name] = getSyncErrorMessage(error);
         throw error;
       } finally {
         this.publishState();

@@ -68,6 +68,35 @@ it('resumes an interrupted upload at the missing part', async () => {
   expect(phone.sentByteCount).toBeLessThan(50_000);
 });
 
+describe.each([0, 1, 2, 3])('storage that fills at file write %i of a download', (failureIndex) => {
+  async function failDownload() {
+    const devices = await addUnderlay();
+    await syncInOrder(devices.phone);
+    const { files } = devices.tablet.library.context.options;
+    const { write } = files;
+    let writeCount = 0;
+    const failingWrite = jest
+      .spyOn(files, 'write')
+      .mockImplementation((path, bytes) =>
+        writeCount++ < failureIndex ? write(path, bytes) : Promise.reject(new Error('ENOSPC')),
+      );
+    await devices.tablet.sync();
+    failingWrite.mockRestore();
+    return devices;
+  }
+
+  it('is named as the cause', async () => {
+    const { tablet } = await failDownload();
+    expect(tablet.engine.store.getState().failure).toContain('storage is full');
+  });
+
+  it('does not keep the asset from arriving later', async () => {
+    const { tablet, projectId } = await failDownload();
+    await syncInOrder(tablet);
+    expect(tablet.getStatus(projectId)).toBe('synced');
+  });
+});
+
 describe('a download that was interrupted after two parts', () => {
   async function interruptDownload() {
     const devices = await addUnderlay();

@@ -75,6 +75,15 @@ it('holds back only the record that a newer version of the app wrote', async () 
   expect(tablet.library.context.syncQueue.inbox.getValues()).toMatchObject([{ kind: 'brush' }]);
 });
 
+it('holds back only the record whose stored version is unreadable', async () => {
+  const { phone, tablet, projectId } = await createPendingPull();
+  const otherId = await phone.createProject('Barn');
+  for (const slot of [0, 1]) tablet.values.set(`user/records/project.${projectId}/${slot}`, '?');
+  await tablet.restart();
+  await syncInOrder(phone, tablet);
+  expect(tablet.getProjects()).toMatchObject([{ id: otherId }]);
+});
+
 describe('an open editor', () => {
   it('loads the pulled sheet when it is idle', async () => {
     const { tablet, projectId, pulledStrokeId, editor } = await createPendingPull();

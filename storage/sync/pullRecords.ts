@@ -87,6 +87,7 @@ export async function applyPulledRecord(
   const removeEntry = (): Promise<void> => context.syncQueue.inbox.remove(getRecordKey(pulled));
   if (isOutdated(context, pulled)) return context.runExclusive(removeEntry);
   validateRecordValue(pulled);
+  context.records.table.assertReadable(getRecordKey(pulled));
   if (!(await downloadContent(context, client, pulled))) return;
   await context.runExclusive(async () => {
     if (await replaceRecord(context, pulled)) await removeEntry();
