@@ -3,8 +3,20 @@ import { createEmail, createLogin, EMULATOR_URLS, warmUpFunctions } from '@/test
 import { enterEmailedCode, fillField, signIn, signOut, submitPassword } from './support/account';
 import { expect, test } from './support/fixtures';
 import { continueOffline, createProject, getButton, tapButton } from './support/projects';
+import { readStoredValues } from './support/storage';
 
-test.beforeAll(() => warmUpFunctions(['codeRequest', 'codeVerify', 'billingStatus', 'trialStart']));
+test.beforeAll(() =>
+  warmUpFunctions(['codeRequest', 'codeVerify', 'billingStatus', 'trialStart', 'accountStatus']),
+);
+
+/** From Projects. */
+async function deleteAccount(page) {
+  await tapButton(page, 'Settings');
+  await tapButton(page, 'Delete account');
+  await fillField(page, 'Type DELETE to confirm', 'delete');
+  await tapButton(page, 'Delete my account');
+  await expect(page.getByText('Your account and its projects are deleted.')).toBeVisible();
+}
 
 test('a trial chosen while signed out starts once the account is created', async ({
   page,
@@ -61,12 +73,28 @@ test('deleting the account removes its projects', async ({ page, openApp }) => {
   await signIn(page, await createLogin());
   await createProject(page, 'Villa');
   await page.reload();
-  await tapButton(page, 'Settings');
-  await tapButton(page, 'Delete account');
-  await fillField(page, 'Type DELETE to confirm', 'delete');
-  await tapButton(page, 'Delete my account');
-  await expect(page.getByText('Your account and its projects are deleted.')).toBeVisible();
+  await deleteAccount(page);
   await expect(page.getByText('Create your first project')).toBeVisible();
+});
+
+test('an account that another device deleted is signed out and erased', async ({
+  page,
+  browser,
+  openApp,
+}) => {
+  const email = await createLogin();
+  await openApp();
+  await signIn(page, email);
+  await createProject(page, 'Villa');
+  const otherDevice = await (await browser.newContext()).newPage();
+  await otherDevice.goto('/');
+  await getButton(otherDevice, 'Sign in').waitFor({ timeout: 90_000 });
+  await signIn(otherDevice, email);
+  await deleteAccount(otherDevice);
+  await otherDevice.context().close();
+  await page.reload();
+  await expect(page.getByText('Create your first project')).toBeVisible();
+  await expect.poll(async () => (await readStoredValues(page)).join()).not.toContain('Villa');
 });
 
 test('an unreachable server shows the error and leaves "Continue offline"', async ({

@@ -1,34 +1,12 @@
-import { selectTool, waitForCanvas } from './support/canvas';
+import { openBlankCanvas, selectTool } from './support/canvas';
 import { expect, test } from './support/fixtures';
-import { readScreenPixels } from './support/pixels';
-import {
-  continueOffline,
-  createBlankSheet,
-  createProject,
-  getButton,
-  openSheet,
-} from './support/projects';
+import { findScreenLines, readScreenPixels } from './support/pixels';
+import { getButton, openSheet } from './support/projects';
 import { leaveCanvasAndRestart } from './support/restart';
 import { getLinePoints } from './support/touchDriver';
 
-/** Clear of every tool bar. */
-const DRAWING_AREA = { x: 0, y: 140, width: 320, height: 400 };
-
-async function openBlankCanvas(page, openApp) {
-  await openApp();
-  await continueOffline(page);
-  await createProject(page, 'Barn');
-  await createBlankSheet(page);
-  await waitForCanvas(page);
-}
-
-/** Returns the y of each horizontal line that crosses the column at `x`. */
-async function findLines(page, x) {
-  const { getPixel } = await readScreenPixels(page);
-  const isInk = (y) => getPixel({ x, y })[0] < 215;
-  const rows = Array.from({ length: DRAWING_AREA.height }, (_, index) => DRAWING_AREA.y + index);
-  return rows.filter((y) => isInk(y) && !isInk(y - 1));
-}
+/** The rows from 140 to 540 are clear of every tool bar. */
+const findLines = (page, x) => findScreenLines(page, x, 140, 540);
 
 const countLines = async (page, x = 150) => (await findLines(page, x)).length;
 
@@ -38,7 +16,8 @@ test('acceptance check 7: ten strokes drawn offline survive a restart', async ({
   openApp,
   touch,
 }) => {
-  await openBlankCanvas(page, openApp);
+  await openApp();
+  await openBlankCanvas(page);
   await context.setOffline(true);
   for (let y = 200; y < 400; y += 20) await touch.drag({ x: 60, y }, { x: 300, y }, 2);
   await expect.poll(() => countLines(page)).toBe(10);
@@ -46,7 +25,7 @@ test('acceptance check 7: ten strokes drawn offline survive a restart', async ({
   await context.setOffline(false);
 
   await leaveCanvasAndRestart(page);
-  await openSheet(page, 'Barn', 'Sheet 1');
+  await openSheet(page, 'Studio', 'Sheet 1');
   await expect.poll(() => countLines(page)).toBe(10);
 });
 
@@ -55,7 +34,8 @@ test('acceptance check 11: a twisted pinch keeps the view at 0° while rotation 
   openApp,
   touch,
 }) => {
-  await openBlankCanvas(page, openApp);
+  await openApp();
+  await openBlankCanvas(page);
   await touch.drag({ x: 100, y: 300 }, { x: 260, y: 300 }, 2);
   const center = { x: 180, y: 340 };
   await touch.pinch({ center, startDistance: 100, endDistance: 200, twistRadians: 0.2 });
@@ -80,7 +60,8 @@ test('a 200-point stroke causes no React render before its commit', async ({
     };
   });
   const getCommitCount = () => page.evaluate(() => window.reactCommitCount);
-  await openBlankCanvas(page, openApp);
+  await openApp();
+  await openBlankCanvas(page);
   const [start, ...points] = getLinePoints({ x: 20, y: 160 }, { x: 300, y: 520 }, 199);
   await touch.pointerDown(start);
   await expect
@@ -99,7 +80,8 @@ test('a touch while the stylus draws adds no ink and does not move the view', as
   openApp,
   touch,
 }) => {
-  await openBlankCanvas(page, openApp);
+  await openApp();
+  await openBlankCanvas(page);
   await touch.stylusDown({ x: 100, y: 200 });
   await touch.stylusMove({ x: 140, y: 200 });
   await touch.pointerDown({ x: 100, y: 400 });
@@ -117,7 +99,8 @@ test('the eraser cuts a line, and a two-finger tap undoes the cut', async ({
   openApp,
   touch,
 }) => {
-  await openBlankCanvas(page, openApp);
+  await openApp();
+  await openBlankCanvas(page);
   await touch.drag({ x: 60, y: 300 }, { x: 300, y: 300 }, 2);
   await selectTool(page, 'Eraser');
   await touch.drag({ x: 150, y: 200 }, { x: 150, y: 400 }, 1);

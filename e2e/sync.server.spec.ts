@@ -5,7 +5,7 @@ import { createLogin, EMULATOR_URLS } from '@/testing/server/logins';
 import { signIn } from './support/account';
 import { openImageCanvas, waitForCanvas } from './support/canvas';
 import { expect, setPreviewControls, test } from './support/fixtures';
-import { readScreenPixels } from './support/pixels';
+import { findScreenLines, readScreenPixels } from './support/pixels';
 import { createPlanImage } from './support/planImage';
 import {
   createBlankSheet,
@@ -19,12 +19,8 @@ import { reportConnection, waitForSyncStatus } from './support/sync';
 
 test.setTimeout(300_000);
 
-/** Counts the horizontal lines that cross the column at x = 150 between `top` and `bottom`. */
 async function countLines(page: Page, top: number, bottom: number) {
-  const { getPixel } = await readScreenPixels(page);
-  const isInk = (y: number) => getPixel({ x: 150, y })[0] < 215;
-  const rows = Array.from({ length: bottom - top }, (_, index) => top + index);
-  return rows.filter((y) => isInk(y) && !isInk(y - 1)).length;
+  return (await findScreenLines(page, 150, top, bottom)).length;
 }
 
 test('acceptance check 7: ten strokes drawn offline wait to sync after a restart', async ({

@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { selectTool, typeLength, waitForCanvas } from './canvas';
 import { chooseMenuItem, continueOffline, createProject, getButton, tapButton } from './projects';
+import { readStoredValues } from './storage';
 import type { ScreenPoint, TouchDriver } from './touchDriver';
 
 const ROOM_LINES = [
@@ -61,17 +62,8 @@ export async function dragRuler(
 
 /** Waits until a sheet with a perspective guide is saved, and returns the guide's points. */
 export async function readSavedVanishingPoints(page: Page): Promise<ScreenPoint[]> {
-  const readPoints = () =>
-    page.evaluate(async () => {
-      const getResult = (request) =>
-        new Promise((resolve) =>
-          request.addEventListener('success', () => resolve(request.result)),
-        );
-      const database = await getResult(indexedDB.open('plumbleaf-key-value'));
-      const values = await getResult(database.transaction('values').objectStore('values').getAll());
-      database.close();
-      return /"vanishingPoints":(\[.*?\])/.exec(values.join())?.[1];
-    });
+  const readPoints = async () =>
+    /"vanishingPoints":(\[.*?\])/.exec((await readStoredValues(page)).join())?.[1];
   await expect.poll(readPoints).toBeDefined();
   return JSON.parse(await readPoints());
 }

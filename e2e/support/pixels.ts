@@ -39,3 +39,11 @@ export async function readScreenPixels(page: Page) {
 export function isDark([red, green, blue]: Rgba) {
   return (red + green + blue) / 3 < 128;
 }
+
+/** Returns the y at which each horizontal line crosses the screen's column at `x`, `bottom` excluded. */
+export async function findScreenLines(page: Page, x: number, top: number, bottom: number) {
+  const { getPixel } = await readScreenPixels(page);
+  const isInk = (y: number) => getPixel({ x, y })[0] < 215;
+  const rows = Array.from({ length: bottom - top }, (_, index) => top + index);
+  return rows.filter((y) => isInk(y) && !isInk(y - 1));
+}

@@ -130,13 +130,6 @@ export async function createTouchDriver(page: Page) {
       }
       await dispatchTouch('touchEnd', []);
     },
-
-    /** `pressure` is in 0..1. */
-    async drawWithStylus([first, ...rest]: (ScreenPoint & { pressure?: number })[]) {
-      await stylusDown(first, first.pressure);
-      for (const point of rest) await stylusMove(point, point.pressure);
-      await stylusUp(rest.at(-1) ?? first);
-    },
   };
 }
 
