@@ -9,6 +9,7 @@ import { createMemoryFileStore } from '@/dev/fakes/createMemoryFileStore';
 import { createMemoryKeyValueStore } from '@/dev/fakes/createMemoryKeyValueStore';
 import { decodeDocument } from '@/functions/sync/createFirestoreDatabase';
 import { GRACE_PERIOD_MS } from '@/functions/sync/SyncAccount';
+import { NODE_HASHING } from '@/testing/nodeHashing';
 import { readLibraryContent } from '@/testing/storageFixtures/readLibraryContent';
 import { STORAGE_FIXTURES } from '@/testing/storageFixtures/storageFixtures';
 import { createMemoryServer } from '@/testing/sync/createMemoryServer';
@@ -29,6 +30,7 @@ describe.each(STORAGE_FIXTURES)('the fixture $name', ({ device, server, expected
 
   const createStores = () => ({
     keyValue: createMemoryKeyValueStore(new Map(Object.entries(device.values))),
+    hashing: NODE_HASHING,
     files: createMemoryFileStore(new Map(Object.entries(device.files))),
   });
 

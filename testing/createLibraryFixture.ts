@@ -9,6 +9,8 @@ import type { LibraryOptions } from '@/storage/projects/LibraryContext';
 import type { Sheet, Underlay } from '@/types/document';
 import { createRandom } from '@/utils/createRandom';
 
+import { NODE_HASHING } from './nodeHashing';
+
 const PEN = {
   pen: 'technical',
   widthMm: 0.35,
@@ -68,7 +70,14 @@ export async function createLibraryFixture(sheet = createDrawnSheet(10)) {
   const keyValue = createMemoryKeyValueStore(values);
   const files = createMemoryFileStore(fileContents);
   const openLibrary = (options: Partial<LibraryOptions> = {}) =>
-    createLibrary({ keyValue, files, namespace: 'local', getTier: () => 'free', ...options });
+    createLibrary({
+      keyValue,
+      files,
+      hashing: NODE_HASHING,
+      namespace: 'local',
+      getTier: () => 'free',
+      ...options,
+    });
   const library = await openLibrary();
   const { id: projectId } = await library.createProject('House');
   await library.addSheets(projectId, [sheet]);

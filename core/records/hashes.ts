@@ -6,11 +6,7 @@ export const HASH_PATTERN = /^[0-9a-f]{64}$/;
 
 export const hashSchema = Joi.string().pattern(HASH_PATTERN);
 
-export function hashBytes(bytes: Uint8Array): string {
-  return bytesToHex(sha256(bytes));
-}
-
 /** Returns the SHA-256 that names a blob, in hexadecimal. */
 export function hashText(text: string): string {
-  return hashBytes(utf8ToBytes(text));
+  return bytesToHex(sha256(utf8ToBytes(text)));
 }

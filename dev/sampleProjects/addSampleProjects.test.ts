@@ -1,14 +1,12 @@
-import { hashBytes } from '@/core/records/hashes';
 import { createLibraryFixture } from '@/testing/createLibraryFixture';
+import { NODE_HASHING } from '@/testing/nodeHashing';
 
 import { addSampleProjects } from './addSampleProjects';
-
-const hashing = { computeSha256: async (bytes) => hashBytes(bytes) };
 
 test('every sample sheet loads at the next launch', async () => {
   const { keyValue, files, openLibrary, projectId } = await createLibraryFixture();
 
-  await addSampleProjects({ keyValue, files, hashing });
+  await addSampleProjects({ keyValue, files, hashing: NODE_HASHING });
 
   const library = await openLibrary();
   const samples = Object.values(library.store.getState().projects).filter(
@@ -26,10 +24,10 @@ test('every sample sheet loads at the next launch', async () => {
 
 test('a second launch adds no copies', async () => {
   const { keyValue, files, openLibrary } = await createLibraryFixture();
-  await addSampleProjects({ keyValue, files, hashing });
+  await addSampleProjects({ keyValue, files, hashing: NODE_HASHING });
   const expectedProjects = (await openLibrary()).store.getState().projects;
 
-  await addSampleProjects({ keyValue, files, hashing });
+  await addSampleProjects({ keyValue, files, hashing: NODE_HASHING });
 
   expect((await openLibrary()).store.getState().projects).toEqual(expectedProjects);
 });

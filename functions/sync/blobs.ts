@@ -42,7 +42,7 @@ function decodeBlob({ hash, encoding, data }: TransferredBlob): Buffer {
   return bytes;
 }
 
-export async function uploadBlobs(
+export async function storeBlobs(
   { database, now }: SyncAccount,
   request: SyncRequests['blobUpload'],
 ): Promise<SyncReplies['blobUpload']> {
@@ -67,7 +67,7 @@ export async function uploadBlobs(
   });
 }
 
-export async function downloadBlobs(
+export async function readBlobs(
   { database }: SyncAccount,
   { hashes, encoding }: SyncRequests['blobDownload'],
 ): Promise<SyncReplies['blobDownload']> {

@@ -7,7 +7,7 @@ import { createId } from '@/utils/createId';
 
 import { getIndexByteCount } from './assets';
 import { createManifestReader } from './blobs';
-import { PAGE_RECORD_COUNT } from './pullRecords';
+import { PAGE_RECORD_COUNT } from './readRecordPage';
 import {
   AccountUpdate,
   GRACE_PERIOD_MS,

@@ -8,12 +8,12 @@ import { getUserDocument } from '@/functions/account/getUserDocument';
 import { createBlobMediaStore } from '@/services/media/createBlobMediaStore';
 import { createSyncClient } from '@/services/sync/createSyncClient';
 import { createDrawnSheet, createImageUnderlay, getElements } from '@/testing/createLibraryFixture';
+import { NODE_HASHING } from '@/testing/nodeHashing';
 import { admin, createClient } from '@/testing/server/emulatorClients';
 import { createEmulatorServer } from '@/testing/sync/createEmulatorServer';
 import { expectConvergence, simulateDevices } from '@/testing/sync/simulateDevices';
 import {
   createSyncedDevices,
-  NODE_HASHING,
   SyncDevice,
   syncInOrder,
   type SyncServer,

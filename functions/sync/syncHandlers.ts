@@ -1,9 +1,9 @@
 import type { SyncFunctionName, SyncReplies, SyncRequests } from '@/core/sync/protocol';
 
 import { getAsset, putAsset, removeAsset } from './assets';
-import { downloadBlobs, uploadBlobs } from './blobs';
-import { pullRecords } from './pullRecords';
-import { pushRecord } from './pushRecord';
+import { readBlobs, storeBlobs } from './blobs';
+import { readRecordPage } from './readRecordPage';
+import { storePush } from './storePush';
 import type { SyncAccount } from './SyncAccount';
 
 export const SYNC_HANDLERS: {
@@ -12,10 +12,10 @@ export const SYNC_HANDLERS: {
     request: SyncRequests[Name],
   ) => Promise<SyncReplies[Name]>;
 } = {
-  syncPush: pushRecord,
-  syncPull: pullRecords,
-  blobUpload: uploadBlobs,
-  blobDownload: downloadBlobs,
+  syncPush: storePush,
+  syncPull: readRecordPage,
+  blobUpload: storeBlobs,
+  blobDownload: readBlobs,
   assetPut: putAsset,
   assetGet: getAsset,
   assetRemove: removeAsset,

@@ -1,3 +1,5 @@
+import { FREE_ENTITLEMENT } from '@/core/tiers/entitlement';
+
 import type { Billing } from './Billing';
 
 /** The billing of a build that is connected to no store: the free tier, and nothing for sale. */
@@ -9,6 +11,6 @@ export function createUnavailableBilling(): Billing {
     ],
     purchase: async () => 'unavailable',
     restore: async () => 'unavailable',
-    currentEntitlement: async () => ({ tier: 'free', expiresAt: null, source: 'none' }),
+    currentEntitlement: async () => FREE_ENTITLEMENT,
   };
 }

@@ -4,6 +4,7 @@ import { createMemoryFileStore } from '@/dev/fakes/createMemoryFileStore';
 import { createMemoryKeyValueStore } from '@/dev/fakes/createMemoryKeyValueStore';
 import { createExportFile } from '@/formats/export/createExportFile';
 import { addStrokes, createDrawnSheet } from '@/testing/createLibraryFixture';
+import { NODE_HASHING } from '@/testing/nodeHashing';
 
 import { openSession } from './Session';
 import { SessionManager } from './SessionManager';
@@ -25,6 +26,7 @@ async function createDevice() {
     functions: { callFunction: () => Promise.reject(new ApiError('unreachable')) },
     createMediaStore: () => ({}),
     files: createMemoryFileStore(),
+    hashing: NODE_HASHING,
     keyValue: createMemoryKeyValueStore(),
   };
   const manager = await SessionManager.open(services);

@@ -2,10 +2,9 @@ import Joi from 'joi';
 import { shallow } from 'zustand/vanilla/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { validateRecord } from '@/core/records/recordText';
 import type { User } from '@/services/auth/Authentication';
 import { SIGNED_OUT_NAMESPACE } from '@/storage/projects/LibraryContext';
-import { MutableRecord, type RecordFormat } from '@/storage/records/MutableRecord';
+import { createRecordFormat, MutableRecord } from '@/storage/records/MutableRecord';
 import { moveWork } from '@/storage/sync/moveWork';
 import { createTaskQueue } from '@/utils/createTaskQueue';
 
@@ -35,10 +34,7 @@ const RECORD_SCHEMA = Joi.object<SignInRecord>({
   deletedUserId: Joi.string().allow(null),
 });
 
-const RECORD_FORMAT: RecordFormat<SignInRecord> = {
-  version: 1,
-  validate: (value) => validateRecord(RECORD_SCHEMA, value),
-};
+const RECORD_FORMAT = createRecordFormat<SignInRecord>(1, RECORD_SCHEMA);
 
 function getNamespace(user: User | null): string {
   return user?.id ?? SIGNED_OUT_NAMESPACE;

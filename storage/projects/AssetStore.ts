@@ -1,9 +1,8 @@
+import { HASH_PATTERN } from '@/core/records/hashes';
 import { CorruptRecordError } from '@/core/records/recordText';
 import type { FilePath, FileStore } from '@/services/files/FileStore';
 import type { Hashing } from '@/services/hashing/Hashing';
 import { createTaskQueue } from '@/utils/createTaskQueue';
-
-const ASSET_ID_PATTERN = /^[0-9a-f]{64}$/;
 
 /** Immutable files, each named by its SHA-256. */
 export class AssetStore {
@@ -53,7 +52,7 @@ export class AssetStore {
   removeUnreferenced(referencedIds: ReadonlySet<string>): Promise<void> {
     return this.enqueue(async () => {
       const names = await this.files.list(this.directory);
-      for (const assetId of names.filter((name) => ASSET_ID_PATTERN.test(name))) {
+      for (const assetId of names.filter((name) => HASH_PATTERN.test(name))) {
         if (referencedIds.has(assetId) || this.isRetained(assetId)) continue;
         await this.files.remove(this.getPath(assetId));
       }

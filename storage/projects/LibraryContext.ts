@@ -1,4 +1,3 @@
-import { hashBytes } from '@/core/records/hashes';
 import type { ProjectSnapshot, SheetEntry } from '@/core/records/projectSnapshot';
 import type { RecordAddress } from '@/core/records/recordKinds';
 import { getAssetIds, listReferences, type References } from '@/core/records/references';
@@ -29,15 +28,12 @@ export const SIGNED_OUT_NAMESPACE = 'local';
 export interface LibraryOptions {
   readonly keyValue: KeyValueStore;
   readonly files: FileStore;
+  readonly hashing: Hashing;
   /** A user id, or SIGNED_OUT_NAMESPACE. */
   readonly namespace: string;
   readonly getTier: () => Tier;
   readonly now?: () => number;
-  /** Defaults to SHA-256 in JavaScript, which takes seconds for a large asset on Hermes. */
-  readonly hashing?: Hashing;
 }
-
-const JAVASCRIPT_HASHING: Hashing = { computeSha256: async (bytes) => hashBytes(bytes) };
 
 /** Each autosave leaves its previous chunk and manifest behind. */
 const AUTOSAVES_PER_COLLECTION = 200;
@@ -48,7 +44,6 @@ export class LibraryContext {
   readonly blobs: BlobStore;
   readonly sheets: SheetStore;
   readonly assets: AssetStore;
-  readonly hashing: Hashing;
   readonly autosaver: Autosaver;
   readonly recordings = new RecordingStore(this);
   readonly openEditors = new OpenEditors();
@@ -68,15 +63,8 @@ export class LibraryContext {
     recordTable: RecordTable<LocalRecord>,
     readonly syncQueue: SyncQueue,
   ) {
-    const {
-      keyValue,
-      files,
-      namespace,
-      hashing = JAVASCRIPT_HASHING,
-      now = () => Date.now(),
-    } = options;
+    const { keyValue, files, namespace, hashing, now = () => Date.now() } = options;
     this.records = new RecordStore(recordTable, now);
-    this.hashing = hashing;
     this.blobs = new BlobStore(keyValue, `${namespace}/blobs/`, hashing);
     this.sheets = new SheetStore(this.blobs);
     this.assets = new AssetStore(files, hashing, `documents/${namespace}/assets`);

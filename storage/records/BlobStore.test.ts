@@ -1,5 +1,5 @@
 import { createMemoryKeyValueStore } from '@/dev/fakes/createMemoryKeyValueStore';
-import { NODE_HASHING } from '@/testing/sync/SyncDevice';
+import { NODE_HASHING } from '@/testing/nodeHashing';
 
 import { BlobStore } from './BlobStore';
 

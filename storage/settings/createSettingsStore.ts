@@ -1,9 +1,8 @@
 import Joi from 'joi';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { validateRecord } from '@/core/records/recordText';
 import type { KeyValueStore } from '@/services/keyValue/KeyValueStore';
-import { MutableRecord, type RecordFormat } from '@/storage/records/MutableRecord';
+import { createRecordFormat, MutableRecord } from '@/storage/records/MutableRecord';
 import { toSaveError } from '@/storage/records/storageErrors';
 import { UserFacingError } from '@/utils/UserFacingError';
 
@@ -12,10 +11,7 @@ import { SETTINGS_SCHEMAS } from './settingsSchemas';
 
 const MIN_WRITE_INTERVAL_MS = 250;
 
-const SETTINGS_FORMAT: RecordFormat<object> = {
-  version: 1,
-  validate: (value) => validateRecord(Joi.object(), value),
-};
+const SETTINGS_FORMAT = createRecordFormat<object>(1, Joi.object());
 
 /** Each key is validated alone, so a missing or invalid one takes its default and no other does. */
 function parseSettings(stored: object): Settings {

@@ -1,20 +1,13 @@
-import type Joi from 'joi';
-
 import { hashSchema } from '@/core/records/hashes';
 import { timeSchema } from '@/core/records/projectSnapshot';
-import { validateRecord } from '@/core/records/recordText';
 import type { ServerRecord } from '@/core/sync/protocol';
 import { serverRecordSchema } from '@/core/sync/protocolSchemas';
 import type { KeyValueStore } from '@/services/keyValue/KeyValueStore';
 import { LOCAL_RECORD_FORMAT, type LocalRecord } from '@/storage/records/LocalRecord';
-import type { RecordFormat } from '@/storage/records/MutableRecord';
+import { createRecordFormat, type RecordFormat } from '@/storage/records/MutableRecord';
 import { RecordTable } from '@/storage/records/RecordTable';
 
 const CURSOR_KEY = 'lastSyncAt';
-
-function createFormat<T>(schema: Joi.Schema<T>): RecordFormat<T> {
-  return { version: 1, validate: (value) => validateRecord(schema, value) };
-}
 
 /** The sync work of one account that must survive a restart. Write within `runExclusive`. */
 export class SyncQueue {
@@ -39,9 +32,9 @@ export class SyncQueue {
       RecordTable.open(keyValue, `${namespace}/sync/${name}/`, format);
     const tables = await Promise.all([
       openTable('outbox', LOCAL_RECORD_FORMAT),
-      openTable('inbox', createFormat<ServerRecord>(serverRecordSchema)),
-      openTable('uploads', createFormat(hashSchema)),
-      openTable('cursor', createFormat(timeSchema)),
+      openTable('inbox', createRecordFormat<ServerRecord>(1, serverRecordSchema)),
+      openTable('uploads', createRecordFormat(1, hashSchema)),
+      openTable('cursor', createRecordFormat(1, timeSchema)),
     ]);
     return new SyncQueue(...tables);
   }

@@ -9,6 +9,7 @@ import {
   createImageUnderlay,
   createLibraryFixture,
 } from '@/testing/createLibraryFixture';
+import { NODE_HASHING } from '@/testing/nodeHashing';
 import { createMemoryServer } from '@/testing/sync/createMemoryServer';
 import { createSyncedDevices, syncInOrder } from '@/testing/sync/SyncDevice';
 
@@ -36,7 +37,13 @@ describe('first sign-in', () => {
     const openLibraries = (keyValue: KeyValueStore = createMemoryKeyValueStore(values)) =>
       Promise.all(
         ['local', 'user'].map((namespace) =>
-          createLibrary({ keyValue, files, namespace, getTier: () => 'pro' }),
+          createLibrary({
+            keyValue,
+            files,
+            hashing: NODE_HASHING,
+            namespace,
+            getTier: () => 'pro',
+          }),
         ),
       );
     return { projectId, sheets, assetId, values, fileContents, openLibraries };
@@ -74,6 +81,15 @@ describe('first sign-in', () => {
     const runMove = () => moveWork(source.context, target.context);
     await runMove().catch(runMove);
     expect(await target.loadSheet(projectId, sheets[0].id)).toEqual(sheets[0]);
+  });
+
+  it('leaves a project with the signed-out work when its asset does not fit', async () => {
+    const { projectId, sheets, assetId, openLibraries } = await createSignedOutWork();
+    const [source, target] = await openLibraries();
+    jest.spyOn(target.context.options.files, 'write').mockRejectedValue(new Error('ENOSPC'));
+    await expect(moveWork(source.context, target.context)).rejects.toThrow('storage is full');
+    expect(await source.loadSheet(projectId, sheets[1].id)).toEqual(sheets[1]);
+    expect(await source.context.assets.isPresent(assetId)).toBe(true);
   });
 
   it('keeps a stroke that is drawn during the move', async () => {

@@ -1,6 +1,5 @@
 import Joi from 'joi';
 
-import { validateRecord } from '@/core/records/recordText';
 import {
   ENTITLEMENT_SCHEMA,
   evaluateCachedEntitlement,
@@ -9,17 +8,14 @@ import {
 } from '@/core/tiers/entitlement';
 import type { Billing } from '@/services/billing/Billing';
 import type { KeyValueStore } from '@/services/keyValue/KeyValueStore';
-import { MutableRecord, type RecordFormat } from '@/storage/records/MutableRecord';
+import { createRecordFormat, MutableRecord } from '@/storage/records/MutableRecord';
 import { createTaskQueue } from '@/utils/createTaskQueue';
 
 import { createEntitlementStore } from './entitlementStore';
 
 const CACHE_SCHEMA = ENTITLEMENT_SCHEMA.keys({ checkedAt: Joi.number() });
 
-const CACHE_FORMAT: RecordFormat<CachedEntitlement> = {
-  version: 1,
-  validate: (value) => validateRecord(CACHE_SCHEMA, value),
-};
+const CACHE_FORMAT = createRecordFormat<CachedEntitlement>(1, CACHE_SCHEMA);
 
 /** One account's entitlement: the last answer of billing, for as long as it holds. */
 export class EntitlementCache {

@@ -1,5 +1,3 @@
-import { createHash } from 'node:crypto';
-
 import { ApiError } from '@/core/api/ApiError';
 import { createFakeMediaStore } from '@/dev/fakes/createFakeMediaStore';
 import { createMemoryFileStore } from '@/dev/fakes/createMemoryFileStore';
@@ -11,12 +9,9 @@ import { createLibrary } from '@/storage/projects/createLibrary';
 import type { Library } from '@/storage/projects/Library';
 import { SyncEngine } from '@/storage/sync/SyncEngine';
 import { addStrokes, createDrawnSheet, getElements } from '@/testing/createLibraryFixture';
+import { NODE_HASHING } from '@/testing/nodeHashing';
 
 export type SyncServer = FunctionsClient & { userId: string };
-
-export const NODE_HASHING = {
-  computeSha256: async (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex'),
-};
 
 /** The app's storage and sync on one device, whose clock and network a test controls. */
 export class SyncDevice {

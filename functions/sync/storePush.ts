@@ -57,7 +57,7 @@ function createPushedRecord(push: PushRequest, changes: object, now: number): Pu
   return { kind, id, value, pushId, updatedAt, isConflictCopy: false };
 }
 
-export async function pushRecord(
+export async function storePush(
   { database, getTier, now }: SyncAccount,
   push: PushRequest,
 ): Promise<SyncReplies['syncPush']> {

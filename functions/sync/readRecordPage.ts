@@ -5,7 +5,7 @@ import { getRecordByteCount, type SyncAccount } from './SyncAccount';
 
 export const PAGE_RECORD_COUNT = 25;
 
-export async function pullRecords(
+export async function readRecordPage(
   { database }: SyncAccount,
   { lastSyncAt }: SyncRequests['syncPull'],
 ): Promise<SyncReplies['syncPull']> {

@@ -1,0 +1,5 @@
+import { createHash } from 'node:crypto';
+
+export const NODE_HASHING = {
+  computeSha256: async (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex'),
+};
