@@ -102,7 +102,8 @@ export class SheetEditor {
   }
 
   private revertLastStep(source: (readonly Operation[])[], target: (readonly Operation[])[]): void {
-    this.cancelDraft();
+    // The gesture that owns the draft would go on to edit a sheet that it has not seen.
+    if (this.draft.length > 0) return;
     const step = source.pop();
     if (!step) return;
     const inverse = invertOperations(step);

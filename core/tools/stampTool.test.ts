@@ -22,6 +22,15 @@ it('moves a stamp that is dragged', () => {
   expect(getElements()).toMatchObject([{ center: { x: 400, y: 300 } }]);
 });
 
+it('is not duplicated by an undo during its drag', () => {
+  const { drag, pointerDown, pointerUp, editor, getElements } = placeStamp();
+  drag([2000, 200]);
+  pointerDown(300, 200);
+  editor.undo();
+  pointerUp(350, 250);
+  expect(getElements().map(({ center }) => center.x)).toEqual([350, 2000]);
+});
+
 it('stays readable when mirrored', () => {
   const actual = stampDefinition.transform(placeStamp().stamp, [-1, 0, 0, 1, 0, 0]);
   expect(actual).toMatchObject({ center: { x: -300, y: 200 }, angleRadians: expect.closeTo(0) });
