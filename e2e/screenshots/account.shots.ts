@@ -2,7 +2,7 @@ import { createEmail, createLogin } from '@/testing/server/logins';
 
 import { enterEmailedCode, fillField, signIn, submitPassword } from '../support/account';
 import { expect, setPreviewControls, test } from '../support/fixtures';
-import { tapButton } from '../support/projects';
+import { getButton, tapButton } from '../support/projects';
 import { saveScreenshots } from '../support/screenshots';
 
 test('sign-in', async ({ page, openApp }) => {
@@ -40,6 +40,7 @@ test('new account', async ({ page, openApp }) => {
 test('trial and account deletion', async ({ page, openApp }) => {
   await openApp();
   await signIn(page, await createLogin());
+  await expect(page.getByText('Signed in as')).toBeHidden();
   await tapButton(page, 'Settings');
   await tapButton(page, 'Plan');
   await page.getByRole('radio', { name: 'Pro' }).tap();
@@ -51,8 +52,9 @@ test('trial and account deletion', async ({ page, openApp }) => {
   await expect(page.getByText('You now have')).toBeHidden();
   await saveScreenshots(page, 'upgrade-trial');
   await tapButton(page, 'Close');
-  await page.getByRole('button', { name: 'Delete account' }).scrollIntoViewIfNeeded();
-  await saveScreenshots(page, 'settings-signed-in');
+  await saveScreenshots(page, 'settings-signed-in', {
+    enterState: () => getButton(page, 'Delete account').scrollIntoViewIfNeeded(),
+  });
   await tapButton(page, 'Delete account');
   await saveScreenshots(page, 'delete-account');
 });

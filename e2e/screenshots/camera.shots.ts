@@ -1,8 +1,17 @@
+import type { Page } from '@playwright/test';
+
 import { captureSheet, drawRoom, openPerspectiveFinder, openSketchWalk } from '../support/camera';
-import { openBlankCanvas, typeLength, waitForCanvas } from '../support/canvas';
+import { closePanel, openBlankCanvas, typeLength, waitForCanvas } from '../support/canvas';
 import { expect, setPreviewControls, test } from '../support/fixtures';
 import { chooseMenuItem, getButton, tapButton } from '../support/projects';
 import { saveScreenshots } from '../support/screenshots';
+
+/** Turning the device moves the view, so it is reset first. */
+async function openRectifyPanel(page: Page) {
+  await tapButton(page, 'Reset view');
+  await chooseMenuItem(page, 'More', 'Rectify photo');
+  await getButton(page, 'Close panel').tap({ trial: true });
+}
 
 test('perspective finder and rectification', async ({ page, touch, openApp }) => {
   await openApp({ tier: 'pro' });
@@ -12,12 +21,14 @@ test('perspective finder and rectification', async ({ page, touch, openApp }) =>
   await captureSheet(page, 'Capture');
   await saveScreenshots(page, 'ar-finder-sheet');
 
-  await chooseMenuItem(page, 'More', 'Rectify photo');
-  await getButton(page, 'Close panel').tap({ trial: true });
+  await openRectifyPanel(page);
   await saveScreenshots(page, 'rectify-corners');
+  await closePanel(page);
+  await openRectifyPanel(page);
   await touch.drag({ x: 126, y: 242 }, { x: 320, y: 400 });
   await saveScreenshots(page, 'rectify-crossed');
-  await touch.drag({ x: 320, y: 400 }, { x: 100, y: 200 });
+  await closePanel(page);
+  await openRectifyPanel(page);
   await tapButton(page, 'Enter size');
   await typeLength(page, '6');
   await tapButton(page, 'Next');

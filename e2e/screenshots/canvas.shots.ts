@@ -10,7 +10,13 @@ import {
 } from '../support/canvas';
 import { test } from '../support/fixtures';
 import { createPlanImage } from '../support/planImage';
-import { continueOffline, createImageSheet, createProject, tapButton } from '../support/projects';
+import {
+  chooseMenuItem,
+  continueOffline,
+  createImageSheet,
+  createProject,
+  tapButton,
+} from '../support/projects';
 import { saveMenuScreenshots, saveScreenshots } from '../support/screenshots';
 import { LONG_PROJECT_NAME, LONG_SHEET_NAME } from './longNames';
 
@@ -42,7 +48,9 @@ test('drawing', async ({ page, touch }) => {
   await selectTool(page, 'Eraser');
   await saveScreenshots(page, 'canvas-eraser');
   await saveMenuScreenshots(page, 'canvas-menu', 'More');
-  await selectTool(page, 'Measure', 'Scale pen');
+  await selectTool(page, 'Measure');
+  await saveScreenshots(page, 'canvas-calibrate-start');
+  await closePanel(page);
   await saveScreenshots(page, 'canvas-scale-required');
   await selectTool(page, 'Magic lasso');
   await page.getByText(/is part of/).waitFor();
@@ -72,6 +80,18 @@ test('scale', async ({ page, touch }) => {
   await saveScreenshots(page, 'canvas-instant-scale-imperial');
   await page.getByRole('radio', { name: `3/16" = 1'-0"` }).tap();
   await selectTool(page, 'Measure', 'Scale pen');
+  await tapButton(page, 'Reset view');
   await touch.drag({ x: 24, y: 240 }, { x: 366, y: 240 });
   await saveScreenshots(page, 'canvas-scale-pen');
+});
+
+test('left-handed layout', async ({ page }) => {
+  await chooseMenuItem(page, 'More', 'Settings');
+  await page.getByRole('switch', { name: 'Left-handed layout' }).first().tap();
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Dismiss hints');
+  await saveScreenshots(page, 'canvas-left-handed');
+  await tapButton(page, 'Color');
+  await tapButton(page, 'Eyedropper');
+  await saveScreenshots(page, 'canvas-left-handed-eyedropper');
 });

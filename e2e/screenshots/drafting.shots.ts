@@ -36,6 +36,7 @@ test('shapes and notes', async ({ page, touch }) => {
   await tapButton(page, 'Exact size');
   await saveScreenshots(page, 'shape-size');
   await closePanel(page);
+  await tapButton(page, 'Reset view');
   await tapButton(page, 'Circle');
   await touch.drag({ x: 270, y: 270 }, { x: 300, y: 270 });
   await tapButton(page, 'Line');

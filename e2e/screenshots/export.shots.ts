@@ -36,6 +36,9 @@ test('export of a set', async ({ page, touch }) => {
   await selectFormat(page, 'JPEG');
   await getPreviewImage(page).waitFor();
   await saveScreenshots(page, 'export-resolution-refused');
+  await tapButton(page, 'Resolution');
+  await saveScreenshots(page, 'export-resolution');
+  await tapButton(page, 'Done');
 
   await selectFormat(page, 'PNG');
   await setPreviewControls(page, { isStalled: true });

@@ -17,6 +17,7 @@ test.describe('a stored sheet', () => {
   test('on the canvas', async ({ page }) => {
     await setPreviewControls(page, { isStalled: true });
     await openSheet(page, 'Studio', 'Survey');
+    await page.getByLabel('Opening sheet').waitFor();
     await saveScreenshots(page, 'canvas-loading');
     await setPreviewControls(page, { isStalled: false, unreadableStore: 'keyValue' });
     await page.getByText('Sheet unavailable').waitFor();

@@ -32,6 +32,7 @@ test('fills and templates', async ({ page, openApp, touch }) => {
   await tapButton(page, 'Save template');
   await tapButton(page, 'Back');
   await openTemplates(page);
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
   await saveScreenshots(page, 'templates');
 });
 

@@ -49,9 +49,7 @@ test('a drawing set', async ({ page, touch, openApp }) => {
   await page.getByRole('radio', { name: 'Use 1:50' }).waitFor();
   await saveScreenshots(page, 'pdf-printed-scale');
   await page.getByRole('radio', { name: 'Use 1:50' }).tap();
-  await saveScreenshots(page, 'pdf-scale-offer', {
-    deviceNames: ['small-phone-large-text', 'phone-landscape'],
-  });
+  await saveScreenshots(page, 'pdf-scale-offer');
   await touch.drag({ x: 90, y: 330 }, { x: 220, y: 420 });
   await saveScreenshots(page, 'pdf-canvas');
   await openLayers(page);
@@ -60,8 +58,7 @@ test('a drawing set', async ({ page, touch, openApp }) => {
   await tapButton(page, 'Back');
   await tapButton(page, 'Export set');
   await page.getByRole('switch', { name: 'Only marked pages' }).first().tap();
-  await getPreviewImage(page).waitFor();
-  await saveScreenshots(page, 'pdf-export');
+  await saveScreenshots(page, 'pdf-export', { enterState: () => getPreviewImage(page).waitFor() });
 });
 
 test('refused PDFs', async ({ page, openApp }) => {

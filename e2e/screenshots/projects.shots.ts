@@ -64,6 +64,7 @@ test('projects and sheets', async ({ page, openApp }) => {
     leaveState: () => tapButton(page, 'Undo'),
   });
   await deleteProject();
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
   await tapButton(page, 'Recently deleted');
   await saveScreenshots(page, 'recently-deleted');
   await tapButton(page, 'Back');
@@ -77,6 +78,9 @@ test('settings and upgrade', async ({ page, openApp }) => {
   await continueOffline(page);
   await tapButton(page, 'Settings');
   await saveScreenshots(page, 'settings');
+  await tapButton(page, 'Recently deleted');
+  await saveScreenshots(page, 'recently-deleted-empty');
+  await tapButton(page, 'Back');
   await tapButton(page, 'Plan');
   await saveScreenshots(page, 'upgrade-offline');
   await setPreviewControls(page, { isReachable: true });

@@ -11,6 +11,8 @@ test('stencils and the lasso', async ({ page, openApp, touch }) => {
   await saveScreenshots(page, 'stencil-categories');
   await tapButton(page, 'Furniture');
   await saveScreenshots(page, 'stencil-furniture');
+  await page.getByRole('textbox', { name: 'Search stencils' }).fill('zeppelin');
+  await saveScreenshots(page, 'stencil-no-match');
   await placeStencil(page, touch, 'Double bed', { x: 110, y: 330 });
   await tapButton(page, 'Library');
   await placeStencil(page, touch, 'Single door', { x: 230, y: 330 });

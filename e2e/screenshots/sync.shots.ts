@@ -6,13 +6,14 @@ import { createPlanImage } from '../support/planImage';
 import {
   chooseMenuItem,
   continueOffline,
+  createBlankSheet,
   createImageSheet,
   createProject,
   getButton,
   tapButton,
 } from '../support/projects';
 import { saveScreenshots } from '../support/screenshots';
-import { submitFolderName } from '../support/sync';
+import { reportConnection, submitFolderName, waitForSyncStatus } from '../support/sync';
 
 test('folders and sync states', async ({ page, openApp }) => {
   await openApp({ tier: 'pro' });
@@ -31,9 +32,14 @@ test('folders and sync states', async ({ page, openApp }) => {
     await tapButton(page, 'Back');
   }
   await saveScreenshots(page, 'projects-folders');
-  await chooseMenuItem(page, 'Actions for Mill Lane park', 'Move to folder');
+  await tapButton(page, 'Open Mill Lane park');
+  await chooseMenuItem(page, 'Project actions', 'Move to folder');
   await saveScreenshots(page, 'move-to-folder');
   await tapButton(page, 'Cancel');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Open folder Competitions');
+  await saveScreenshots(page, 'folder-empty');
+  await tapButton(page, 'Back');
   await tapButton(page, 'Open folder Private clients in the north of the county');
   await saveScreenshots(page, 'folder');
   await tapButton(page, 'Back');
@@ -51,4 +57,26 @@ test('folders and sync states', async ({ page, openApp }) => {
   await page.getByRole('textbox', { name: 'Project name' }).press('Enter');
   await expect(getButton(page, 'Library: Waiting to sync')).toBeVisible();
   await saveScreenshots(page, 'projects-sync');
+});
+
+test('export while another device deletes the last sheet', async ({ page, browser, openApp }) => {
+  const email = await createLogin();
+  await openApp();
+  await signIn(page, email);
+  await createProject(page, 'Barn');
+  await createBlankSheet(page);
+  await tapButton(page, 'Back');
+  await waitForSyncStatus(page, 'Synced');
+  await tapButton(page, 'Export set');
+
+  const tablet = await (await browser.newContext()).newPage();
+  await tablet.goto('/');
+  await signIn(tablet, email);
+  await tapButton(tablet, 'Open Barn');
+  await chooseMenuItem(tablet, 'Actions for Sheet 1', 'Delete');
+  await waitForSyncStatus(tablet, 'Synced');
+  await reportConnection(page);
+  await page.getByText('Nothing to export yet').waitFor({ timeout: 90_000 });
+  await tablet.context().close();
+  await saveScreenshots(page, 'export-no-sheets');
 });

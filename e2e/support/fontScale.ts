@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 /**
- * Simulates the system's text size for the text that is on screen now. react-native-web ignores
- * `allowFontScaling` and `maxFontSizeMultiplier`, so they are read from each element's React props.
+ * Simulates the system's text size. react-native-web ignores `allowFontScaling` and
+ * `maxFontSizeMultiplier`, so they are read from each element's React props.
  */
 export function setFontScale(page: Page, fontScale: number) {
   return page.evaluate((scale) => {
@@ -17,17 +17,24 @@ export function setFontScale(page: Page, fontScale: number) {
     }
 
     // A filled animation overrides a style without changing what React has set.
-    for (const animation of document.getAnimations()) {
-      if (animation.id === 'fontScale') animation.cancel();
+    function scaleText() {
+      for (const animation of document.getAnimations()) {
+        if (animation.id === 'fontScale') animation.cancel();
+      }
+      if (scale === 1) return;
+      for (const element of document.querySelectorAll('div[dir], span, h1, input, textarea')) {
+        const multiplier = Math.min(scale, getMaxScale(element));
+        const style = getComputedStyle(element);
+        const [fontSize, lineHeight] = [style.fontSize, style.lineHeight].map((value) =>
+          value === 'normal' ? value : `${parseFloat(value) * multiplier}px`,
+        );
+        element.animate([{ fontSize, lineHeight }], { id: 'fontScale', fill: 'forwards' });
+      }
     }
-    if (scale === 1) return;
-    for (const element of document.querySelectorAll('div[dir], h1, input, textarea')) {
-      const multiplier = Math.min(scale, getMaxScale(element));
-      const style = getComputedStyle(element);
-      const [fontSize, lineHeight] = [style.fontSize, style.lineHeight].map((value) =>
-        value === 'normal' ? value : `${parseFloat(value) * multiplier}px`,
-      );
-      element.animate([{ fontSize, lineHeight }], { id: 'fontScale', fill: 'forwards' });
-    }
+
+    scaleText();
+    window.fontScaleObserver?.disconnect();
+    window.fontScaleObserver = new MutationObserver(scaleText);
+    window.fontScaleObserver.observe(document.body, { childList: true, subtree: true });
   }, fontScale);
 }

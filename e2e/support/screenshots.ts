@@ -19,10 +19,16 @@ export const DEVICES = {
   'tablet-landscape': { width: 1180, height: 820, insets: { top: 24, bottom: 20 }, fontScale: 1 },
 };
 
-export type DeviceName = keyof typeof DEVICES;
+type DeviceName = keyof typeof DEVICES;
+
+interface Device {
+  width: number;
+  height: number;
+  insets: Partial<Record<'top' | 'right' | 'bottom' | 'left', number>>;
+  fontScale: number;
+}
 
 interface ScreenshotOptions {
-  deviceNames?: DeviceName[];
   /** Runs before each capture, for a state that a resize or a timeout ends, such as a menu. */
   enterState?: () => Promise<unknown>;
   /** Runs after each capture. */
@@ -30,7 +36,8 @@ interface ScreenshotOptions {
 }
 
 const OUTPUT_DIRECTORY = resolve(__dirname, '../../screenshots');
-const MAX_CAPTURE_COUNT = 4;
+const MAX_CAPTURE_COUNT = 5;
+const IDLE_TIMEOUT_MS = 1000;
 
 /** The safe area reaches the app at the end of a CSS transition. */
 function waitForLayout(page: Page) {
@@ -42,38 +49,41 @@ function waitForLayout(page: Page) {
   });
 }
 
+export async function emulateDevice(page: Page, { width, height, insets, fontScale }: Device) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  // The browser's `onLayout` reports only a new size, so the insets must be in effect before it.
+  await waitForLayout(page);
+  await page.setViewportSize({ width, height });
+  await setFontScale(page, fontScale);
+  await waitForLayout(page);
+}
+
 /** Captures until two frames are equal, which lets transitions and tile rendering finish. */
-async function captureStableFrame(page: Page, path: string) {
+export async function saveScreenshot(page: Page, name: string, deviceName: DeviceName) {
+  const path = resolve(OUTPUT_DIRECTORY, `${name}.${deviceName}.png`);
   let previousFrame: Buffer | undefined;
   for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount++) {
     const frame = await page.screenshot({ path, animations: 'disabled' });
     if (previousFrame?.equals(frame)) return;
     previousFrame = frame;
+    await page.evaluate(
+      (timeout) => new Promise((done) => requestIdleCallback(done, { timeout })),
+      IDLE_TIMEOUT_MS,
+    );
   }
 }
 
 /** Writes `screenshots/<name>.<device>.png` for each device, then restores the viewport. */
 export async function saveScreenshots(page: Page, name: string, options: ScreenshotOptions = {}) {
-  const { deviceNames = Object.keys(DEVICES), enterState, leaveState } = options;
   const originalViewport = page.viewportSize();
-  const session = await page.context().newCDPSession(page);
-
-  async function emulateDevice({ width, height, insets }) {
-    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-    await page.setViewportSize({ width, height });
-    await waitForLayout(page);
+  for (const deviceName of Object.keys(DEVICES) as DeviceName[]) {
+    await emulateDevice(page, DEVICES[deviceName]);
+    await options.enterState?.();
+    await saveScreenshot(page, name, deviceName);
+    await options.leaveState?.();
   }
-
-  for (const deviceName of deviceNames) {
-    const device = DEVICES[deviceName];
-    await emulateDevice(device);
-    await enterState?.();
-    await setFontScale(page, device.fontScale);
-    await captureStableFrame(page, resolve(OUTPUT_DIRECTORY, `${name}.${deviceName}.png`));
-    await setFontScale(page, 1);
-    await leaveState?.();
-  }
-  await emulateDevice({ ...originalViewport, insets: {} });
+  await emulateDevice(page, { ...originalViewport, insets: {}, fontScale: 1 });
 }
 
 /** Captures the menu that the button `menuLabel` opens. */
