@@ -41,6 +41,9 @@ export const FONT_FAMILIES = {
 
 export const FONT_SIZES = { title: 30, heading: 20, body: 16, caption: 13 } as const;
 
+/** The most that the system's text size enlarges the interface's text. */
+export const MAX_FONT_SCALE = 1.5;
+
 export const FLOATING_SHADOW = { boxShadow: '0 4px 14px rgba(0, 0, 0, 0.28)' } as const;
 
 export const TOUCH_TARGET_SIZE = 44;

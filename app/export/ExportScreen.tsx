@@ -24,6 +24,7 @@ export function ExportScreen({ route, navigation }: ExportScreenProps): ReactEle
   const { format, notice, progress } = logic;
   const { width, height } = useWindowDimensions();
   const isSideBySide = width > height;
+  const noticeCard = notice && <ExportNoticeCard {...notice} />;
   const previewHeight = Math.max(MIN_PREVIEW_HEIGHT, height - CONTROLS_HEIGHT);
 
   if (logic.sheets.length === 0) {
@@ -45,13 +46,18 @@ export function ExportScreen({ route, navigation }: ExportScreenProps): ReactEle
     <Screen>
       <ScreenHeader isModal title="Export" />
       <View style={styles.body}>
-        {isSideBySide && <ExportPreview logic={logic} style={styles.sidePreview} />}
-        <View style={[styles.controls, isSideBySide && styles.sideControls]}>
+        {isSideBySide && (
+          <View style={styles.column}>
+            <ExportPreview logic={logic} style={styles.sidePreview} />
+            {noticeCard}
+          </View>
+        )}
+        <View style={[styles.column, isSideBySide && styles.sideControls]}>
           <ScrollView contentContainerStyle={styles.options}>
             {!isSideBySide && <ExportPreview logic={logic} style={{ height: previewHeight }} />}
             <ExportOptions logic={logic} />
           </ScrollView>
-          {notice && <ExportNoticeCard {...notice} />}
+          {!isSideBySide && noticeCard}
           <Button
             icon="export-variant"
             label={`Share ${format.label}`}
@@ -74,7 +80,7 @@ export function ExportScreen({ route, navigation }: ExportScreenProps): ReactEle
 const styles = StyleSheet.create({
   body: { flex: 1, padding: SPACING.lg, paddingTop: 0, flexDirection: 'row', gap: SPACING.xl },
   sidePreview: { flex: 1 },
-  controls: { flex: 1, gap: SPACING.md },
+  column: { flex: 1, gap: SPACING.md },
   sideControls: { maxWidth: 380 },
   options: { gap: SPACING.md },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { FolderMenu } from '@/components/folders/FolderMenu';
 import { Breadcrumb } from '@/components/projects/Breadcrumb';
 import { ProjectGrid } from '@/components/projects/ProjectGrid';
+import { ScreenTitle } from '@/components/projects/ScreenTitle';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -27,9 +28,7 @@ export function FolderScreen({
         <FolderMenu folder={folder} icon="dots-horizontal" label="Folder actions" />
       </Breadcrumb>
       <View style={styles.labels}>
-        <AppText role="heading" variant="title" numberOfLines={2}>
-          {folder.name}
-        </AppText>
+        <ScreenTitle name={folder.name} />
         <AppText variant="caption" color="textMuted">
           Folder · {formatCount(projects.length, 'project')}
         </AppText>

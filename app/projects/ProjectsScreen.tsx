@@ -65,7 +65,7 @@ export function ProjectsScreen(): ReactElement {
       {hasItems && (
         <ProjectGrid folders={folders} projects={projects} footer={recentlyDeletedLink} />
       )}
-      {!isEmpty && <ActionButton label="New project" onPress={createProject} />}
+      {hasItems && <ActionButton label="New project" onPress={createProject} />}
     </Screen>
   );
 }

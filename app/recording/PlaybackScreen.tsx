@@ -1,6 +1,6 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { Playback, PlaybackError } from '@/components/recording/Playback';
 import { Button } from '@/components/ui/Button';
@@ -20,12 +20,13 @@ export function PlaybackScreen({ route, navigation }: PlaybackScreenProps): Reac
   function renderContent(): ReactElement {
     if (loaded.status === 'loading') {
       return (
-        <ActivityIndicator
-          aria-label="Opening recording"
-          size="large"
-          color={COLORS.link}
-          style={styles.spinner}
-        />
+        <EmptyState
+          icon={<ActivityIndicator size="large" color={COLORS.link} />}
+          title="Opening the recording"
+          message="A long recording takes a few seconds."
+        >
+          <Button variant="link" label="Cancel" onPress={navigation.goBack} />
+        </EmptyState>
       );
     }
     if (loaded.status === 'failed') {
@@ -62,5 +63,3 @@ export function PlaybackScreen({ route, navigation }: PlaybackScreenProps): Reac
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ spinner: { flex: 1 } });

@@ -24,7 +24,7 @@ export function TemplatesScreen({
   return (
     <Screen>
       <ScreenHeader title="Templates" />
-      <FormScrollView>
+      <FormScrollView isWide>
         <FormSection title="Your templates">
           {savedTemplates.length === 0 && (
             <AppText>

@@ -1,6 +1,6 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { OfferPicker } from '@/components/tiers/OfferPicker';
 import { PurchaseFooter } from '@/components/tiers/PurchaseFooter';
@@ -10,18 +10,21 @@ import { Button } from '@/components/ui/Button';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/theme';
+import { useIsShortScreen } from '@/hooks/app/useIsShortScreen';
 import { useUpgradeLogic } from '@/hooks/tiers/useUpgradeLogic';
 import type { RootStackParams } from '@/types/navigation';
-
-/** Below this height, a pinned button would be in view without the plans that it buys. */
-const PINNED_FOOTER_MIN_HEIGHT = 800;
 
 export function UpgradeScreen({
   route,
 }: StackScreenProps<RootStackParams, 'Upgrade'>): ReactElement {
   const logic = useUpgradeLogic(route.params.reason);
-  const isFooterPinned = useWindowDimensions().height >= PINNED_FOOTER_MIN_HEIGHT;
-  const footer = <PurchaseFooter logic={logic} />;
+  const isShort = useIsShortScreen();
+  const purchase = (
+    <>
+      <OfferPicker logic={logic} />
+      <PurchaseFooter logic={logic} />
+    </>
+  );
   return (
     <Screen>
       <ScreenHeader isModal>
@@ -33,19 +36,31 @@ export function UpgradeScreen({
           onPress={logic.restorePurchase}
         />
       </ScreenHeader>
-      <FormScrollView footer={isFooterPinned ? footer : undefined}>
-        <View style={styles.group}>
-          <AppText role="heading" variant="title" style={styles.title}>
-            {logic.title}
-          </AppText>
-          <AppText color="textMuted">{logic.subtitle}</AppText>
-          <TierTable selectedTier={logic.selectedTier} />
-        </View>
-        <OfferPicker logic={logic} />
-        {!isFooterPinned && <View style={styles.group}>{footer}</View>}
-      </FormScrollView>
+      <View style={styles.body}>
+        <FormScrollView footer={isShort ? undefined : purchase}>
+          <View style={styles.group}>
+            <AppText role="heading" variant="title" style={styles.title}>
+              {logic.title}
+            </AppText>
+            <AppText color="textMuted">{logic.subtitle}</AppText>
+            <TierTable selectedTier={logic.selectedTier} />
+          </View>
+        </FormScrollView>
+        {isShort && (
+          <View style={styles.sidePanel}>
+            <FormScrollView>
+              <View style={styles.group}>{purchase}</View>
+            </FormScrollView>
+          </View>
+        )}
+      </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ group: { gap: SPACING.sm }, title: { fontSize: 26 } });
+const styles = StyleSheet.create({
+  body: { flex: 1, flexDirection: 'row' },
+  sidePanel: { width: '46%' },
+  group: { gap: SPACING.sm },
+  title: { fontSize: 26 },
+});

@@ -23,7 +23,10 @@ export function WelcomeScreen(): ReactElement {
         edges={isLandscape ? ['top', 'right', 'bottom'] : ['bottom']}
         style={isLandscape ? styles.sidePanel : styles.bottomPanel}
       >
-        <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <ScrollView
+          bounces={false}
+          contentContainerStyle={[styles.content, isLandscape && styles.sideContent]}
+        >
           <AppText role="heading" variant="title" style={styles.name}>
             Plumbleaf
           </AppText>
@@ -54,7 +57,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   fill: { flex: 1 },
   bottomPanel: { ...panel, maxHeight: '70%', borderTopRightRadius: RADIUS.lg },
-  sidePanel: { ...panel, width: '50%', maxWidth: 460, borderBottomLeftRadius: RADIUS.lg },
+  sidePanel: { ...panel, width: '56%', maxWidth: 460, borderBottomLeftRadius: RADIUS.lg },
   content: {
     flexGrow: 1,
     width: '100%',
@@ -65,6 +68,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xxl,
     gap: SPACING.md,
   },
+  sideContent: { paddingVertical: SPACING.sm },
   name: { fontSize: 36 },
   tagline: { marginBottom: SPACING.lg, fontSize: 17, lineHeight: 25 },
   note: { marginTop: SPACING.xs, textAlign: 'center' },

@@ -6,6 +6,8 @@ import { FormScrollView } from '@/components/ui/FormScrollView';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { COLORS, RADIUS, SPACING } from '@/constants/theme';
+import { useIsShortScreen } from '@/hooks/app/useIsShortScreen';
+import { useIsTablet } from '@/hooks/app/useIsTablet';
 
 /** Below this height, the icon would push the fields under the keyboard. */
 const ICON_MIN_HEIGHT = 800;
@@ -24,10 +26,12 @@ interface AuthFormProps {
 export function AuthForm(props: AuthFormProps): ReactElement {
   const { icon, iconColor = 'link', title, message, problem, actions, children } = props;
   const hasIcon = useWindowDimensions().height >= ICON_MIN_HEIGHT;
+  const isShort = useIsShortScreen();
+  const isTablet = useIsTablet();
   return (
-    <FormScrollView>
-      <View style={styles.column}>
-        <View style={styles.introduction}>
+    <FormScrollView isWide={isShort} isCentered={isTablet}>
+      <View style={isShort ? styles.row : styles.column}>
+        <View style={[styles.introduction, isShort && styles.narrowColumn]}>
           {hasIcon && (
             <View style={styles.iconTile}>
               <Icon name={icon} size={28} color={iconColor} />
@@ -40,9 +44,11 @@ export function AuthForm(props: AuthFormProps): ReactElement {
             {message}
           </AppText>
         </View>
-        {children}
-        {problem !== null && <Notice text={problem} />}
-        <View style={styles.actions}>{actions}</View>
+        <View style={[styles.fields, isShort && styles.wideColumn]}>
+          {children}
+          {problem !== null && <Notice text={problem} />}
+          <View style={styles.actions}>{actions}</View>
+        </View>
       </View>
     </FormScrollView>
   );
@@ -56,6 +62,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     gap: SPACING.lg,
   },
+  row: { flexDirection: 'row', gap: SPACING.xl },
+  narrowColumn: { flex: 2 },
+  wideColumn: { flex: 3, gap: SPACING.sm },
+  fields: { gap: SPACING.lg },
   introduction: { marginBottom: SPACING.xs, gap: SPACING.sm },
   iconTile: {
     width: 56,

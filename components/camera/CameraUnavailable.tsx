@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useApp } from '@/hooks/app/useApp';
+import { useApp, useAppNavigation } from '@/hooks/app/useApp';
 import type { CameraStatus } from '@/hooks/camera/useCameraSession';
 
 import { CameraMessage } from './CameraMessage';
@@ -19,6 +19,7 @@ interface CameraProblemProps extends CameraUnavailableProps {
 
 function CameraProblem({ featureName, status, onRetry }: CameraProblemProps): ReactElement {
   const { permissions } = useApp().services;
+  const navigation = useAppNavigation();
   switch (status) {
     case 'refused':
       return (
@@ -37,7 +38,9 @@ function CameraProblem({ featureName, status, onRetry }: CameraProblemProps): Re
           icon="compass-off-outline"
           title="No motion sensors"
           message={`${featureName} follows how you hold the device, and this one can't measure that. The rest of the app works as usual.`}
-        />
+        >
+          <Button label="Go back" onPress={navigation.goBack} />
+        </EmptyState>
       );
     case 'failed':
       return (

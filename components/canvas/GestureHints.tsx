@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { SPACING } from '@/constants/theme';
 import { useApp, useSettings } from '@/hooks/app/useApp';
+import { useIsShortScreen } from '@/hooks/app/useIsShortScreen';
 import { useControlsState } from '@/hooks/canvas/CanvasControls';
 import { useCanvasSession } from '@/hooks/canvas/CanvasSession';
 
@@ -22,6 +23,7 @@ export function GestureHints(): ReactElement | null {
   const { editor } = useCanvasSession();
   const hasSeenHints = useSettings((settings) => settings.hasSeenGestureHints);
   const isPanelOpen = useControlsState((state) => state.panel !== null);
+  const isShort = useIsShortScreen();
   const dismissHints = useCallback(
     () => settingsStore.setState({ hasSeenGestureHints: true }),
     [settingsStore],
@@ -33,7 +35,7 @@ export function GestureHints(): ReactElement | null {
 
   if (hasSeenHints || isPanelOpen) return null;
   return (
-    <FloatingBar style={styles.card}>
+    <FloatingBar style={[styles.card, isShort && styles.startAligned]}>
       <View style={styles.hints}>
         {HINTS.map(({ icon, text }) => (
           <View key={icon} style={styles.hint}>
@@ -51,6 +53,7 @@ export function GestureHints(): ReactElement | null {
 
 const styles = StyleSheet.create({
   card: { maxWidth: '100%', alignItems: 'flex-start', pointerEvents: 'box-none' },
+  startAligned: { alignSelf: 'flex-start' },
   hints: { flexShrink: 1, padding: SPACING.sm, gap: 6, pointerEvents: 'none' },
   hint: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   text: { flexShrink: 1 },

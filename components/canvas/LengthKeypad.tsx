@@ -50,8 +50,9 @@ export function LengthKeypad(props: LengthKeypadProps): ReactElement {
           </View>
         )}
       </EntryDisplay>
-      <LengthKeys entry={entry} onChange={setEntry} />
-      <Button label={submitLabel} onPress={() => submitLength(onSubmit)} style={styles.submit} />
+      <LengthKeys entry={entry} onChange={setEntry}>
+        <Button label={submitLabel} onPress={() => submitLength(onSubmit)} style={styles.submit} />
+      </LengthKeys>
     </View>
   );
 }
@@ -60,5 +61,5 @@ const styles = StyleSheet.create({
   keypad: { gap: SPACING.sm },
   result: { alignItems: 'flex-end' },
   resultValue: { fontSize: 16, lineHeight: 30 },
-  submit: { minHeight: TOUCH_TARGET_SIZE },
+  submit: { flexGrow: 1, minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.xs },
 });

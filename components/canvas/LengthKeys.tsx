@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { COLORS, RADIUS, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import {
   appendToEntry,
   deleteFromEntry,
@@ -12,6 +12,7 @@ import {
   type LengthEntry,
 } from '@/core/units/lengthEntry';
 import { isImperial } from '@/core/units/scale';
+import { useIsShortScreen } from '@/hooks/app/useIsShortScreen';
 import type { Units } from '@/types/units';
 
 interface Key {
@@ -58,48 +59,63 @@ interface LengthKeysProps {
   /** Leaves out the keys for units and fractions. */
   isNumberOnly?: boolean;
   onChange: (entry: LengthEntry) => void;
+  /** The keys that submit the entry: below the others, or beside them on a phone on its side. */
+  children: ReactNode;
 }
 
-export function LengthKeys({ entry, isNumberOnly, onChange }: LengthKeysProps): ReactElement {
+export function LengthKeys(props: LengthKeysProps): ReactElement {
+  const { entry, isNumberOnly, onChange, children } = props;
+  const isShort = useIsShortScreen();
+  const gap = isShort ? SPACING.xs : 6;
   const unitRows = isImperial(entry.units) ? IMPERIAL_ROWS : METRIC_ROWS;
   return (
-    <View style={styles.keys}>
-      {NUMBER_ROWS.map((numberKeys, rowIndex) => (
-        <View key={rowIndex} style={styles.row}>
-          {[...numberKeys, ...(isNumberOnly ? [] : unitRows[rowIndex])].map((key) => {
-            const isNumberKey = numberKeys.includes(key);
-            const isSelected = key.units && key.units === entry.units;
-            return (
-              <Touchable
-                key={key.label}
-                aria-label={key.label}
-                aria-selected={isSelected}
-                onPress={() => onChange(key.edit(entry))}
-                style={[styles.key, isNumberKey && styles.numberKey, isSelected && styles.selected]}
-              >
-                {key.face === null ? (
-                  <Icon name="backspace-outline" size={20} />
-                ) : (
-                  <AppText
-                    variant="readout"
-                    maxFontSizeMultiplier={1.3}
-                    style={isNumberKey && styles.digit}
-                  >
-                    {key.face}
-                  </AppText>
-                )}
-              </Touchable>
-            );
-          })}
-        </View>
-      ))}
+    <View style={isShort ? styles.sideBySide : styles.stacked}>
+      <View style={[isShort && styles.fill, { gap }]}>
+        {NUMBER_ROWS.map((numberKeys, rowIndex) => (
+          <View key={rowIndex} style={[styles.row, { gap }]}>
+            {[...numberKeys, ...(isNumberOnly ? [] : unitRows[rowIndex])].map((key) => {
+              const isNumberKey = numberKeys.includes(key);
+              const isSelected = key.units && key.units === entry.units;
+              return (
+                <Touchable
+                  key={key.label}
+                  aria-label={key.label}
+                  aria-selected={isSelected}
+                  onPress={() => onChange(key.edit(entry))}
+                  style={[
+                    styles.key,
+                    isNumberKey && styles.numberKey,
+                    isSelected && styles.selected,
+                  ]}
+                >
+                  {key.face === null ? (
+                    <Icon name="backspace-outline" size={20} />
+                  ) : (
+                    <AppText
+                      variant="readout"
+                      maxFontSizeMultiplier={1.3}
+                      style={isNumberKey && styles.digit}
+                    >
+                      {key.face}
+                    </AppText>
+                  )}
+                </Touchable>
+              );
+            })}
+          </View>
+        ))}
+      </View>
+      <View style={isShort && styles.sideKeys}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  keys: { gap: 6 },
-  row: { flexDirection: 'row', gap: 6 },
+  stacked: { gap: SPACING.sm },
+  sideBySide: { marginBottom: -SPACING.sm, flexDirection: 'row', gap: SPACING.sm },
+  fill: { flex: 1 },
+  sideKeys: { width: 2 * TOUCH_TARGET_SIZE + SPACING.xs },
+  row: { flexDirection: 'row' },
   key: {
     flex: 1,
     height: TOUCH_TARGET_SIZE,

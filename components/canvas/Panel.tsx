@@ -14,6 +14,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { COLORS, FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/theme';
 import { useBackButton } from '@/hooks/app/useBackButton';
 import { useCanvasControls } from '@/hooks/canvas/CanvasControls';
+import { useBottomBarsTop } from '@/hooks/canvas/useBottomBarsTop';
 import { useCanvasLayout } from '@/hooks/canvas/useCanvasLayout';
 
 const DOCKED_WIDTH = 368;
@@ -67,7 +68,9 @@ export function Panel({ title, header, actions, scrollRef, children }: PanelProp
     store.setState({ panelInsets });
   }
 
-  const { top, bottom } = form === 'tablet' ? barInsets : margins;
+  const barsTop = useBottomBarsTop();
+  const { top, bottom } =
+    form === 'tablet' ? { top: barInsets.top, bottom: barsTop + SPACING.sm } : margins;
   const frame = isSheet
     ? {
         maxHeight: height - barInsets.top - MIN_DRAWING_HEIGHT,

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppDialog } from '@/components/ui/AppDialog';
 import { Button } from '@/components/ui/Button';
@@ -10,6 +10,8 @@ export interface Choice {
   readonly label: string;
   readonly description?: string;
   readonly isChecked: boolean;
+  /** Takes a whole row. Other choices are in two columns. */
+  readonly isWide?: boolean;
   readonly onSelect: () => void;
 }
 
@@ -31,18 +33,25 @@ export function ChoiceDialog(props: ChoiceDialogProps): ReactElement {
       actions={<Button variant="link" label="Done" onPress={onClose} />}
     >
       {children}
-      <View role="radiogroup" aria-label={title}>
-        {choices.map(({ onSelect, ...choice }) => (
-          <ChoiceRow
-            key={choice.label}
-            {...choice}
-            onPress={() => {
-              onSelect();
-              onClose();
-            }}
-          />
+      <View role="radiogroup" aria-label={title} style={styles.grid}>
+        {choices.map(({ onSelect, isWide, ...choice }) => (
+          <View key={choice.label} style={isWide ? styles.wide : styles.half}>
+            <ChoiceRow
+              {...choice}
+              onPress={() => {
+                onSelect();
+                onClose();
+              }}
+            />
+          </View>
         ))}
       </View>
     </AppDialog>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  half: { flexBasis: '50%' },
+  wide: { width: '100%' },
+});

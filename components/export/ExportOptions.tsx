@@ -98,7 +98,7 @@ export function ExportOptions({ logic }: { logic: ExportLogic }): ReactElement {
           />
           <ListRow
             label="Scale"
-            value={describeScale(logic)}
+            value={hasScaledSheet ? describeScale(logic) : 'Not to scale'}
             onPress={hasScaledSheet ? () => setDialogName('scale') : undefined}
           />
           {format.raster && (

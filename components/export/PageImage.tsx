@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { COLORS } from '@/constants/theme';
 import type { PageLayout } from '@/core/export/PageLayout';
 import type { ExportContent } from '@/formats/export/Exporter';
@@ -21,11 +22,13 @@ export function PreviewSpinner(): ReactElement {
 }
 
 export function PageImage({ page, content }: PageImageProps): ReactElement {
-  const preview = usePagePreview(page, content);
+  const { preview, retry } = usePagePreview(page, content);
   if (!preview) return <PreviewSpinner />;
   if ('error' in preview) {
     return (
-      <PreviewMessage icon="image-broken-variant" title="No preview" message={preview.error} />
+      <PreviewMessage icon="image-broken-variant" title="No preview" message={preview.error}>
+        <Button variant="link" label="Try again" onPress={retry} />
+      </PreviewMessage>
     );
   }
   return (

@@ -38,6 +38,7 @@ export function PaperDialog({ logic, onClose }: OptionDialogProps): ReactElement
     {
       label: 'Automatic',
       description: "The sheet's own paper, or cropped to the drawing",
+      isWide: true,
       isChecked: paper === null,
       onSelect: () => selectPaper(null),
     },

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { SPACING } from '@/constants/theme';
+import { useIsShortScreen } from '@/hooks/app/useIsShortScreen';
 
 interface PreviewMessageProps {
   icon: IconName;
@@ -15,9 +16,10 @@ interface PreviewMessageProps {
 /** Stands in the preview's place. It is compact enough for a phone in landscape. */
 export function PreviewMessage(props: PreviewMessageProps): ReactElement {
   const { icon, title, message, children } = props;
+  const isShort = useIsShortScreen();
   return (
-    <View style={styles.content}>
-      <Icon name={icon} size={34} color="textMuted" />
+    <ScrollView nestedScrollEnabled contentContainerStyle={styles.content}>
+      {!isShort && <Icon name={icon} size={34} color="textMuted" />}
       <AppText role="heading" variant="label" style={styles.text}>
         {title}
       </AppText>
@@ -25,11 +27,11 @@ export function PreviewMessage(props: PreviewMessageProps): ReactElement {
         {message}
       </AppText>
       {children}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
   text: { maxWidth: 280, textAlign: 'center' },
 });

@@ -18,10 +18,16 @@ export function ScaleDialog({ logic, onClose }: OptionDialogProps): ReactElement
   });
 
   const choices: Choice[] = [
-    { label: 'As drawn', description: 'Each sheet at its own scale', ...getSelection(null, false) },
+    {
+      label: 'As drawn',
+      description: 'Each sheet at its own scale',
+      isWide: true,
+      ...getSelection(null, false),
+    },
     {
       label: 'Reduce to fit',
       description: 'The next standard scale that fits the paper',
+      isWide: true,
       ...getSelection(null, true),
     },
     ...(page ? getScalePresets(page.source.units) : []).map(({ label, ratio }) => ({

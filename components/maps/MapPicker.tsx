@@ -84,7 +84,7 @@ export function MapPicker(props: { projectId: string; mapTiles: MapTiles }): Rea
 }
 
 const styles = StyleSheet.create({
-  buttons: { position: 'absolute', right: SPACING.md, bottom: SPACING.md, padding: 0 },
+  buttons: { position: 'absolute', right: SPACING.md, bottom: 20, padding: 0 },
   readout: { alignItems: 'center' },
   size: { fontSize: FONT_SIZES.heading },
 });

@@ -48,6 +48,12 @@ export function MapSurface(props: { mapTiles: MapTiles; logic: MapPickerLogic })
           }
           style={styles.map}
         >
+          {/* The tiles cover this as they arrive. */}
+          {failureCount === 0 && (
+            <AppText variant="caption" color="ink" style={styles.loading}>
+              Loading the map…
+            </AppText>
+          )}
           {tiles.map((tile) => (
             <TileView
               key={`${tile.zoom}/${tile.column}/${tile.row}`}
@@ -81,6 +87,13 @@ export function MapSurface(props: { mapTiles: MapTiles; logic: MapPickerLogic })
 
 const styles = StyleSheet.create({
   map: { flex: 1, backgroundColor: COLORS.pasteboard },
+  loading: {
+    position: 'absolute',
+    top: '50%',
+    width: '100%',
+    marginTop: SPACING.lg,
+    textAlign: 'center',
+  },
   attribution: {
     position: 'absolute',
     left: 0,

@@ -35,6 +35,6 @@ export function GridCard(props: GridCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   name: { paddingTop: SPACING.sm, paddingBottom: 2, paddingRight: SPACING.xxl },
-  details: { minHeight: TOUCH_TARGET_SIZE, paddingRight: SPACING.xl },
+  details: { minHeight: TOUCH_TARGET_SIZE },
   menu: { position: 'absolute', right: -SPACING.sm },
 });

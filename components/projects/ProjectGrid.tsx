@@ -5,12 +5,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FolderCard } from '@/components/folders/FolderCard';
 import { ACTION_BUTTON_CLEARANCE } from '@/components/ui/ActionButton';
 import { SPACING } from '@/constants/theme';
+import { useIsShortScreen } from '@/hooks/app/useIsShortScreen';
 import type { Folder } from '@/hooks/folders/useFolders';
 import type { Project } from '@/types/document';
 
 import { ProjectCard } from './ProjectCard';
 
 const MIN_COLUMN_WIDTH = 200;
+/** On a phone on its side, a whole card then fits below the header. */
+const MIN_SHORT_COLUMN_WIDTH = 140;
 
 interface ProjectGridProps {
   /** Shown before the projects. */
@@ -22,7 +25,8 @@ interface ProjectGridProps {
 export function ProjectGrid({ folders = [], projects, footer }: ProjectGridProps): ReactElement {
   const { left, right } = useSafeAreaInsets();
   const width = useWindowDimensions().width - left - right - 2 * SPACING.lg;
-  const columnCount = Math.max(2, Math.floor(width / MIN_COLUMN_WIDTH));
+  const minColumnWidth = useIsShortScreen() ? MIN_SHORT_COLUMN_WIDTH : MIN_COLUMN_WIDTH;
+  const columnCount = Math.max(2, Math.floor(width / minColumnWidth));
   const cardWidth = (width - (columnCount - 1) * SPACING.md) / columnCount;
   return (
     <FlatList
@@ -49,5 +53,5 @@ export function ProjectGrid({ folders = [], projects, footer }: ProjectGridProps
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: ACTION_BUTTON_CLEARANCE },
-  row: { gap: SPACING.md, marginBottom: SPACING.xs },
+  row: { gap: SPACING.md, marginBottom: SPACING.sm },
 });

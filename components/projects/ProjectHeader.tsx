@@ -12,6 +12,7 @@ import { formatCount } from '@/utils/formatCount';
 
 import { Breadcrumb } from './Breadcrumb';
 import { ProjectMenu } from './ProjectMenu';
+import { ScreenTitle } from './ScreenTitle';
 
 interface ProjectHeaderProps {
   project: Project;
@@ -34,9 +35,7 @@ export function ProjectHeader({ project, onExport }: ProjectHeaderProps): ReactE
         <ProjectMenu project={project} icon="dots-horizontal" label="Project actions" />
       </Breadcrumb>
       <View style={styles.labels}>
-        <AppText role="heading" variant="title" numberOfLines={2}>
-          {project.name}
-        </AppText>
+        <ScreenTitle name={project.name} />
         <View style={styles.details}>
           <AppText variant="caption" color="textMuted" style={styles.detail}>
             {formatCount(sheetCount, 'sheet')}

@@ -4,7 +4,8 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 
 import { ACTION_BUTTON_CLEARANCE } from '@/components/ui/ActionButton';
-import { COLORS, RADIUS, SPACING, TABLET_MIN_WIDTH } from '@/constants/theme';
+import { COLORS, MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
+import { useIsTablet } from '@/hooks/app/useIsTablet';
 import { useGrowingList } from '@/hooks/sheets/useGrowingList';
 import { useSheetActions } from '@/hooks/sheets/useSheetActions';
 import type { SheetSummary } from '@/types/document';
@@ -13,7 +14,10 @@ import { SheetRow } from './SheetRow';
 
 const ROW_PADDING = 10;
 const PHONE_THUMBNAIL_SIZE = 92;
-const TABLET_THUMBNAIL_SIZE = 148;
+const TABLET_THUMBNAIL_RATIO = 0.18;
+/** A row's three labels at the default text size, with a name of two lines. */
+const LABELS_HEIGHT = 88;
+const MIN_TWO_COLUMN_WIDTH = 640;
 /** Mounting 200 sortable cards at once would block touches for half a second. */
 const MOUNT_BATCH_SIZE = 40;
 
@@ -29,15 +33,19 @@ interface SheetListProps {
 export function SheetList({ projectId, sheets }: SheetListProps): ReactElement {
   const { moveSheet } = useSheetActions(projectId);
   const mountedSheets = useGrowingList(sheets, MOUNT_BATCH_SIZE);
-  const { width, height } = useWindowDimensions();
+  const isTablet = useIsTablet();
+  const { width, height, fontScale } = useWindowDimensions();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const [pageIndex, setPageIndex] = useState(0);
   const [draggedId, setDraggedId] = useState<string | null>(null);
   // The grid keeps a dragged order while `sheets` is unchanged, so a failed move remounts it.
   const [failedMoveCount, setFailedMoveCount] = useState(0);
-  const columnCount = width >= TABLET_MIN_WIDTH ? 2 : 1;
-  const thumbnailSize = columnCount === 1 ? PHONE_THUMBNAIL_SIZE : TABLET_THUMBNAIL_SIZE;
-  const rowHeight = thumbnailSize + 2 * ROW_PADDING;
+  const columnCount = width >= MIN_TWO_COLUMN_WIDTH ? 2 : 1;
+  const thumbnailSize = isTablet
+    ? Math.round(width * TABLET_THUMBNAIL_RATIO)
+    : PHONE_THUMBNAIL_SIZE;
+  const rowHeight =
+    Math.max(thumbnailSize, LABELS_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE)) + 2 * ROW_PADDING;
   const pageSheetCount = (height / (rowHeight + SPACING.sm)) * columnCount;
   const startIndex = (pageIndex - 1) * pageSheetCount;
   const endIndex = (pageIndex + 2) * pageSheetCount;

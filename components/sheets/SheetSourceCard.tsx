@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { LockBadge } from '@/components/ui/LockBadge';
 import { Touchable } from '@/components/ui/Touchable';
 import { COLORS, RADIUS, SPACING } from '@/constants/theme';
+import { useIsTablet } from '@/hooks/app/useIsTablet';
 import type { SheetSource } from '@/hooks/sheets/sources/SheetSource';
 
 interface SheetSourceCardProps {
@@ -15,19 +16,28 @@ interface SheetSourceCardProps {
 }
 
 export function SheetSourceCard({ source, isLocked, onPress }: SheetSourceCardProps): ReactElement {
+  const isTile = useIsTablet();
   return (
-    <Touchable aria-label={source.label} style={styles.card} onPress={onPress}>
+    <Touchable
+      aria-label={source.label}
+      style={[styles.card, isTile && styles.tile]}
+      onPress={onPress}
+    >
       <View style={styles.icon}>
         <Icon name={source.icon} size={26} color="link" />
       </View>
-      <View style={styles.labels}>
+      <View style={[styles.labels, !isTile && styles.fill]}>
         <AppText variant="label">{source.label}</AppText>
         <AppText variant="caption" color="textMuted">
           {source.description}
         </AppText>
       </View>
-      {isLocked && <LockBadge />}
-      <Icon name="chevron-right" size={20} color="textMuted" />
+      {isLocked && (
+        <View style={isTile && styles.tileBadge}>
+          <LockBadge />
+        </View>
+      )}
+      {!isTile && <Icon name="chevron-right" size={20} color="textMuted" />}
     </Touchable>
   );
 }
@@ -44,6 +54,14 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.lg,
     backgroundColor: COLORS.surface,
   },
+  tile: {
+    flexBasis: '30%',
+    minHeight: 180,
+    padding: SPACING.xl,
+    flexDirection: 'column',
+    alignItems: 'stretch',
+  },
+  tileBadge: { position: 'absolute', top: SPACING.xl, right: SPACING.xl },
   icon: {
     width: 48,
     height: 48,
@@ -52,5 +70,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
     backgroundColor: COLORS.selection,
   },
-  labels: { flex: 1, gap: 2 },
+  labels: { gap: 2 },
+  fill: { flex: 1 },
 });

@@ -28,7 +28,7 @@ export function TemplateCard(props: TemplateCardProps): ReactElement {
           <AppText variant="compactLabel" numberOfLines={1}>
             {name}
           </AppText>
-          <AppText variant="caption" color="textMuted" numberOfLines={1}>
+          <AppText variant="caption" color="textMuted" numberOfLines={2}>
             {description}
           </AppText>
         </View>

@@ -17,6 +17,11 @@ export function PurchaseFooter({ logic }: { logic: UpgradeLogic }): ReactElement
       {offersStatus === 'failed' && (
         <Button variant="secondary" label="Try again" onPress={logic.reloadOffers} />
       )}
+      {hasTrial && (
+        <AppText variant="caption" color="textMuted" style={styles.terms}>
+          {offer.trialDayCount} days free, with no payment details.
+        </AppText>
+      )}
       {offer && (
         <Button
           label={hasTrial ? 'Start free trial' : `Subscribe to ${TIER_LABELS[offer.tier]}`}
@@ -26,11 +31,10 @@ export function PurchaseFooter({ logic }: { logic: UpgradeLogic }): ReactElement
         />
       )}
       <AppText variant="caption" color="textMuted" style={styles.terms}>
-        {hasTrial && `${offer.trialDayCount} days free, with no payment details.\n`}Your drawings
-        stay yours on every plan.
+        Your drawings stay yours on every plan.
       </AppText>
     </>
   );
 }
 
-const styles = StyleSheet.create({ terms: { textAlign: 'center', lineHeight: 19 } });
+const styles = StyleSheet.create({ terms: { textAlign: 'center' } });

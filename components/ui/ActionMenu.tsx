@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Menu, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { useIsShortScreen } from '@/hooks/app/useIsShortScreen';
 
 import { AppText } from './AppText';
 import { GestureBarrier } from './GestureBarrier';
@@ -10,6 +12,11 @@ import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { LockBadge } from './LockBadge';
 import { Touchable } from './Touchable';
+
+const COLUMN_WIDTH = 236;
+/** The most items that fit one column on a phone on its side. */
+const MAX_SHORT_ITEM_COUNT = 4;
+const TOP_BAR_HEIGHT = 64;
 
 export interface MenuAction {
   readonly label: string;
@@ -21,7 +28,13 @@ export interface MenuAction {
   readonly isDestructive?: boolean;
 }
 
-function MenuItem({ action, onClose }: { action: MenuAction; onClose: () => void }): ReactElement {
+interface MenuItemProps {
+  action: MenuAction;
+  width?: number;
+  onClose: () => void;
+}
+
+function MenuItem({ action, width, onClose }: MenuItemProps): ReactElement {
   const { label, icon, isChecked, isLocked, isDisabled, isDestructive } = action;
   return (
     <Touchable
@@ -29,7 +42,7 @@ function MenuItem({ action, onClose }: { action: MenuAction; onClose: () => void
       aria-label={label}
       aria-checked={isChecked}
       disabled={isDisabled}
-      style={styles.item}
+      style={[styles.item, { width }]}
       onPress={() => {
         onClose();
         action.onPress();
@@ -42,6 +55,39 @@ function MenuItem({ action, onClose }: { action: MenuAction; onClose: () => void
       {isChecked && <Icon name="check" size={20} color="link" />}
       {isLocked && <LockBadge />}
     </Touchable>
+  );
+}
+
+/** Opens below its button. One that is too tall for the screen opens at the top, in two columns. */
+function OpenMenu(props: { actions: readonly MenuAction[]; onClose: () => void }): ReactElement {
+  const { actions, onClose } = props;
+  const { width } = useWindowDimensions();
+  const { top, right } = useSafeAreaInsets();
+  const hasColumns = useIsShortScreen() && actions.length > MAX_SHORT_ITEM_COUNT;
+  const corner = { x: width - right - SPACING.md, y: top + TOP_BAR_HEIGHT };
+  return (
+    <View style={styles.anchorArea}>
+      <Portal>
+        <GestureBarrier />
+      </Portal>
+      <Menu
+        visible
+        onDismiss={onClose}
+        contentStyle={styles.menu}
+        anchor={hasColumns ? corner : <View style={styles.anchor} />}
+      >
+        <View style={hasColumns && styles.columns}>
+          {actions.map((action) => (
+            <MenuItem
+              key={action.label}
+              action={action}
+              width={hasColumns ? COLUMN_WIDTH : undefined}
+              onClose={onClose}
+            />
+          ))}
+        </View>
+      </Menu>
+    </View>
   );
 }
 
@@ -65,30 +111,20 @@ export function ActionMenu({
     <View>
       <IconButton icon={icon} label={label} onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <View style={styles.anchorArea}>
-          <Portal>
-            <GestureBarrier />
-          </Portal>
-          <Menu
-            visible
-            onDismiss={closeMenu}
-            anchorPosition="bottom"
-            contentStyle={styles.menu}
-            anchor={<View style={styles.anchor} />}
-          >
-            {(typeof actions === 'function' ? actions() : actions).map((action) => (
-              <MenuItem key={action.label} action={action} onClose={closeMenu} />
-            ))}
-          </Menu>
-        </View>
+        <OpenMenu
+          actions={typeof actions === 'function' ? actions() : actions}
+          onClose={closeMenu}
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  anchorArea: { position: 'absolute' },
-  anchor: { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE },
+  // Paper's `anchorPosition="bottom"` puts a menu off the screen when its button is at mid-height.
+  anchorArea: { position: 'absolute', top: TOUCH_TARGET_SIZE },
+  anchor: { width: TOUCH_TARGET_SIZE, height: 1 },
+  columns: { width: 2 * COLUMN_WIDTH, flexDirection: 'row', flexWrap: 'wrap' },
   menu: { backgroundColor: COLORS.control, borderRadius: RADIUS.md },
   item: {
     minWidth: 210,
@@ -98,5 +134,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
   },
-  label: { flexGrow: 1 },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

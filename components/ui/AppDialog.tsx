@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { Modal, Portal } from 'react-native-paper';
 
 import { COLORS, RADIUS, SPACING } from '@/constants/theme';
+import { useIsShortScreen } from '@/hooks/app/useIsShortScreen';
 
 import { AppText } from './AppText';
 
@@ -20,12 +21,17 @@ interface AppDialogProps {
  * session, so they take what they need from those as props.
  */
 export function AppDialog({ title, onDismiss, actions, children }: AppDialogProps): ReactElement {
+  const isShort = useIsShortScreen();
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
         <View style={styles.area}>
           <Modal visible onDismiss={onDismiss} contentContainerStyle={styles.dialog}>
-            <View role="dialog" aria-label={title} style={styles.layout}>
+            <View
+              role="dialog"
+              aria-label={title}
+              style={[styles.layout, isShort && styles.shortLayout]}
+            >
               <AppText role="heading" variant="heading">
                 {title}
               </AppText>
@@ -52,6 +58,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.surface,
   },
   layout: { flexShrink: 1, padding: SPACING.xl, paddingBottom: SPACING.md, gap: SPACING.md },
+  shortLayout: { paddingTop: SPACING.lg, paddingBottom: SPACING.xs, gap: SPACING.sm },
   body: { gap: SPACING.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.xs },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { COLORS, FONT_FAMILIES, FONT_SIZES } from '@/constants/theme';
+import { COLORS, FONT_FAMILIES, FONT_SIZES, MAX_FONT_SCALE } from '@/constants/theme';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof styles;
@@ -16,7 +16,7 @@ export function AppText({
 }: AppTextProps): ReactElement {
   return (
     <Text
-      maxFontSizeMultiplier={1.5}
+      maxFontSizeMultiplier={variant === 'title' ? 1.15 : MAX_FONT_SCALE}
       style={[styles[variant], { color: COLORS[color] }, style]}
       {...props}
     />

@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
   chip: {
     minWidth: 52,
     minHeight: TOUCH_TARGET_SIZE,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: 10,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.md,

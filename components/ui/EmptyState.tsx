@@ -28,7 +28,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
       ) : (
         icon
       )}
-      <View style={styles.column}>
+      <View style={[styles.column, isShort && styles.shrinking]}>
         <AppText role="heading" variant="heading" style={styles.title}>
           {title}
         </AppText>
@@ -52,11 +52,11 @@ const styles = StyleSheet.create({
   sideBySide: {
     paddingVertical: SPACING.sm,
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
+
     columnGap: SPACING.xxl,
   },
   column: { maxWidth: '100%', alignItems: 'center', gap: SPACING.sm },
+  shrinking: { flexShrink: 1 },
   iconCircle: {
     width: 76,
     height: 76,

@@ -1,11 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { COLORS, FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/theme';
 import { useApp, useLibraryState } from '@/hooks/app/useApp';
+import { useIsShortScreen } from '@/hooks/app/useIsShortScreen';
 import type { FeedbackState, Message } from '@/storage/feedback/feedbackStore';
 
 import { AppDialog } from './AppDialog';
@@ -17,9 +18,17 @@ const MESSAGE_DURATION_MS = 6000;
 /** Clears a screen's action button or footer. */
 const SNACKBAR_BOTTOM = 96;
 
+/** A phone on its side has its action button or footer on the right, and no height to spare. */
+function useDefaultPosition(): ViewStyle {
+  const { bottom, left } = useSafeAreaInsets();
+  return useIsShortScreen()
+    ? { bottom: bottom + SPACING.lg, left: left + SPACING.lg, right: '45%' }
+    : { bottom: bottom + SNACKBAR_BOTTOM };
+}
+
 function Snackbar({ message }: { message: Message }): ReactElement | null {
   const { store } = useApp().feedback;
-  const bottom = useSafeAreaInsets().bottom + SNACKBAR_BOTTOM;
+  const defaultPosition = useDefaultPosition();
   const insets = useStore(store, (state) => state.snackbarInsets);
   const saveError = useLibraryState((state) => state.saveError);
   const { text, action } = message;
@@ -32,7 +41,7 @@ function Snackbar({ message }: { message: Message }): ReactElement | null {
   // SaveErrorBanner already shows this cause.
   if (text === saveError) return null;
   return (
-    <View style={[styles.snackbarArea, insets ?? { bottom }]}>
+    <View style={[styles.snackbarArea, insets ?? defaultPosition]}>
       <Animated.View role="alert" aria-live="polite" entering={FadeInDown} style={styles.snackbar}>
         <AppText variant="compactLabel" style={styles.snackbarText}>
           {text}

@@ -11,17 +11,24 @@ interface FormScrollViewProps {
   footer?: ReactNode;
   /** For content that is laid out in columns. */
   isWide?: boolean;
+  /** Centers short content vertically. */
+  isCentered?: boolean;
   children: ReactNode;
 }
 
 /** A screen's scrolling body, at a readable width on a tablet. */
-export function FormScrollView({ footer, isWide, children }: FormScrollViewProps): ReactElement {
+export function FormScrollView(props: FormScrollViewProps): ReactElement {
+  const { footer, isWide, isCentered, children } = props;
   const { top } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, isWide && styles.wide]}
+        contentContainerStyle={[
+          styles.content,
+          isWide && styles.wide,
+          isCentered && styles.centered,
+        ]}
       >
         {children}
       </ScrollView>
@@ -46,7 +53,8 @@ const column = { width: '100%', maxWidth: 600, alignSelf: 'center', padding: SPA
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { ...column, paddingTop: SPACING.xs, gap: SPACING.xl },
-  wide: { maxWidth: 880 },
+  wide: { maxWidth: 980 },
+  centered: { flexGrow: 1, justifyContent: 'center' },
   footer: { ...column, paddingTop: SPACING.sm, gap: SPACING.md },
   section: { gap: SPACING.sm },
 });

@@ -33,7 +33,7 @@ export function SegmentedControl<T>(props: SegmentedControlProps<T>): ReactEleme
           onPress={() => onChange(segment.value)}
           style={[styles.segment, segment.value === value && styles.selected]}
         >
-          <AppText variant="compactLabel" style={styles.label}>
+          <AppText variant="compactLabel" maxFontSizeMultiplier={1.15} style={styles.label}>
             {segment.label}
           </AppText>
           {segment.isLocked && <LockBadge />}
@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minWidth: TOUCH_TARGET_SIZE,
     minHeight: TOUCH_TARGET_SIZE,
-    paddingHorizontal: SPACING.xs,
+
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -30,8 +30,12 @@ async function renderPreview(
   }
 }
 
-/** Draws `page` with the code that writes image files. Null until it is drawn. */
-export function usePagePreview(page: PageLayout, content: ExportContent): PagePreview | null {
+/** Draws `page` with the code that writes image files. `preview` is null until it is drawn. */
+export function usePagePreview(
+  page: PageLayout,
+  content: ExportContent,
+): { preview: PagePreview | null; retry(): void } {
+  const [attemptCount, setAttemptCount] = useState(0);
   const [rendered, setRendered] = useState<{ page: PageLayout; preview: PagePreview }>();
 
   useEffect(() => {
@@ -40,7 +44,12 @@ export function usePagePreview(page: PageLayout, content: ExportContent): PagePr
       if (!controller.signal.aborted) setRendered({ page, preview });
     });
     return () => controller.abort();
-  }, [page, content]);
+  }, [page, content, attemptCount]);
 
-  return rendered?.page === page ? rendered.preview : null;
+  function retry(): void {
+    setRendered(undefined);
+    setAttemptCount(attemptCount + 1);
+  }
+
+  return { preview: rendered?.page === page ? rendered.preview : null, retry };
 }

@@ -37,7 +37,11 @@ export function BottomBars({ isHidden }: { isHidden: boolean }): ReactElement {
       <FloatingBar
         role="toolbar"
         aria-label="Tool options"
-        style={[styles.options, !areOptionsVisible && styles.hidden]}
+        style={[
+          styles.options,
+          form === 'landscape' && areBarsStacked && styles.wideOptions,
+          !areOptionsVisible && styles.hidden,
+        ]}
       >
         {form !== 'tablet' && <GroupTools isRail={false} />}
         <ToolLabelContext value={label}>
@@ -61,5 +65,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap-reverse',
     justifyContent: 'center',
   },
+  // A group's tools and their options then share one row, which leaves more height for the drawing.
+  wideOptions: { maxWidth: 620 },
   hidden: { display: 'none' },
 });

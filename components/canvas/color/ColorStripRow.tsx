@@ -41,6 +41,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     overflow: 'hidden',
     borderRadius: RADIUS.sm,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: COLORS.textDisabled,
     backgroundColor: COLORS.inset,
   },
   color: { flex: 1 },

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { COLORS, RADIUS, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { DIAGONAL_DIRECTIONS, SQUARE_DIRECTIONS } from '@/core/rooms/directions';
 import { useCanvasLayout } from '@/hooks/canvas/useCanvasLayout';
 import type { Point } from '@/types/geometry';
@@ -17,13 +17,19 @@ interface DirectionKeysProps {
   onOtherAngle: () => void;
 }
 
-/** The four arrows are on the side of the user's thumb. */
+/** The four arrows are on the side of the user's thumb, or in a grid on a phone on its side. */
 export function DirectionKeys(props: DirectionKeysProps): ReactElement {
   const { isCompact, onDirection, onOtherAngle } = props;
-  const { handSide } = useCanvasLayout();
+  const { form, handSide } = useCanvasLayout();
   const [isDiagonal, setIsDiagonal] = useState(false);
+  const isGrid = form === 'landscape';
+  const rowStyle = [
+    styles.row,
+    isCompact && styles.compact,
+    handSide === 'left' && styles.mirrored,
+  ];
   return (
-    <View style={[styles.row, isCompact && styles.compact, handSide === 'left' && styles.mirrored]}>
+    <View style={isGrid ? styles.grid : rowStyle}>
       <Touchable aria-label="Other angle" onPress={onOtherAngle} style={[styles.key, styles.mode]}>
         <Icon name="angle-acute" size={22} />
       </Touchable>
@@ -37,12 +43,12 @@ export function DirectionKeys(props: DirectionKeysProps): ReactElement {
           45°
         </AppText>
       </Touchable>
-      <View style={styles.arrows}>
+      <View style={isGrid ? styles.arrowGrid : styles.arrows}>
         {(isDiagonal ? DIAGONAL_DIRECTIONS : SQUARE_DIRECTIONS).map(({ name, vector }) => (
           <Touchable
             key={name}
             aria-label={name}
-            style={[styles.key, styles.arrow]}
+            style={[styles.key, styles.arrow, isGrid && styles.gridArrow]}
             onPress={() => onDirection(vector)}
           >
             <DirectionIcon vector={vector} size={30} />
@@ -58,7 +64,15 @@ const styles = StyleSheet.create({
   compact: { height: TOUCH_TARGET_SIZE },
   mirrored: { flexDirection: 'row-reverse' },
   arrows: { flex: 1, flexDirection: 'row', gap: 6 },
-  key: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  arrowGrid: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  gridArrow: { minWidth: TOUCH_TARGET_SIZE, height: 68 },
+  key: {
+    minHeight: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.md,
+  },
   arrow: { flex: 1, backgroundColor: COLORS.primary },
   mode: { width: TOUCH_TARGET_SIZE, backgroundColor: COLORS.background },
   selectedMode: { borderWidth: 1, borderColor: COLORS.link, backgroundColor: COLORS.selection },

@@ -70,13 +70,14 @@ export function ReadingKeypad({ editor }: { editor: RoomEditor }): ReactElement 
       >
         {wall && <Button label="Save" onPress={() => saveAlong(wall.vector)} style={styles.save} />}
       </EntryDisplay>
-      <LengthKeys entry={entry} onChange={setEntry} />
-      <DirectionKeys
-        key={wallIndex}
-        isCompact={isCompact}
-        onDirection={saveAlong}
-        onOtherAngle={() => requireLength(setTurnedLength)}
-      />
+      <LengthKeys entry={entry} onChange={setEntry}>
+        <DirectionKeys
+          key={wallIndex}
+          isCompact={isCompact}
+          onDirection={saveAlong}
+          onOtherAngle={() => requireLength(setTurnedLength)}
+        />
+      </LengthKeys>
     </>
   );
 }

@@ -12,6 +12,7 @@ import { formatWallDirection } from '@/core/rooms/directions';
 import { canAddClosingWall } from '@/core/rooms/roomEdits';
 import { formatGap } from '@/core/rooms/roomStatus';
 import { formatSheetLength } from '@/core/units/formatLength';
+import { useIsTablet } from '@/hooks/app/useIsTablet';
 import type { RoomEditor } from '@/hooks/canvas/rooms/useRoomEditor';
 
 import { DirectionIcon } from './DirectionIcon';
@@ -54,7 +55,8 @@ export function ReadingList({ editor }: { editor: RoomEditor }): ReactElement {
   const { room, outline, scaleRatio, units } = editor;
   const formatPx = (lengthPx: number): string => formatSheetLength(lengthPx, scaleRatio, units);
   // Half a row shows that the list scrolls, and the drawing keeps its share of the screen.
-  const visibleRowCount = editor.isCompact ? 3.5 : 4.5;
+  const phoneRowCount = editor.isCompact ? 3.5 : 4.5;
+  const visibleRowCount = useIsTablet() ? 8.5 : phoneRowCount;
   const closingError =
     outline.gapPx > 0
       ? `Closing error ${formatGap(outline.gapPx, scaleRatio, units)}`

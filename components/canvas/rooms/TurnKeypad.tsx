@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { parseTurnDegrees } from '@/core/rooms/directions';
+import { useIsShortScreen } from '@/hooks/app/useIsShortScreen';
 import { getErrorMessage } from '@/utils/UserFacingError';
 
 interface TurnKeypadProps {
@@ -20,6 +21,8 @@ interface TurnKeypadProps {
 export function TurnKeypad({ label, isCompact, onTurn, onBack }: TurnKeypadProps): ReactElement {
   const [text, setText] = useState('');
   const [error, setError] = useState<string | null>(null);
+
+  const isShort = useIsShortScreen();
 
   function submitTurn(sign: number): void {
     try {
@@ -45,17 +48,19 @@ export function TurnKeypad({ label, isCompact, onTurn, onBack }: TurnKeypadProps
           setText(entry.text);
           setError(null);
         }}
-      />
-      <View style={styles.turns}>
-        <IconButton icon="chevron-left" label="Back to length" onPress={onBack} />
-        <Button label="Turn left" onPress={() => submitTurn(-1)} style={styles.turn} />
-        <Button label="Turn right" onPress={() => submitTurn(1)} style={styles.turn} />
-      </View>
+      >
+        <View style={[styles.turns, isShort && styles.column]}>
+          <IconButton icon="chevron-left" label="Back to length" onPress={onBack} />
+          <Button label="Turn left" onPress={() => submitTurn(-1)} style={styles.turn} />
+          <Button label="Turn right" onPress={() => submitTurn(1)} style={styles.turn} />
+        </View>
+      </LengthKeys>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   turns: { flexDirection: 'row', gap: 6 },
+  column: { flex: 1, flexDirection: 'column' },
   turn: { flex: 1, minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.sm },
 });

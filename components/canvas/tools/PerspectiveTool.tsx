@@ -43,7 +43,7 @@ function PerspectiveOptions(): ReactElement {
         <IconButton
           key={label}
           icon={
-            <AppText variant="compactLabel" maxFontSizeMultiplier={1.3}>
+            <AppText variant="compactLabel" maxFontSizeMultiplier={1.15}>
               {caption}
             </AppText>
           }
