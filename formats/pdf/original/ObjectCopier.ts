@@ -10,6 +10,7 @@ import {
   type PDFObject,
 } from '@cantoo/pdf-lib';
 
+import { decodeContent, decodeContentInSteps } from './decodeContent';
 import { findUsedNames } from './findUsedNames';
 import { getAnnotations, getStreams, lookUpDict } from './lookUp';
 
@@ -63,10 +64,20 @@ export class ObjectCopier {
     return object;
   }
 
-  /** Pages often share one dictionary that lists the images and forms of all of them. */
-  copyResources(resources: PDFDict, streams: readonly PDFRawStream[]): PDFDict {
+  /** `streams` is the page's content. */
+  *copyPageResources(
+    resources: PDFDict,
+    streams: readonly PDFRawStream[],
+  ): Generator<void, PDFDict> {
     if (!this.isPartial) return this.copyDict(resources);
-    const usedNames = findUsedNames(streams, resources);
+    const contents: Uint8Array[] = [];
+    for (const stream of streams) contents.push(yield* decodeContentInSteps(stream));
+    return this.copyUsedResources(resources, contents);
+  }
+
+  /** Pages often share one dictionary that lists the images and forms of all of them. */
+  private copyUsedResources(resources: PDFDict, contents: readonly Uint8Array[]): PDFDict {
+    const usedNames = findUsedNames(contents, resources);
     const usedResources = resources.clone();
     for (const category of resources.keys().filter((key) => NAMED_CATEGORIES.has(key))) {
       const entries = lookUpDict(resources, category.decodeText())?.entries() ?? [];
@@ -83,7 +94,12 @@ export class ObjectCopier {
       if (OMITTED_KEYS.has(key)) continue;
       const resources =
         this.isPartial && key === PDFName.Resources && lookUpDict(dict, 'Resources');
-      copy.set(key, resources ? this.copyResources(resources, streams) : this.copy(value));
+      copy.set(
+        key,
+        resources
+          ? this.copyUsedResources(resources, streams.map(decodeContent))
+          : this.copy(value),
+      );
     }
     return copy;
   }

@@ -143,6 +143,17 @@ it('points a named link at the exported copy of its page', async () => {
   expect(link.lookup(PDFName.of('Dest')).get(0)).toBe((await PDFDocument.load(pdf)).getPage(1).ref);
 });
 
+it('keeps a resource that is named at the end of long content', async () => {
+  const content = ['q Q '.repeat(50_000) + '/Square', 'Do'];
+  const asset = await createPdf([{ content }, {}], (document) =>
+    setResources(
+      document,
+      document.context.obj({ XObject: { Square: addForm(document, SQUARE) } }),
+    ),
+  );
+  expect(readCornerGray(await exportMarkup(asset, createSheets(1)))).toBe(0);
+});
+
 describe('a page that is left out', () => {
   it('does not enter the file through a link', async () => {
     const asset = await createPdf([{}, { text: 'Secret' }], (document) =>

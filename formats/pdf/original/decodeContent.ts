@@ -4,7 +4,9 @@ import { UserFacingError } from '@/utils/UserFacingError';
 
 import { getItems } from './lookUp';
 
-export function decodeContent(stream: PDFRawStream): Uint8Array {
+const STEP_BYTE_COUNT = 65_536;
+
+function createDecoder(stream: PDFRawStream): ReturnType<typeof decodePDFRawStream> {
   const params = stream.dict.lookup(PDFName.of('DecodeParms'));
   const predictors = [params, ...getItems(params)]
     .filter((item) => item instanceof PDFDict)
@@ -15,5 +17,17 @@ export function decodeContent(stream: PDFRawStream): Uint8Array {
       "A page of the PDF uses a compression that can't be copied. Export it as PNG instead.",
     );
   }
-  return decodePDFRawStream(stream).decode();
+  return decodePDFRawStream(stream);
+}
+
+export function decodeContent(stream: PDFRawStream): Uint8Array {
+  return createDecoder(stream).decode();
+}
+
+/** For a page's own content, which in a large plan takes most of a second to decode. */
+export function* decodeContentInSteps(stream: PDFRawStream): Generator<void, Uint8Array> {
+  const decoder = createDecoder(stream);
+  while (decoder.getBytes(STEP_BYTE_COUNT).length > 0) yield;
+  // The decoder keeps what it has decoded.
+  return decoder.decode();
 }

@@ -9,7 +9,7 @@ import {
 import { concatBytes } from '@noble/hashes/utils.js';
 import { Zlib } from 'fflate';
 
-import { decodeContent } from './decodeContent';
+import { decodeContentInSteps } from './decodeContent';
 import { getStreams, lookUpInherited } from './lookUp';
 import type { ObjectCopier } from './ObjectCopier';
 import { getBoxArray, readPageGeometry } from './pageGeometry';
@@ -21,7 +21,7 @@ function* joinStreams(streams: readonly PDFRawStream[]): Generator<void, Uint8Ar
   const chunks: Uint8Array[] = [];
   const compressor = new Zlib({ level: 1 }, (chunk) => chunks.push(chunk));
   for (const stream of streams) {
-    const bytes = decodeContent(stream);
+    const bytes = yield* decodeContentInSteps(stream);
     for (let offset = 0; offset < bytes.length; offset += COMPRESSION_STEP_BYTE_COUNT) {
       compressor.push(bytes.subarray(offset, offset + COMPRESSION_STEP_BYTE_COUNT));
       yield;
@@ -47,7 +47,8 @@ export function* embedPageContent(
     Type: 'XObject',
     Subtype: 'Form',
     BBox: getBoxArray(readPageGeometry(page).cropBox),
-    Resources: resources instanceof PDFDict ? copier.copyResources(resources, streams) : {},
+    Resources:
+      resources instanceof PDFDict ? yield* copier.copyPageResources(resources, streams) : {},
   });
   if (streams.length !== 1) {
     dict.set(PDFName.of('Filter'), PDFName.FlateDecode);
