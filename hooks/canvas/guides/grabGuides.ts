@@ -14,14 +14,12 @@ import { getSheetPoint } from '@/core/viewport/viewport';
 import type { FrameState } from '@/hooks/canvas/frameState';
 import type { SheetPoint } from '@/types/geometry';
 
-import { getActiveGuides, releaseReadout, type GuideEvent } from './guideState';
+import { getActiveGuides, releaseReadout, type GuideEventHandler } from './guideState';
 
 /** A finger that follows the first this soon turns the instrument, wherever it lands. */
 const SECOND_FINGER_DELAY_MS = 150;
 /** In screen points: a shorter drag is a tap. */
 const MAX_TAP_DISTANCE = 6;
-
-type GuideEventHandler = (event: GuideEvent) => void;
 
 /** One or two pointers that hold a guide. The touch router never sees them. */
 export interface Grab {

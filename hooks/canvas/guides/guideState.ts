@@ -30,6 +30,8 @@ export type GuideEvent =
   | { readonly type: 'readout'; readonly text: string }
   | { readonly type: 'perspectiveMoved'; readonly guide: PerspectiveGuide };
 
+export type GuideEventHandler = (event: GuideEvent) => void;
+
 export function createGuideState(): GuideState {
   return {
     settings: makeMutable<GuideSettings>({

@@ -19,15 +19,13 @@ import type { FrameState } from '@/hooks/canvas/frameState';
 import type { LiveStroke } from '@/rendering/frame/liveStroke';
 import type { SheetPoint } from '@/types/geometry';
 
-import { getActiveGuides, type GuideEvent } from './guideState';
+import { getActiveGuides, type GuideEventHandler } from './guideState';
 
 /** A hold is counted in ticks, not by the clock, so that a stalled frame is not taken for one. */
 const HOLD_TICK_MS = 100;
 const HOLD_TICK_COUNT = 6;
 /** In screen points: a hand at rest stays within this distance. */
 const HOLD_TOLERANCE = 4;
-
-type GuideEventHandler = (event: GuideEvent) => void;
 
 /** How the stroke under the pointer is guided. Changed in place. */
 export interface StrokeGuidance {
