@@ -2,9 +2,15 @@ import { expect } from '@playwright/test';
 
 import { closePanel, openBlankCanvas, selectTool } from './support/canvas';
 import { captureSharedFile } from './support/files';
-import { chooseOption, createPalette, getBoxSides, nameFill } from './support/fills';
+import { createPalette, getBoxSides, nameFill } from './support/fills';
 import { test } from './support/fixtures';
-import { chooseMenuItem, createProject, getButton, tapButton } from './support/projects';
+import {
+  chooseMenuItem,
+  chooseOption,
+  createProject,
+  getButton,
+  tapButton,
+} from './support/projects';
 import { openTemplateCanvas, openTemplates } from './support/templates';
 
 const SIDES = getBoxSides(80, 200, 280, 400);

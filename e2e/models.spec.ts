@@ -1,9 +1,9 @@
 import { dragRuler } from './support/camera';
 import { getReadout, getScaleChip } from './support/canvas';
 import { expect, test } from './support/fixtures';
-import { chooseOption, createBoxFile, freezeView, openModel } from './support/models';
+import { createBoxFile, freezeView, openModel } from './support/models';
 import { isDark, readScreenPixels } from './support/pixels';
-import { chooseMenuItem, tapButton } from './support/projects';
+import { chooseMenuItem, chooseOption, tapButton } from './support/projects';
 
 /** The underlay is fitted to 342 points around (195, 392), and the box takes 80% of its width. */
 const POINTS_PER_METER = (342 * 0.8) / 10;

@@ -14,7 +14,7 @@ import {
   getPageCard,
   importAllPages,
   openPdfManager,
-  submitPassword,
+  unlockPdf,
 } from './support/pdf';
 import { isDark, readScreenPixels } from './support/pixels';
 import { continueOffline, getButton, tapButton } from './support/projects';
@@ -103,9 +103,9 @@ test('a PDF opens with its password only, and is exported without one', async ({
     page,
     createPdfFile(await createEncryptedPdf({ userPassword: 'lintel', ownerPassword: 'owner' })),
   );
-  await submitPassword(page, 'wrong');
+  await unlockPdf(page, 'wrong');
   await expect(page.getByText("That password doesn't open this PDF.")).toBeVisible();
-  await submitPassword(page, 'lintel');
+  await unlockPdf(page, 'lintel');
   await importAllPages(page, 1);
   await tapButton(page, 'Export');
   const { bytes } = await captureSharedFile(page, () => tapButton(page, 'Share PDF'));

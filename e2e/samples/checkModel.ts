@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { getReadout } from '../support/canvas';
-import { chooseOption, openModel } from '../support/models';
-import { tapButton } from '../support/projects';
+import { openModel } from '../support/models';
+import { chooseOption, tapButton } from '../support/projects';
 import type { SampleCheck } from './SampleCheck';
 
 interface ExpectedModel {

@@ -9,7 +9,7 @@ import { getCentroid, readDisplayedSizes, renderPdfRegion } from '@/testing/popp
 import { calibrate, getReadout, getScaleChip, selectTool, waitForCanvas } from '../support/canvas';
 import { captureSharedFile } from '../support/files';
 import { getScreenPoint } from '../support/measuredPlan';
-import { importAllPages, openPdfManager, submitPassword } from '../support/pdf';
+import { importAllPages, openPdfManager, unlockPdf } from '../support/pdf';
 import { tapButton } from '../support/projects';
 import type { TouchDriver } from '../support/touchDriver';
 import type { SampleCheck } from './SampleCheck';
@@ -88,7 +88,7 @@ export const checkPdf: SampleCheck<ExpectedPdf> = async ({ path, expected }, { p
   const words = readWords(readFileSync(path), expected.user_password);
 
   await openPdfManager(page, path);
-  if (expected.requires_password) await submitPassword(page, expected.user_password);
+  if (expected.requires_password) await unlockPdf(page, expected.user_password);
   await importAllPages(page, pages.length);
   if (pages.length > 1) await tapButton(page, `Open Page ${pageNumber} · ${parse(path).name}`);
   await waitForCanvas(page);

@@ -1,8 +1,8 @@
 import { closePanel, openImageCanvas, selectTool } from '../support/canvas';
-import { chooseOption, createPalette, getBoxSides, nameFill } from '../support/fills';
+import { createPalette, getBoxSides, nameFill } from '../support/fills';
 import { test } from '../support/fixtures';
 import { createPlanImage } from '../support/planImage';
-import { chooseMenuItem, tapButton } from '../support/projects';
+import { chooseMenuItem, chooseOption, tapButton } from '../support/projects';
 import { saveScreenshots } from '../support/screenshots';
 import { openTemplateCanvas, openTemplates } from '../support/templates';
 

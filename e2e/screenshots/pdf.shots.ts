@@ -10,7 +10,7 @@ import {
   getPageCard,
   importAllPages,
   openPdfManager,
-  submitPassword,
+  unlockPdf,
 } from '../support/pdf';
 import { continueOffline, tapButton } from '../support/projects';
 import { saveScreenshots } from '../support/screenshots';
@@ -68,7 +68,7 @@ test('refused PDFs', async ({ page, openApp }) => {
   await saveScreenshots(page, 'pdf-refused');
   const file = createPdfFile(await createEncryptedPdf({ userPassword: 'lintel' }));
   await pickFile(page, file, () => tapButton(page, 'Choose another file'));
-  await submitPassword(page, 'wrong');
+  await unlockPdf(page, 'wrong');
   await page.getByRole('alert').waitFor();
   await saveScreenshots(page, 'pdf-password');
 });

@@ -2,8 +2,8 @@ import { waitForCanvas } from '../support/canvas';
 import { expect, setPreviewControls, test } from '../support/fixtures';
 import { pickFile } from '../support/files';
 import { captureMap, getSearchField, openMapPicker } from '../support/maps';
-import { chooseOption, createHouseFile, createTextFile, openModel } from '../support/models';
-import { tapButton } from '../support/projects';
+import { createHouseFile, createTextFile, openModel } from '../support/models';
+import { chooseOption, tapButton } from '../support/projects';
 import { saveScreenshots } from '../support/screenshots';
 
 test('map picker', async ({ page, touch, openApp }) => {

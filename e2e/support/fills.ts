@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton, tapButton } from './projects';
+import { chooseOption, getButton, tapButton } from './projects';
 import type { ScreenPoint, TouchDriver } from './touchDriver';
 
 /** Opens the panel of the fill at `point` once it exists, and names the fill. */
@@ -11,10 +11,6 @@ export async function nameFill(page: Page, touch: TouchDriver, point: ScreenPoin
   await page.getByRole('textbox', { name: 'Area name' }).fill(name);
   await tapButton(page, 'Save name');
   await expect(getButton(page, 'Save name')).toBeHidden();
-}
-
-export function chooseOption(page: Page, name: string) {
-  return page.getByRole('radio', { name, exact: true }).tap();
 }
 
 /** From the canvas to a new, empty palette that is ready for swatches. */

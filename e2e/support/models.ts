@@ -45,9 +45,6 @@ export const createHouseFile = () =>
     [0, 2, 3.3, 7.3, 8, 6],
   ]);
 
-export const chooseOption = (page: Page, name: string) =>
-  page.getByRole('radio', { name, exact: true }).tap();
-
 /** From Welcome to the 3D model view, in a new project, "Studio". */
 export async function openModel(page: Page, file: Parameters<typeof pickFile>[1]) {
   await continueOffline(page);

@@ -18,7 +18,7 @@ export async function openPdfManager(page: Page, file: Parameters<typeof pickFil
   await pickFile(page, file, () => tapButton(page, 'PDF'));
 }
 
-export async function submitPassword(page: Page, password: string) {
+export async function unlockPdf(page: Page, password: string) {
   await page.getByLabel('Password', { exact: true }).fill(password);
   await tapButton(page, 'Unlock');
 }

@@ -18,6 +18,10 @@ export function tapButton(page: Page, name: string) {
   return getButton(page, name).tap();
 }
 
+export function chooseOption(page: Page, name: string) {
+  return page.getByRole('radio', { name, exact: true }).tap();
+}
+
 export async function chooseMenuItem(page: Page, menuLabel: string, name: string) {
   await tapButton(page, menuLabel);
   const item = page.getByRole('menuitem', { name, exact: true });
@@ -50,7 +54,7 @@ export async function createBlankSheet(page: Page, sheet?: BlankSheet) {
 export async function submitSheetForm(page: Page, { name, paper, units, scale }: BlankSheet = {}) {
   if (name) await page.getByRole('textbox', { name: 'Sheet name' }).fill(name);
   for (const choice of [paper, units, scale]) {
-    if (choice) await page.getByRole('radio', { name: choice, exact: true }).tap();
+    if (choice) await chooseOption(page, choice);
   }
   await tapButton(page, 'Create sheet');
   await expect(getButton(page, 'Create sheet')).toBeHidden();
