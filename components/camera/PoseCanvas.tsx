@@ -1,5 +1,5 @@
 import { Canvas, Picture, type SkCanvas } from '@shopify/react-native-skia';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
@@ -10,6 +10,7 @@ import {
   type Lens,
 } from '@/core/camera/projection';
 import { useFrameDisposal } from '@/hooks/app/useFrameDisposal';
+import { useLayoutSize } from '@/hooks/app/useLayoutSize';
 import { recordPicture } from '@/rendering/skiaGeometry';
 
 interface PoseCanvasProps {
@@ -20,7 +21,7 @@ interface PoseCanvasProps {
 
 /** Fills its parent, and draws again on the UI thread whenever `pose` changes. */
 export function PoseCanvas({ pose, draw }: PoseCanvasProps): ReactElement {
-  const [size, setSize] = useState({ width: 0, height: 0 });
+  const { size, onLayout } = useLayoutSize();
   const frame = useDerivedValue(() => {
     const currentPose = pose.get();
     return recordPicture((canvas) => {
@@ -31,12 +32,7 @@ export function PoseCanvas({ pose, draw }: PoseCanvasProps): ReactElement {
   useFrameDisposal(frame);
   const picture = useMemo(() => <Picture picture={frame} />, [frame]);
   return (
-    <View
-      onLayout={({ nativeEvent: { layout } }) =>
-        setSize({ width: layout.width, height: layout.height })
-      }
-      style={styles.frame}
-    >
+    <View onLayout={onLayout} style={styles.frame}>
       <Canvas style={styles.canvas}>{picture}</Canvas>
     </View>
   );

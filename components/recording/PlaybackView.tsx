@@ -1,18 +1,19 @@
 import { Canvas, FilterMode, Image, MipmapMode, type SkImage } from '@shopify/react-native-skia';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { COLORS, RADIUS, SPACING } from '@/constants/theme';
 import { useFrameDisposal } from '@/hooks/app/useFrameDisposal';
+import { useLayoutSize } from '@/hooks/app/useLayoutSize';
 import type { Player } from '@/hooks/recording/Player';
 
 const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 
 /** Runs `player` and shows its frames, which cause no React render. */
 export function PlaybackView({ player }: { player: Player }): ReactElement {
-  const [size, setSize] = useState({ width: 0, height: 0 });
+  const { size, onLayout } = useLayoutSize();
   const hasFrame = useStore(player.store, (state) => state.hasFrame);
   const frame = useSharedValue<SkImage | null>(null);
 
@@ -29,9 +30,7 @@ export function PlaybackView({ player }: { player: Player }): ReactElement {
         accessible
         role="img"
         aria-label="Recorded drawing"
-        onLayout={({ nativeEvent: { layout } }) =>
-          setSize({ width: layout.width, height: layout.height })
-        }
+        onLayout={onLayout}
         style={styles.stage}
       >
         <Canvas style={styles.cover}>

@@ -53,6 +53,7 @@ export class CanvasController implements CanvasSession {
   readonly stopAutosave: () => void;
   private readonly unsubscribeFromSettings: () => void;
   private readonly unsubscribeFromTier: () => void;
+  private hasViewport = false;
 
   constructor(
     private readonly app: App,
@@ -142,15 +143,22 @@ export class CanvasController implements CanvasSession {
     presenter.size = size;
     presenter.area = getFreeArea(size, insets);
     this.guides.publish();
-    if (previousSize.width === 0) {
+    if (!this.hasViewport) {
+      this.hasViewport = true;
       this.resetView();
-    } else if (previousSize.width !== size.width) {
+    } else if (previousSize.width > 0 && previousSize.width !== size.width) {
       const x = viewport.x + (size.width - previousSize.width) / 2;
       const y = viewport.y + (size.height - previousSize.height) / 2;
       presenter.setViewport({ ...viewport, x, y });
     }
     presenter.requestFrame();
   };
+
+  /** Call before the first layout, which then keeps this viewport instead of fitting the sheet. */
+  copyViewport(previous: CanvasController): void {
+    this.hasViewport = true;
+    this.presenter.setViewport(previous.viewport.get());
+  }
 
   trackViewport = (viewport: Viewport): void => this.presenter.trackViewport(viewport);
 

@@ -97,6 +97,7 @@ export class CanvasPresenter {
     this.unsubscribeFromChanges();
     this.unsubscribeFromCommits();
     if (this.frameRequest !== null) cancelAnimationFrame(this.frameRequest);
+    if (this.settleTimer !== null) clearTimeout(this.settleTimer);
     this.sceneBuilder.dispose();
     this.floatingImage.clear();
     scheduleOnUI(showScene, this.state, null, Infinity);

@@ -37,7 +37,7 @@ export function useOpenSheet(
   const app = useApp();
   const [attemptCount, setAttemptCount] = useState(0);
   const [openSheet, setOpenSheet] = useState<OpenSheet>(LOADING);
-  const replacedSessionRef = useRef<CanvasSession | null>(null);
+  const replacedSessionRef = useRef<CanvasController | null>(null);
 
   useEffect(() => {
     let controller: CanvasController | null = null;
