@@ -5,6 +5,7 @@ import { COLORS } from '@/constants/theme';
 import { getContentBounds } from '@/core/document/sheetBounds';
 import type { Layer, Sheet } from '@/types/document';
 import type { Bounds } from '@/types/geometry';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import { drawSheet, type DrawSheetOptions } from './drawSheet';
 import { renderImage } from './renderImage';
@@ -40,6 +41,8 @@ export async function renderThumbnail(
 ): Promise<Uint8Array | null> {
   const contentBounds = getContentBounds(sheet);
   if (!contentBounds) return null;
+  // Measuring a dense sheet takes as long as indexing it, which `drawSheet` does next.
+  await yieldToEventLoop();
   const bounds = getSquareBounds(contentBounds);
   const pixelScale = THUMBNAIL_SIDE_PX / (bounds.maxX - bounds.minX);
   const size = { width: THUMBNAIL_SIDE_PX, height: THUMBNAIL_SIDE_PX };

@@ -14,7 +14,9 @@ import { embedRgbaPixels, getImageMatrix } from './pdfImages';
 type FontEmbedders = Readonly<Record<FontName, CustomFontSubsetEmbedder>>;
 
 /** Skia draws one glyph per character, and the PDF must match its widths. */
-const FONT_FEATURES = { calt: false, ccmp: false, clig: false, liga: false, locl: false };
+const SUBSTITUTIONS = { calt: false, ccmp: false, clig: false, liga: false, locl: false };
+/** pdf-lib discards the positions that these compute, which is most of the time to encode a text. */
+const POSITIONING = { kern: false, mark: false, mkmk: false };
 
 /** The objects that the pages of one document share. Each is added on first use. */
 export class PdfResources {
@@ -32,7 +34,10 @@ export class PdfResources {
     await yieldToEventLoop();
     const { default: fontkit } = await import('@cantoo/fontkit');
     const createEmbedder = (name: FontName): Promise<CustomFontSubsetEmbedder> =>
-      CustomFontSubsetEmbedder.for(fontkit, ink.fontFiles[name], undefined, { ...FONT_FEATURES });
+      CustomFontSubsetEmbedder.for(fontkit, ink.fontFiles[name], undefined, {
+        ...SUBSTITUTIONS,
+        ...POSITIONING,
+      });
     return new PdfResources(context, ink, {
       regular: await createEmbedder('regular'),
       bold: await createEmbedder('bold'),

@@ -7,6 +7,9 @@ import { writeExportFile } from '@/formats/export/writeExportFile';
 import { useApp } from '@/hooks/app/useApp';
 import { toSaveError } from '@/storage/records/storageErrors';
 
+/** Each step renders the Export screen, and a set reports hundreds of fractions. */
+const PROGRESS_STEP_COUNT = 25;
+
 type ExportRequest = Omit<ExportJob, 'signal' | 'onProgress'>;
 
 export interface ExportRun {
@@ -29,7 +32,9 @@ export function useExportRun(): ExportRun {
     controllerRef.current = controller;
     setProgress(0);
     try {
-      const job = { ...request, signal: controller.signal, onProgress: setProgress };
+      const onProgress = (fraction: number): void =>
+        setProgress(Math.floor(fraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT);
+      const job = { ...request, signal: controller.signal, onProgress };
       const { path, mimeType } = await writeExportFile(format, job, services.files);
       setProgress(null);
       await services.sharing.shareFile(path, mimeType);
