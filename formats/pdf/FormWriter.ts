@@ -1,8 +1,8 @@
 import type { PDFContext, PDFRef } from '@cantoo/pdf-lib';
+import { concatBytes } from '@noble/hashes/utils.js';
+import { Zlib } from 'fflate';
 
 import type { Bounds, Matrix } from '@/types/geometry';
-
-import { ContentCompressor } from './ContentCompressor';
 
 type ResourceCategory = 'ExtGState' | 'Font' | 'Pattern' | 'XObject';
 
@@ -23,7 +23,8 @@ export function formatNumbers(values: readonly number[]): string {
 /** Writes the content stream of a form XObject as text, compressing it as it grows. */
 export class FormWriter {
   private readonly resources: Record<string, Record<string, PDFRef>> = {};
-  private readonly compressor = new ContentCompressor();
+  private readonly chunks: Uint8Array[] = [];
+  private readonly compressor = new Zlib({ level: 1 }, (chunk) => this.chunks.push(chunk));
   private pendingText = '';
 
   constructor(private readonly context: PDFContext) {}
@@ -38,7 +39,7 @@ export class FormWriter {
   /** `operators` is ASCII, and holds none of the user's text. */
   write(operators: string): void {
     this.pendingText += `${operators}\n`;
-    if (this.pendingText.length > MAX_PENDING_LENGTH) this.compressPendingText();
+    if (this.pendingText.length > MAX_PENDING_LENGTH) this.compressPendingText(false);
   }
 
   /** Paints an image or a form, through `matrix` and with the graphics state `state` if given. */
@@ -51,8 +52,8 @@ export class FormWriter {
 
   /** Adds the form to the document. It is clipped to `bounds`. */
   finish({ minX, minY, maxX, maxY }: Bounds, entries: FormEntries = {}): PDFRef {
-    this.compressPendingText();
-    const stream = this.context.stream(this.compressor.finish(), {
+    this.compressPendingText(true);
+    const stream = this.context.stream(concatBytes(...this.chunks), {
       Type: 'XObject',
       Subtype: 'Form',
       Filter: 'FlateDecode',
@@ -63,8 +64,8 @@ export class FormWriter {
     return this.context.register(stream);
   }
 
-  private compressPendingText(): void {
-    this.compressor.write(this.pendingText);
+  private compressPendingText(isFinal: boolean): void {
+    this.compressor.push(new TextEncoder().encode(this.pendingText), isFinal);
     this.pendingText = '';
   }
 }

@@ -1,6 +1,7 @@
 import type { PDFRef } from '@cantoo/pdf-lib';
 
-import { getElementBounds, getElementPrimitives } from '@/core/elements/elements';
+import { getElementBounds } from '@/core/elements/elements';
+import { getVisiblePrimitives } from '@/core/elements/visiblePrimitives';
 import { doBoundsIntersect } from '@/core/geometry/bounds';
 import { getPlacementMatrix } from '@/core/geometry/matrix';
 import { isPdfSheet } from '@/core/pdf/pdfSheets';
@@ -15,6 +16,9 @@ import { FormWriter } from './FormWriter';
 import type { OptionalContent } from './OptionalContent';
 import type { PdfResources } from './PdfResources';
 import { writePrimitive } from './writePrimitive';
+
+/** Keeps a stroke's outline within 5 µm, the step in which paths are written, with fewer points. */
+const DETAIL_PIXEL_SCALE = 2;
 
 /** Each report renders the Export screen. */
 const ELEMENTS_PER_PROGRESS_REPORT = 250;
@@ -83,7 +87,7 @@ export class SheetWriter {
     for (const element of elements) {
       onElement();
       if (!doBoundsIntersect(getElementBounds(element, sheet), bounds)) continue;
-      for (const primitive of getElementPrimitives(element, sheet)) {
+      for (const primitive of getVisiblePrimitives(element, sheet, DETAIL_PIXEL_SCALE)) {
         writePrimitive(form, primitive, this.resources);
       }
       yield;
