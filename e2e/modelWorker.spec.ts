@@ -81,6 +81,12 @@ for (const [fileAxis, upAxis, size] of [
   });
 }
 
+test('an OBJ with CR line ends opens whole', async ({ page }) => {
+  const lines = ['# Triangle', 'v 0 0 0', 'v 4 0 0', 'v 0 3 0', 'f 1 2 3'];
+  const actual = await openText(page, 'obj', lines.join('\r'));
+  expect(actual.fileSize).toEqual([4, 3, 0]);
+});
+
 test('a damaged file is refused', async ({ page }) => {
   await expect(openText(page, 'dae', '<COLLADA')).rejects.toThrow(/DAE file is damaged/);
 });

@@ -53,14 +53,17 @@ const parseCollada: Parser = async (buffer, manager) => {
   return { root, declaredUnits };
 };
 
+const parseObj: Parser = async (buffer) => {
+  // The loader does not end a line at a carriage return alone.
+  const text = new TextDecoder().decode(buffer).replace(/\r\n?/g, '\n');
+  return { root: new OBJLoader().parse(text), declaredUnits: null };
+};
+
 const PARSERS: Readonly<Record<ModelFormat, Parser>> = {
   glb: parseGltf,
   gltf: parseGltf,
   dae: parseCollada,
-  obj: async (buffer) => ({
-    root: new OBJLoader().parse(new TextDecoder().decode(buffer)),
-    declaredUnits: null,
-  }),
+  obj: parseObj,
   stl: async (buffer) => ({ root: new Mesh(new STLLoader().parse(buffer)), declaredUnits: null }),
 };
 
