@@ -214,6 +214,35 @@ describe('the default color', () => {
   });
 });
 
+describe('a ratio change that takes several slices', () => {
+  async function startRatioChange() {
+    const { getSession } = await renderCanvasScreen();
+    await pressButtons(/^Scale: /);
+    let timeMs = Date.now();
+    const getTime = jest.spyOn(Date, 'now').mockImplementation(() => (timeMs += 100));
+    await act(async () => void fireEvent.press(screen.getByText('1:100')));
+    getTime.mockRestore();
+    return getSession().editor;
+  }
+
+  it('shows its progress', async () => {
+    await startRatioChange();
+    expect(screen.getByText('Changing the scale')).toBeTruthy();
+  });
+
+  it('sets the ratio', async () => {
+    const editor = await startRatioChange();
+    await advanceTimers();
+    expect(editor.sheet.scaleRatio).toBe(100);
+  });
+
+  it('keeps the ratio after Cancel', async () => {
+    const editor = await startRatioChange();
+    await pressButtons('Cancel');
+    expect(editor.sheet.scaleRatio).toBe(50);
+  });
+});
+
 it('withdraws the offer to unlock a layer when its sheet closes', async () => {
   const { getSession, navigation } = await renderCanvasScreen();
   lockActiveLayer(getSession());

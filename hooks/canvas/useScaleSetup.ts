@@ -10,7 +10,7 @@ import { formatRatio } from '@/core/units/formatScale';
 import { assertRatioInRange, parseRatio } from '@/core/units/parseRatio';
 import { findScalePreset } from '@/core/units/scalePresets';
 import { useApp } from '@/hooks/app/useApp';
-import { useCancellableTask } from '@/hooks/app/useCancellableTask';
+import { useCancellableTask, type CancellableTask } from '@/hooks/app/useCancellableTask';
 import { useSharedScale } from '@/hooks/pdf/useSharedScale';
 import type { Units } from '@/types/units';
 
@@ -20,7 +20,8 @@ import { useCanvasSession } from './CanvasSession';
 /** A calibrated PDF page within this fraction of a preset offers that preset. */
 const PRESET_TOLERANCE = 0.005;
 
-interface ScaleSetup {
+/** `progress` and `cancelTask` concern a ratio change that resizes the drawing. */
+interface ScaleSetup extends Omit<CancellableTask, 'runTask'> {
   setUnits(units: Units): void;
   /** `units` replaces the sheet's in the same undo step, where the ink stays in position. */
   chooseRatio(ratio: number, units?: Units): Promise<void>;
@@ -34,7 +35,7 @@ export function useScaleSetup(): ScaleSetup {
   const session = useCanvasSession();
   const { closePanel } = useCanvasControls();
   const { offerToOtherPages } = useSharedScale();
-  const { runTask } = useCancellableTask();
+  const { progress, runTask, cancelTask } = useCancellableTask();
   const { editor } = session;
 
   async function reinterpretPaper(ratio: number, units = editor.sheet.units): Promise<void> {
@@ -90,6 +91,8 @@ export function useScaleSetup(): ScaleSetup {
   }
 
   return {
+    progress,
+    cancelTask,
     chooseRatio,
     setUnits(units) {
       if (units !== editor.sheet.units) editor.apply([createSheetUpdate(editor.sheet, { units })]);

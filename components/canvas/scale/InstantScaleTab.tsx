@@ -4,6 +4,7 @@ import { UnitsControl } from '@/components/sheets/UnitsControl';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { ProgressDialog } from '@/components/ui/ProgressDialog';
 import { getRatioEffect } from '@/core/document/scaleChanges';
 import { findScalePreset, getScalePresets, type ScalePreset } from '@/core/units/scalePresets';
 import { useCanvasState } from '@/hooks/canvas/CanvasSession';
@@ -23,7 +24,7 @@ const EXPLANATIONS = {
 
 export function InstantScaleTab({ onCalibrate }: { onCalibrate: () => void }): ReactElement {
   const sheet = useCanvasState((state) => state.sheet);
-  const { setUnits, chooseRatio, requestCustomRatio } = useScaleSetup();
+  const { setUnits, chooseRatio, requestCustomRatio, progress, cancelTask } = useScaleSetup();
   const { scaleRatio, units } = sheet;
   const effect = getRatioEffect(sheet);
 
@@ -50,6 +51,13 @@ export function InstantScaleTab({ onCalibrate }: { onCalibrate: () => void }): R
           onChange={(value) =>
             value === 'custom' ? requestCustomRatio() : value && chooseRatio(value.ratio)
           }
+        />
+      )}
+      {progress && (
+        <ProgressDialog
+          title="Changing the scale"
+          fraction={progress.fraction}
+          onCancel={cancelTask}
         />
       )}
     </>
