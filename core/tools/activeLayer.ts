@@ -50,7 +50,7 @@ export function findTouchedElement<K extends Kind>(
 }
 
 /** The current version of an element. `point` is within its bounds, which avoids a full scan. */
-export function findElementById<K extends Kind>(
+export function findCurrentElement<K extends Kind>(
   kind: K,
   id: string,
   point: SheetPoint,

@@ -8,7 +8,7 @@ import type { SheetPoint } from '@/types/geometry';
 
 import {
   createElementBase,
-  findElementById,
+  findCurrentElement,
   findTouchedElement,
   getTouchArea,
 } from './activeLayer';
@@ -43,7 +43,7 @@ export function createScalePenTool(options: { onLabelTap: (line: ScaleLine) => v
   /** Read from the sheet, since an undo or a typed length replaces the line. */
   function findSelectedLine(context: ToolContext): ScaleLine | null {
     if (!selection) return null;
-    return findElementById('scaleLine', selection.id, selection.start, context);
+    return findCurrentElement('scaleLine', selection.id, selection.start, context);
   }
 
   function selectAt(point: SheetPoint, context: ToolContext): void {

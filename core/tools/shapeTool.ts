@@ -9,7 +9,7 @@ import { Snapper } from '@/core/snapping/Snapper';
 import type { Shape, ShapeForm } from '@/types/drafting';
 import type { SheetPoint } from '@/types/geometry';
 
-import { createElementBase, findElementById, findTouchedElement } from './activeLayer';
+import { createElementBase, findCurrentElement, findTouchedElement } from './activeLayer';
 import { getSegmentHandles, SegmentDrag } from './SegmentDrag';
 import type { Tool, ToolContext, ToolPreview } from './Tool';
 
@@ -48,7 +48,7 @@ export function createShapeTool({ form, color, onSelect }: ShapeToolOptions): To
   /** Read from the sheet, since an undo or a typed size replaces the shape. */
   function findSelectedShape(context: ToolContext): Shape | null {
     if (!selection) return null;
-    return findElementById('shape', selection.shape.id, selection.shape.points[0], context);
+    return findCurrentElement('shape', selection.shape.id, selection.shape.points[0], context);
   }
 
   function selectShape(shape: Shape | null, hasHandles: boolean): void {
