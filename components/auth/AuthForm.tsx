@@ -37,7 +37,7 @@ export function AuthForm(props: AuthFormProps): ReactElement {
               <Icon name={icon} size={28} color={iconColor} />
             </View>
           )}
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant={isShort ? 'heading' : 'title'}>
             {title}
           </AppText>
           <AppText color="textMuted" style={styles.message}>

@@ -93,7 +93,7 @@ export function LengthKeys(props: LengthKeysProps): ReactElement {
                   ) : (
                     <AppText
                       variant="readout"
-                      maxFontSizeMultiplier={1.3}
+                      maxFontSizeMultiplier={isShort && !isNumberKey ? 1 : 1.3}
                       style={isNumberKey && styles.digit}
                     >
                       {key.face}

@@ -1,9 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { FloatingBar } from '@/components/ui/FloatingBar';
 import { IconButton } from '@/components/ui/IconButton';
-import { COLORS } from '@/constants/theme';
+import { COLORS, SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/app/useApp';
 import { useCanvasLayout } from '@/hooks/canvas/useCanvasLayout';
 
@@ -16,6 +17,9 @@ function OpeningProgress(): ReactElement {
   return (
     <>
       <ActivityIndicator aria-label="Opening sheet" size="large" color={COLORS.primary} />
+      <AppText aria-hidden color="ink" style={styles.label}>
+        Opening the sheet…
+      </AppText>
       <FloatingBar style={[styles.bar, { top, left }]}>
         <IconButton icon="chevron-left" label="Back" onPress={navigation.goBack} />
       </FloatingBar>
@@ -34,5 +38,6 @@ export function OpeningSheet(): ReactElement {
 
 const styles = StyleSheet.create({
   pasteboard: { flex: 1, justifyContent: 'center', backgroundColor: COLORS.pasteboard },
+  label: { marginTop: SPACING.md, textAlign: 'center' },
   bar: { position: 'absolute' },
 });

@@ -73,6 +73,7 @@ export function Panel({ title, header, actions, scrollRef, children }: PanelProp
     form === 'tablet' ? { top: barInsets.top, bottom: barsTop + SPACING.sm } : margins;
   const frame = isSheet
     ? {
+        minHeight: barsTop + RADIUS.lg,
         maxHeight: height - barInsets.top - MIN_DRAWING_HEIGHT,
         paddingBottom: margins.bottom - SPACING.sm,
       }

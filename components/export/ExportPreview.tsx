@@ -38,7 +38,13 @@ function PreviewContent({ logic }: { logic: ExportLogic }): ReactElement {
     case undefined:
       return <PreviewSpinner />;
     case 'ready':
-      return <PageImage page={page} content={logic.content} />;
+      return (
+        <PageImage
+          sheetName={page.source.name}
+          preview={logic.preview}
+          onRetry={logic.retryPreview}
+        />
+      );
     case 'overflow':
       return (
         <PreviewMessage

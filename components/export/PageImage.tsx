@@ -4,15 +4,14 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { COLORS } from '@/constants/theme';
-import type { PageLayout } from '@/core/export/PageLayout';
-import type { ExportContent } from '@/formats/export/Exporter';
-import { usePagePreview } from '@/hooks/export/usePagePreview';
+import type { PagePreview } from '@/hooks/export/usePagePreview';
 
 import { PreviewMessage } from './PreviewMessage';
 
 interface PageImageProps {
-  page: PageLayout;
-  content: ExportContent;
+  sheetName: string;
+  preview: PagePreview | null;
+  onRetry: () => void;
 }
 
 export function PreviewSpinner(): ReactElement {
@@ -21,20 +20,19 @@ export function PreviewSpinner(): ReactElement {
   );
 }
 
-export function PageImage({ page, content }: PageImageProps): ReactElement {
-  const { preview, retry } = usePagePreview(page, content);
+export function PageImage({ sheetName, preview, onRetry }: PageImageProps): ReactElement {
   if (!preview) return <PreviewSpinner />;
   if ('error' in preview) {
     return (
       <PreviewMessage icon="image-broken-variant" title="No preview" message={preview.error}>
-        <Button variant="link" label="Try again" onPress={retry} />
+        <Button variant="link" label="Try again" onPress={onRetry} />
       </PreviewMessage>
     );
   }
   return (
     <Image
       accessible
-      accessibilityLabel={`Preview of ${page.source.name}`}
+      accessibilityLabel={`Preview of ${sheetName}`}
       source={preview}
       cachePolicy="none"
       contentFit="contain"

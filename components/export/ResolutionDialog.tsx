@@ -19,6 +19,7 @@ export function ResolutionDialog({ logic, onClose }: OptionDialogProps): ReactEl
     return {
       label: `${dpi} dpi`,
       description: size ? `${purpose} · ${size.width} × ${size.height} px` : purpose,
+      isWide: true,
       isChecked: dpi === logic.dpi,
       onSelect: () => logic.setDpi(dpi),
     };

@@ -13,7 +13,7 @@ import { ProjectCard } from './ProjectCard';
 
 const MIN_COLUMN_WIDTH = 200;
 /** On a phone on its side, a whole card then fits below the header. */
-const MIN_SHORT_COLUMN_WIDTH = 140;
+const MIN_SHORT_COLUMN_WIDTH = 150;
 
 interface ProjectGridProps {
   /** Shown before the projects. */

@@ -50,6 +50,7 @@ function Snackbar({ message }: { message: Message }): ReactElement | null {
           <Button
             variant="link"
             label={action.label}
+            style={styles.snackbarAction}
             onPress={() => {
               store.setState({ message: null });
               action.onPress();
@@ -130,6 +131,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
     backgroundColor: COLORS.control,
   },
+  snackbarAction: { maxWidth: '50%' },
   snackbarText: { flex: 1, paddingVertical: SPACING.md, paddingRight: SPACING.md },
   message: { lineHeight: 23 },
 });

@@ -63,7 +63,7 @@ export function createBrowserServices(): Services {
     incomingDocuments: createBrowserIncomingDocuments(),
     location: { getPosition: async () => controls.position },
     mapTiles: controls.isMapConfigured ? createBrowserMapTiles(controls) : null,
-    mediaWorker: createMediaWorker(createIframeHost()),
+    mediaWorker: createMediaWorker(createIframeHost(controls)),
     motion,
     network: createBrowserNetwork(),
     permissions: {

@@ -28,7 +28,7 @@ export interface PreviewControls
   isStorageFull: boolean;
   /** Makes every read from this store fail. */
   unreadableStore: StoreName | null;
-  /** Delays reads and exports, from storage and from the map provider, until it is false again. */
+  /** Delays reads, exports, map tiles and the media worker's input until it is false again. */
   isStalled: boolean;
   /** Makes the camera's view throw while it renders. */
   isCameraCrashing: boolean;

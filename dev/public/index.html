@@ -9,7 +9,8 @@
       html,
       body,
       #root {
-        height: 100%;
+        /* The stack navigator leaves a fixed height behind when the error boundary unmounts it. */
+        height: 100% !important;
         margin: 0;
         overflow: hidden;
         overscroll-behavior: none;

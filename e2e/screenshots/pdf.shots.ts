@@ -58,7 +58,8 @@ test('a drawing set', async ({ page, touch, openApp }) => {
   await tapButton(page, 'Back');
   await tapButton(page, 'Export set');
   await page.getByRole('switch', { name: 'Only marked pages' }).first().tap();
-  await saveScreenshots(page, 'pdf-export', { enterState: () => getPreviewImage(page).waitFor() });
+  await getPreviewImage(page).waitFor();
+  await saveScreenshots(page, 'pdf-export');
 });
 
 test('refused PDFs', async ({ page, openApp }) => {

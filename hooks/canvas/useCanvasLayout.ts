@@ -19,6 +19,9 @@ const MIN_WIDTH_WITH_MARGINS = 376;
 /** Between the margins: the tool bar, and the narrowest options row that holds its controls. */
 const MIN_SIDE_BY_SIDE_WIDTH = 716;
 
+/** On a narrower tablet, the scale bar would reach under the tool options. */
+const MIN_SCALE_BAR_BESIDE_WIDTH = 900;
+
 export interface CanvasLayout {
   /** "portrait" and "landscape" are a phone's. */
   readonly form: 'portrait' | 'landscape' | 'tablet';
@@ -70,7 +73,8 @@ export function useCanvasLayout(): CanvasLayout {
       },
       scaleBarPosition: {
         left: margins.left + SPACING.sm + (isLeftHanded && form === 'portrait' ? BAR_PITCH : 0),
-        bottom: (isTablet ? margins.bottom : bottom) + SPACING.xs,
+        bottom:
+          (isTablet && width >= MIN_SCALE_BAR_BESIDE_WIDTH ? margins.bottom : bottom) + SPACING.xs,
       },
     };
   }, [width, height, safeArea, isTablet, isLeftHanded]);

@@ -11,23 +11,33 @@ import { useCanvasLayout } from './useCanvasLayout';
 
 const WHOLE_PLANE = { minX: -Infinity, minY: -Infinity, maxX: Infinity, maxY: Infinity };
 
-function getArea({ width, height }: Size, insets: Partial<EdgeInsets>, margin = 0): Bounds {
+function getArea(
+  { width, height }: Size,
+  insets: Partial<EdgeInsets>,
+  margin = { x: 0, y: 0 },
+): Bounds {
   const { top = 0, right = 0, bottom = 0, left = 0 } = insets;
-  return { minX: left, minY: top + margin, maxX: width - right, maxY: height - bottom - margin };
+  return {
+    minX: left + margin.x,
+    minY: top + margin.y,
+    maxX: width - right - margin.x,
+    maxY: height - bottom - margin.y,
+  };
 }
 
 /** Moves the view when the open panel covers one of `points`, which must keep its identity. */
 export function useRevealPoints(points: readonly SheetPoint[] | null): void {
   const { viewport } = useCanvasSession();
   const panelInsets = useControlsState((state) => state.panelInsets);
-  const { barInsets } = useCanvasLayout();
+  const { form, barInsets } = useCanvasLayout();
   const size = useWindowDimensions();
   const previousWidth = useRef(size.width);
 
   // Not run for a new `size`: until the panel is measured again, its insets belong to the old one.
   const updateViewport = useEffectEvent(() => {
     if (!points || !panelInsets) return;
-    const target = getArea(size, { ...barInsets, ...panelInsets }, SPACING.xl);
+    const margin = { x: form === 'portrait' ? 0 : SPACING.xl, y: SPACING.xl };
+    const target = getArea(size, { ...barInsets, ...panelInsets }, margin);
     // After the device has turned, a point that is off the screen was not moved there by the user.
     const areas =
       previousWidth.current === size.width

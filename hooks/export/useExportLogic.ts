@@ -5,7 +5,6 @@ import { layOutPage } from '@/core/export/layOutPage';
 import type { LayoutResult, SetContext } from '@/core/export/PageLayout';
 import { getPageNotice } from '@/core/export/pageNotice';
 import { isPdfSheet } from '@/core/pdf/pdfSheets';
-import type { ExportContent } from '@/formats/export/Exporter';
 import type { ExportFormat } from '@/formats/export/exportFormats';
 import { findResolutionRefusal } from '@/formats/export/resolutionLimit';
 import { useLibraryState } from '@/hooks/app/useApp';
@@ -16,6 +15,7 @@ import type { RootStackParams } from '@/types/navigation';
 import { useExportContent } from './useExportContent';
 import { useExportRun, type ExportRun } from './useExportRun';
 import { useExportSettings, type ExportSettings } from './useExportSettings';
+import { usePagePreview, type PagePreview } from './usePagePreview';
 import { usePageSources } from './usePageSources';
 
 const NO_SHEETS: readonly SheetSummary[] = [];
@@ -28,11 +28,12 @@ export interface ExportNotice {
 }
 
 export interface ExportLogic extends ExportSettings, Omit<ExportRun, 'shareExport'> {
-  readonly content: ExportContent;
   readonly sheets: readonly SheetSummary[];
   readonly selectedIds: readonly string[];
   /** The previewed page. Undefined while loading and after a failure. */
   readonly page: LayoutResult | undefined;
+  /** The image of `page`. Null until it is drawn. */
+  readonly preview: PagePreview | null;
   readonly pageIndex: number;
   /** The selected sheets that pass `isMarkedOnly`. Undefined while loading. */
   readonly pageCount: number | undefined;
@@ -48,6 +49,7 @@ export interface ExportLogic extends ExportSettings, Omit<ExportRun, 'shareExpor
   setIsMarkedOnly(isMarkedOnly: boolean): void;
   showPage(pageIndex: number): void;
   reloadSheets(): void;
+  retryPreview(): void;
   share(): void;
 }
 
@@ -96,6 +98,7 @@ export function useExportLogic({ projectId, sheetId }: RootStackParams['Export']
   }, [sources, pageOptions, projectName, sheets.length, dateText, content]);
   const pages = results.filter((result) => result.status === 'ready');
   const page = results.at(pageIndex);
+  const { preview, retry } = usePagePreview(page?.status === 'ready' ? page : null, content);
 
   function getNotice(): ExportNotice | null {
     const overflow = results.find((result) => result.status === 'overflow');
@@ -120,10 +123,10 @@ export function useExportLogic({ projectId, sheetId }: RootStackParams['Export']
   return {
     ...settings,
     ...run,
-    content,
     sheets,
     selectedIds,
     page,
+    preview,
     pageIndex,
     pageCount: sources?.length,
     markedCount: selectedSources?.filter(({ isMarked }) => isMarked).length,
@@ -141,6 +144,7 @@ export function useExportLogic({ projectId, sheetId }: RootStackParams['Export']
       setPageIndex(0);
     },
     showPage: setPageIndex,
+    retryPreview: retry,
     reloadSheets: () => setSelectedIds([...selectedIds]),
     share() {
       const title = pages.length === 1 ? `${projectName} - ${pages[0].source.name}` : projectName;

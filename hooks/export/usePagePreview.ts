@@ -10,7 +10,7 @@ import { getErrorMessage } from '@/utils/UserFacingError';
 
 const PREVIEW_SIDE_PX = 1400;
 
-type PagePreview = { readonly uri: string } | { readonly error: string };
+export type PagePreview = { readonly uri: string } | { readonly error: string };
 
 async function renderPreview(
   page: PageLayout,
@@ -32,13 +32,14 @@ async function renderPreview(
 
 /** Draws `page` with the code that writes image files. `preview` is null until it is drawn. */
 export function usePagePreview(
-  page: PageLayout,
+  page: PageLayout | null,
   content: ExportContent,
 ): { preview: PagePreview | null; retry(): void } {
   const [attemptCount, setAttemptCount] = useState(0);
   const [rendered, setRendered] = useState<{ page: PageLayout; preview: PagePreview }>();
 
   useEffect(() => {
+    if (!page) return;
     const controller = new AbortController();
     void renderPreview(page, content, controller.signal).then((preview) => {
       if (!controller.signal.aborted) setRendered({ page, preview });

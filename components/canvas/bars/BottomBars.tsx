@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ScaleRequired } from '@/components/canvas/tools/ScaleRequired';
 import { ToolLabelContext } from '@/components/canvas/tools/ToolOptions';
+import { getGroupTools } from '@/components/canvas/tools/toolRegistry';
 import { useActiveTool } from '@/components/canvas/tools/useActiveTool';
 import { FloatingBar } from '@/components/ui/FloatingBar';
 import { useCanvasControls, useControlsState } from '@/hooks/canvas/CanvasControls';
@@ -20,9 +21,10 @@ import { ToolBar } from './ToolBar';
 export function BottomBars({ isHidden }: { isHidden: boolean }): ReactElement {
   const { store } = useCanvasControls();
   const { form, areBarsStacked } = useCanvasLayout();
-  const { id, label, needsScale, Component } = useActiveTool();
+  const { id, group, label, needsScale, Component } = useActiveTool();
   const hasScale = useCanvasState((state) => state.sheet.scaleRatio !== null);
   const areOptionsVisible = useControlsState((state) => state.areOptionsVisible);
+  const isWide = form === 'landscape' && areBarsStacked && getGroupTools(group).length > 1;
   return (
     <View
       onLayout={({ nativeEvent }) =>
@@ -37,11 +39,7 @@ export function BottomBars({ isHidden }: { isHidden: boolean }): ReactElement {
       <FloatingBar
         role="toolbar"
         aria-label="Tool options"
-        style={[
-          styles.options,
-          form === 'landscape' && areBarsStacked && styles.wideOptions,
-          !areOptionsVisible && styles.hidden,
-        ]}
+        style={[styles.options, isWide && styles.wideOptions, !areOptionsVisible && styles.hidden]}
       >
         {form !== 'tablet' && <GroupTools isRail={false} />}
         <ToolLabelContext value={label}>

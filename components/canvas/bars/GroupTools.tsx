@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CANVAS_TOOLS } from '@/components/canvas/tools/toolRegistry';
+import { getGroupTools } from '@/components/canvas/tools/toolRegistry';
 import { useActiveTool } from '@/components/canvas/tools/useActiveTool';
 import { useSelectTool } from '@/components/canvas/tools/useSelectTool';
 import { FloatingBar } from '@/components/ui/FloatingBar';
@@ -14,7 +14,7 @@ export function GroupTools({ isRail }: { isRail: boolean }): ReactElement | null
   const activeTool = useActiveTool();
   const selectTool = useSelectTool();
   const { isLocked } = useFeatureGate();
-  const tools = CANVAS_TOOLS.filter(({ group }) => group !== null && group === activeTool.group);
+  const tools = getGroupTools(activeTool.group);
   if (tools.length < 2) return null;
 
   const buttons = tools.map((tool) => (

@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     minWidth: TOUCH_TARGET_SIZE,
     minHeight: TOUCH_TARGET_SIZE,
     marginHorizontal: 2,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.md,

@@ -5,7 +5,6 @@ import { useAnimatedRef } from 'react-native-reanimated';
 
 import { Panel } from '@/components/canvas/Panel';
 import { AppText } from '@/components/ui/AppText';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/theme';
@@ -106,11 +105,15 @@ export function StencilPanel({ initialCategoryLabel, onChoose }: StencilPanelPro
           })}
         </View>
         {!isOverview && records.length + symbols.length === 0 && (
-          <EmptyState
-            icon={query ? 'magnify' : 'lasso'}
-            title={query ? 'No stencils found' : 'No stencils of your own yet'}
-            message={`${query ? 'Try another word, or draw your own. ' : ''}Select a drawing with the lasso and choose “Save as stencil”.`}
-          />
+          <View style={styles.empty}>
+            <AppText role="heading" variant="label">
+              {query ? 'No stencils found' : 'No stencils of your own yet'}
+            </AppText>
+            <AppText color="textMuted">
+              {query ? 'Try another word, or draw your own. ' : ''}Select a drawing with the lasso
+              and choose “Save as stencil”.
+            </AppText>
+          </View>
         )}
       </View>
     </Panel>
@@ -121,5 +124,6 @@ const styles = StyleSheet.create({
   header: { marginLeft: -SPACING.md, flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
   body: { minHeight: MIN_BODY_HEIGHT, gap: SPACING.md },
+  empty: { gap: SPACING.xs },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -36,3 +36,8 @@ export const CANVAS_TOOLS: readonly CanvasTool[] = [
   // No button: the underlay's row in the Layers panel starts it.
   underlayTool,
 ];
+
+/** The tools that share a tool bar button. */
+export function getGroupTools(group: CanvasTool['group']): CanvasTool[] {
+  return CANVAS_TOOLS.filter((tool) => group !== null && tool.group === group);
+}
