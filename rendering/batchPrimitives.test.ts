@@ -28,3 +28,8 @@ it('splits a long run of hairlines without losing one', () => {
   expect(actual.length).toBeGreaterThan(1);
   expect(actual.flatMap((batch) => batch.polylines)).toHaveLength(1000);
 });
+
+it('ends a batch after each wide stroke', () => {
+  const strokes = [0, 1, 2].map((order) => ({ ...createHandDrawnStroke(order, 2), widthMm: 10 }));
+  expect([...batchPrimitives(strokes, SCALE, 1)]).toHaveLength(3);
+});

@@ -1,3 +1,4 @@
+import { PX_PER_MM } from '@/constants/sheet';
 import { getVisiblePrimitives } from '@/core/elements/visiblePrimitives';
 import type { SheetElement } from '@/types/elements';
 import type { Coordinates, LinePrimitive, Primitive } from '@/types/primitives';
@@ -7,6 +8,8 @@ import { hasSamePaint } from './hasSamePaint';
 
 /** Keeps the drawing of one batch well within a frame's budget. */
 const MAX_BATCH_VALUE_COUNT = 2000;
+/** In image pixels. The cost of wider ink depends on its area, and not on its value count. */
+const MAX_THIN_WIDTH = 8;
 
 interface LineBatch extends LinePrimitive {
   readonly polylines: Coordinates[];
@@ -18,15 +21,20 @@ function isHairline(primitive: Primitive, pixelScale: number): primitive is Line
   return primitive.widthPx * pixelScale < 1;
 }
 
+function isThinStroke(element: SheetElement, pixelScale: number): boolean {
+  return element.kind === 'stroke' && element.widthMm * PX_PER_MM * pixelScale <= MAX_THIN_WIDTH;
+}
+
 function getValueCount(primitive: Primitive): number {
-  if (primitive.type === 'text') return MAX_BATCH_VALUE_COUNT;
+  if (primitive.type === 'text') return 0;
   const polylines = primitive.type === 'fill' ? primitive.contours : primitive.polylines;
   return polylines.reduce((sum, values) => sum + values.length, 0);
 }
 
 /**
- * Yields the visible primitives of a few elements at a time, in paint order. Consecutive hairlines
- * of one paint become one primitive, because a path costs more to create than such a line to draw.
+ * Yields the visible primitives in paint order: thin strokes a few at a time, and other elements one
+ * by one. Consecutive hairlines of one paint become one primitive, because a path costs more to
+ * create than such a line to draw.
  */
 export function* batchPrimitives(
   elements: readonly SheetElement[],
@@ -49,7 +57,7 @@ export function* batchPrimitives(
         batch.push(lastLine);
       }
     }
-    if (valueCount < MAX_BATCH_VALUE_COUNT) continue;
+    if (valueCount < MAX_BATCH_VALUE_COUNT && isThinStroke(element, pixelScale)) continue;
     yield batch;
     [batch, lastLine, valueCount] = [[], null, 0];
   }

@@ -9,6 +9,6 @@ export interface DocumentListener {
 export interface IncomingDocuments {
   /** The first listener also receives the file that launched the app. Returns the unsubscriber. */
   subscribe(listener: DocumentListener): () => void;
-  /** Removes the app's temporary copy of a received, picked or captured file, and no original. */
+  /** Removes the app's temporary copy of a received, picked or captured file, and no original. Never rejects. */
   discard(file: Pick<PickedFile, 'uri'>): Promise<void>;
 }

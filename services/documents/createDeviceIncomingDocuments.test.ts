@@ -57,6 +57,15 @@ it('discards a copy in the cache', async () => {
   expect(file.exists).toBe(false);
 });
 
+it('resolves when a copy cannot be deleted', async () => {
+  const file = createFile(new Directory(Paths.cache, 'picked'), 'Locked.pdf');
+  jest.spyOn(File.prototype, 'delete').mockImplementationOnce(() => {
+    throw new Error('EBUSY');
+  });
+  await createDeviceIncomingDocuments().discard(file);
+  expect(file.exists).toBe(true);
+});
+
 it('never discards a file outside the cache', async () => {
   const file = createFile(new Directory(Paths.document, 'kept'), 'Tender.pdf');
   await createDeviceIncomingDocuments().discard(file);

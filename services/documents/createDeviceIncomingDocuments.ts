@@ -51,7 +51,11 @@ export function createDeviceIncomingDocuments(): IncomingDocuments {
     },
     async discard({ uri }) {
       const file = new File(uri);
-      if (uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
+      try {
+        if (uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
+      } catch {
+        // The import must not fail for this. The system reclaims a cache file that remains.
+      }
     },
   };
 }
