@@ -64,6 +64,7 @@ test('projects and sheets', async ({ page, openApp }) => {
     leaveState: () => tapButton(page, 'Undo'),
   });
   await deleteProject();
+  await page.getByRole('alert').waitFor();
   await page.getByRole('alert').waitFor({ state: 'hidden' });
   await tapButton(page, 'Recently deleted');
   await saveScreenshots(page, 'recently-deleted');

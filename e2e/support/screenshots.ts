@@ -36,7 +36,7 @@ interface ScreenshotOptions {
 }
 
 const OUTPUT_DIRECTORY = resolve(__dirname, '../../screenshots');
-const MAX_CAPTURE_COUNT = 5;
+const MAX_CAPTURE_COUNT = 12;
 const IDLE_TIMEOUT_MS = 1000;
 
 /** The safe area reaches the app at the end of a CSS transition. */
@@ -55,6 +55,7 @@ export async function emulateDevice(page: Page, { width, height, insets, fontSca
   // The browser's `onLayout` reports only a new size, so the insets must be in effect before it.
   await waitForLayout(page);
   await page.setViewportSize({ width, height });
+  await waitForLayout(page);
   await setFontScale(page, fontScale);
   await waitForLayout(page);
 }
