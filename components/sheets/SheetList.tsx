@@ -90,6 +90,7 @@ export function SheetList({ projectId, sheets }: SheetListProps): ReactElement {
         enableActiveItemSnap={false}
         itemEntering={null}
         itemExiting={null}
+        itemsLayoutTransitionMode="reorder"
         onDragStart={({ key }) => setDraggedId(key)}
         onDragEnd={async ({ fromIndex, toIndex }) => {
           if (!(await moveSheet(fromIndex, toIndex))) setFailedMoveCount((count) => count + 1);

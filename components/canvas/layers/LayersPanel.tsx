@@ -44,6 +44,7 @@ export function LayersPanel(): ReactElement {
           enableActiveItemSnap={false}
           itemEntering={null}
           itemExiting={null}
+          itemsLayoutTransitionMode="reorder"
           onDragEnd={({ key, fromIndex, toIndex }) => {
             if (fromIndex !== toIndex) moveLayer(key, layerIdsFromTop.length - 1 - toIndex);
           }}
