@@ -1,12 +1,11 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { ModelViewer } from '@/components/models/ModelViewer';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
-import { COLORS } from '@/constants/theme';
 import { getNameFromFile } from '@/core/document/defaultNames';
 import { useFileChooser } from '@/hooks/app/useFileChooser';
 import { useModelFile } from '@/hooks/models/useModelFile';
@@ -33,13 +32,11 @@ function ModelLoader({ route, navigation }: ModelViewScreenProps): ReactElement 
     <>
       <ScreenHeader title={name} isModal />
       {opened.status === 'opening' ? (
-        <EmptyState
-          icon={<ActivityIndicator size="large" color={COLORS.link} />}
+        <LoadingState
           title="Opening the model"
           message="A large model can take half a minute."
-        >
-          <Button variant="link" label="Cancel" onPress={navigation.goBack} />
-        </EmptyState>
+          onCancel={navigation.goBack}
+        />
       ) : (
         <EmptyState
           icon="cube-off-outline"

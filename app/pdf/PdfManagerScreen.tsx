@@ -1,13 +1,12 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { PageChooser } from '@/components/pdf/PageChooser';
 import { PasswordDialog } from '@/components/pdf/PasswordDialog';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
-import { COLORS } from '@/constants/theme';
 import { getNameFromFile } from '@/core/document/defaultNames';
 import { useFileChooser } from '@/hooks/app/useFileChooser';
 import { usePdfFile } from '@/hooks/pdf/usePdfFile';
@@ -47,13 +46,11 @@ function PdfManager({ route, navigation }: PdfManagerProps): ReactElement {
     <>
       <ScreenHeader title={name} />
       {opened.status === 'opening' && (
-        <EmptyState
-          icon={<ActivityIndicator size="large" color={COLORS.link} />}
+        <LoadingState
           title="Opening the PDF"
           message="A large set takes a few seconds."
-        >
-          <Button variant="link" label="Cancel" onPress={navigation.goBack} />
-        </EmptyState>
+          onCancel={navigation.goBack}
+        />
       )}
       {opened.status === 'needsPassword' && (
         <PasswordDialog {...opened} onSubmit={opened.submitPassword} onCancel={navigation.goBack} />

@@ -1,13 +1,12 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { Playback, PlaybackError } from '@/components/recording/Playback';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressDialog } from '@/components/ui/ProgressDialog';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
-import { COLORS } from '@/constants/theme';
 import { usePlaybackLogic } from '@/hooks/recording/usePlaybackLogic';
 import type { RootStackParams } from '@/types/navigation';
 import { getErrorMessage } from '@/utils/UserFacingError';
@@ -20,13 +19,11 @@ export function PlaybackScreen({ route, navigation }: PlaybackScreenProps): Reac
   function renderContent(): ReactElement {
     if (loaded.status === 'loading') {
       return (
-        <EmptyState
-          icon={<ActivityIndicator size="large" color={COLORS.link} />}
+        <LoadingState
           title="Opening the recording"
           message="A long recording takes a few seconds."
-        >
-          <Button variant="link" label="Cancel" onPress={navigation.goBack} />
-        </EmptyState>
+          onCancel={navigation.goBack}
+        />
       );
     }
     if (loaded.status === 'failed') {

@@ -15,7 +15,9 @@ import { drawSheet } from '@/rendering/drawSheet';
 import { concatMatrix, getSkiaRect } from '@/rendering/skiaGeometry';
 import type { Bounds, Size } from '@/types/geometry';
 
-type RenderOptions = Pick<ExportJob, 'content' | 'dpi' | 'isTransparent' | 'signal'>;
+interface RenderOptions extends Pick<ExportJob, 'content' | 'dpi' | 'isTransparent' | 'signal'> {
+  readonly isUnderlayOmitted?: boolean;
+}
 
 export interface PageRenderer {
   /** The whole page in image pixels. */
@@ -34,12 +36,13 @@ export function getPageScale(dpi: number): number {
 
 export async function createPageRenderer(
   page: PageLayout,
-  { content, dpi, isTransparent, signal }: RenderOptions,
+  { content, dpi, isTransparent, isUnderlayOmitted, signal }: RenderOptions,
 ): Promise<PageRenderer> {
   const { resources } = content;
   const sheet = await content.loadSheet(page.source.sheetId);
   const index = new SheetIndex(sheet);
-  const underlaySource = sheet.underlay && content.getUnderlaySource(sheet.underlay);
+  const underlaySource =
+    sheet.underlay && !isUnderlayOmitted ? content.getUnderlaySource(sheet.underlay) : null;
   const size = getPixelSize(page.paper, dpi);
   const pageScale = getPageScale(dpi);
   const pixelScale = pageScale * page.placement.scale;

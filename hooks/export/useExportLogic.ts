@@ -98,7 +98,11 @@ export function useExportLogic({ projectId, sheetId }: RootStackParams['Export']
   }, [sources, pageOptions, projectName, sheets.length, dateText, content]);
   const pages = results.filter((result) => result.status === 'ready');
   const page = results.at(pageIndex);
-  const { preview, retry } = usePagePreview(page?.status === 'ready' ? page : null, content);
+  const { preview, retry } = usePagePreview(
+    page?.status === 'ready' ? page : null,
+    content,
+    hasUnderlay && format.isModelSpace === true,
+  );
 
   function getNotice(): ExportNotice | null {
     const overflow = results.find((result) => result.status === 'overflow');

@@ -15,12 +15,19 @@ export type PagePreview = { readonly uri: string } | { readonly error: string };
 async function renderPreview(
   page: PageLayout,
   content: ExportContent,
+  isUnderlayOmitted: boolean,
   signal: AbortSignal,
 ): Promise<PagePreview> {
   const dpi =
     (PREVIEW_SIDE_PX * MM_PER_UNIT.in) / Math.max(page.paper.widthMm, page.paper.heightMm);
   try {
-    const renderer = await createPageRenderer(page, { content, dpi, isTransparent: false, signal });
+    const renderer = await createPageRenderer(page, {
+      content,
+      dpi,
+      isTransparent: false,
+      isUnderlayOmitted,
+      signal,
+    });
     const png = await renderer.render((image) =>
       content.imageEncoder.encodeImage(image, ImageFormat.PNG, 100),
     );
@@ -34,6 +41,7 @@ async function renderPreview(
 export function usePagePreview(
   page: PageLayout | null,
   content: ExportContent,
+  isUnderlayOmitted: boolean,
 ): { preview: PagePreview | null; retry(): void } {
   const [attemptCount, setAttemptCount] = useState(0);
   const [rendered, setRendered] = useState<{ page: PageLayout; preview: PagePreview }>();
@@ -41,11 +49,11 @@ export function usePagePreview(
   useEffect(() => {
     if (!page) return;
     const controller = new AbortController();
-    void renderPreview(page, content, controller.signal).then((preview) => {
+    void renderPreview(page, content, isUnderlayOmitted, controller.signal).then((preview) => {
       if (!controller.signal.aborted) setRendered({ page, preview });
     });
     return () => controller.abort();
-  }, [page, content, attemptCount]);
+  }, [page, content, isUnderlayOmitted, attemptCount]);
 
   function retry(): void {
     setRendered(undefined);

@@ -39,6 +39,12 @@ function getMagnifierCenter(finger: ScreenPoint, area: Bounds): ScreenPoint {
   return { x: finger.x + side * DISTANCE, y: minY };
 }
 
+/** In screen coordinates. */
+export function getMagnifierBounds(point: SheetPoint, viewport: Viewport, area: Bounds): Bounds {
+  const center = getMagnifierCenter(getScreenPoint(viewport, point), area);
+  return expandBounds(getPointBounds([center]), RADIUS);
+}
+
 /** Draws in screen coordinates. `drawContent` gets the canvas in sheet coordinates. */
 export function drawMagnifier(
   canvas: SkCanvas,

@@ -8,17 +8,18 @@ import type { TextPrimitive } from '@/types/primitives';
 
 import { drawReadoutPill, READOUT_TEXT_SIZE } from './drawReadoutPill';
 
-/** Draws a pill above `anchor`, in screen coordinates and within `area`. */
+/** Draws a pill above `anchor`, in screen coordinates, within `area` and clear of `obstacle`. */
 export function drawReadout(
   canvas: SkCanvas,
   text: string,
   anchor: ScreenPoint,
   area: Bounds,
   resources: InkResources,
+  obstacle?: Bounds,
 ): void {
   const style = { font: 'mono', sizePx: READOUT_TEXT_SIZE, color: COLORS.measurement } as const;
   const textWidth = measureTextWidth({ ...style, text }, resources);
-  const { x, y } = drawReadoutPill(canvas, textWidth, anchor, area);
+  const { x, y } = drawReadoutPill(canvas, textWidth, anchor, area, obstacle);
   const label: TextPrimitive = {
     ...style,
     type: 'text',

@@ -12,7 +12,7 @@ import { concatMatrix, recordPicture } from '@/rendering/skiaGeometry';
 import type { SheetView } from '@/rendering/tiles/UnderlayCache';
 import type { Bounds, Viewport } from '@/types/geometry';
 
-import { drawMagnifier, getMagnifiedView } from './drawMagnifier';
+import { drawMagnifier, getMagnifiedView, getMagnifierBounds } from './drawMagnifier';
 import { drawPaper } from './drawPaper';
 import { drawReadout } from './drawReadout';
 import type { FloatingImage } from './FloatingImage';
@@ -67,7 +67,9 @@ export function recordPreview(preview: ToolPreview, options: PreviewOptions): Pr
       drawPrimitives(canvas, [...overlay, ...marker], resources);
       concatMatrix(canvas, invertMatrix(getPlacementMatrix(viewport)));
       if (readout) {
-        drawReadout(canvas, readout.text, getScreenPoint(viewport, readout.point), area, resources);
+        const anchor = getScreenPoint(viewport, readout.point);
+        const obstacle = magnifierPoint && getMagnifierBounds(magnifierPoint, viewport, area);
+        drawReadout(canvas, readout.text, anchor, area, resources, obstacle);
       }
       if (magnifierPoint && view) {
         drawMagnifier(canvas, magnifierPoint, options, () => {
