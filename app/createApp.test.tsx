@@ -62,6 +62,6 @@ it('shows a failed save until a retry stores it', async () => {
   library.scheduleSave(projectId, addStrokes(sheet, 1));
   await act(() => library.flushPendingSaves());
   expect(screen.getByText('Changes not saved yet')).toBeTruthy();
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Retry' })));
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Try again' })));
   expect(screen.queryByText('Changes not saved yet')).toBeNull();
 });

@@ -6,6 +6,7 @@ import {
   getButton,
   tapButton,
 } from './support/projects';
+import { DEVICES, emulateDevice } from './support/screenshots';
 import { submitFolderName } from './support/sync';
 
 async function fileProject(page, openApp) {
@@ -29,6 +30,16 @@ test('deleting a renamed folder keeps its project', async ({ page, openApp }) =>
   await tapButton(page, 'Delete folder');
   await expect(page.getByRole('heading', { name: 'Projects' })).toBeVisible();
   await expect(getButton(page, 'Open Barn')).toBeVisible();
+});
+
+test('"Move to folder" stays open when the device turns', async ({ page, openApp }) => {
+  await fileProject(page, openApp);
+  await createProject(page, 'Mews');
+  await tapButton(page, 'Back');
+  await chooseMenuItem(page, 'Actions for Mews', 'Move to folder');
+  await emulateDevice(page, DEVICES['phone-landscape']);
+  await tapButton(page, 'Clients');
+  await expect(page.getByText('Moved “Mews” to “Clients”.')).toBeVisible();
 });
 
 test('after a downgrade a folder opens, and its project can move out', async ({

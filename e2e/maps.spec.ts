@@ -28,17 +28,16 @@ test('acceptance 5: a captured area becomes an underlay with its scale set', asy
   await expect(page.getByRole('dialog', { name: 'Layers' })).toContainText('Map');
 });
 
-test('an offline map says so, captures nothing, and recovers', async ({ page, openApp }) => {
+test('an offline map says so, disables the capture, and recovers', async ({ page, openApp }) => {
   await openApp({ tier: 'pro', isMapOffline: true });
   await openMapPicker(page);
   await expect(page.getByText('You may be offline')).toBeVisible();
-  await tapButton(page, 'Capture map');
-  await expect(page.getByText('nothing was captured')).toBeVisible();
-  await tapButton(page, 'Cancel');
+  await expect(getButton(page, 'Capture map')).toBeDisabled();
   await setPreviewControls(page, { isMapOffline: false });
-  await tapButton(page, 'Retry');
+  await tapButton(page, 'Try again');
   await expect(page.getByRole('img', { name: 'Map' }).locator('img').first()).toBeAttached();
   await expect(page.getByText('You may be offline')).toBeHidden();
+  await expect(getButton(page, 'Capture map')).toBeEnabled();
 });
 
 test('"My location" explains a refusal, and works once allowed', async ({ page, openApp }) => {

@@ -48,7 +48,7 @@ export function SketchWalkScreen({
   return (
     <CameraMessage title={TITLE}>
       <EmptyState icon="floor-plan" {...problem}>
-        <Button label="Back to the sheet" onPress={navigation.goBack} />
+        <Button label="Back to sheet" onPress={navigation.goBack} />
       </EmptyState>
     </CameraMessage>
   );

@@ -1,5 +1,5 @@
 import type { StackScreenProps } from '@react-navigation/stack';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ExportNoticeCard } from '@/components/export/ExportNoticeCard';
@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressDialog } from '@/components/ui/ProgressDialog';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/theme';
+import { useIsTablet } from '@/hooks/app/useIsTablet';
 import { useExportLogic } from '@/hooks/export/useExportLogic';
 import type { RootStackParams } from '@/types/navigation';
 
@@ -24,8 +25,12 @@ export function ExportScreen({ route, navigation }: ExportScreenProps): ReactEle
   const { format, notice, progress } = logic;
   const { width, height } = useWindowDimensions();
   const isSideBySide = width > height;
+  const isTablet = useIsTablet();
+  const scrollViewRef = useRef<ScrollView>(null);
   const noticeCard = notice && <ExportNoticeCard {...notice} />;
   const previewHeight = Math.max(MIN_PREVIEW_HEIGHT, height - CONTROLS_HEIGHT);
+  // A new format or a notice can move options out of view. Only Android's scroll bar can persist.
+  const flashScrollBar = (): void => scrollViewRef.current?.flashScrollIndicators();
 
   if (logic.sheets.length === 0) {
     return (
@@ -53,9 +58,15 @@ export function ExportScreen({ route, navigation }: ExportScreenProps): ReactEle
           </View>
         )}
         <View style={[styles.column, isSideBySide && styles.sideControls]}>
-          <ScrollView contentContainerStyle={styles.options}>
+          <ScrollView
+            ref={scrollViewRef}
+            persistentScrollbar
+            contentContainerStyle={styles.options}
+            onLayout={flashScrollBar}
+            onContentSizeChange={flashScrollBar}
+          >
             {!isSideBySide && <ExportPreview logic={logic} style={{ height: previewHeight }} />}
-            <ExportOptions logic={logic} />
+            <ExportOptions logic={logic} hasTwoColumns={isTablet && !isSideBySide} />
           </ScrollView>
           {!isSideBySide && noticeCard}
           <Button

@@ -75,13 +75,19 @@ it('sells a subscription once the trial is used', async () => {
 it.each([
   ['cancelled', /not been charged/],
   ['unreachable', /Couldn't reach the store/],
-  ['refused', /declined/],
+  ['refused', /free trial was declined/],
   ['unavailable', /aren't available/],
 ])('explains the outcome %s and keeps the tier', async (nextOutcome, expected) => {
   const { entitlementStore } = await renderUpgrade({ nextOutcome });
   await pressButton('Start free trial');
   expect(screen.getByText(expected)).toBeTruthy();
   expect(entitlementStore.getState().tier).toBe('free');
+});
+
+it('points to the payment method when a subscription is refused', async () => {
+  await renderUpgrade({ trialEndsAt: 1, nextOutcome: 'refused' });
+  await pressButton('Subscribe to Pro');
+  expect(screen.getByText(/Check your payment method/)).toBeTruthy();
 });
 
 it('restores a subscription from another device', async () => {

@@ -11,6 +11,7 @@ import { FormScrollView } from '@/components/ui/FormScrollView';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/theme';
 import { useIsShortScreen } from '@/hooks/app/useIsShortScreen';
+import { useIsTablet } from '@/hooks/app/useIsTablet';
 import { useUpgradeLogic } from '@/hooks/tiers/useUpgradeLogic';
 import type { RootStackParams } from '@/types/navigation';
 
@@ -19,6 +20,7 @@ export function UpgradeScreen({
 }: StackScreenProps<RootStackParams, 'Upgrade'>): ReactElement {
   const logic = useUpgradeLogic(route.params.reason);
   const isShort = useIsShortScreen();
+  const isTablet = useIsTablet();
   const purchase = (
     <>
       <OfferPicker logic={logic} />
@@ -37,7 +39,7 @@ export function UpgradeScreen({
         />
       </ScreenHeader>
       <View style={styles.body}>
-        <FormScrollView footer={isShort ? undefined : purchase}>
+        <FormScrollView isCentered={isTablet} footer={isShort || isTablet ? undefined : purchase}>
           <View style={styles.group}>
             <AppText role="heading" variant="title" style={styles.title}>
               {logic.title}
@@ -45,6 +47,7 @@ export function UpgradeScreen({
             <AppText color="textMuted">{logic.subtitle}</AppText>
             <TierTable selectedTier={logic.selectedTier} />
           </View>
+          {isTablet && <View style={styles.purchase}>{purchase}</View>}
         </FormScrollView>
         {isShort && (
           <View style={styles.sidePanel}>
@@ -62,5 +65,6 @@ const styles = StyleSheet.create({
   body: { flex: 1, flexDirection: 'row' },
   sidePanel: { width: '46%' },
   group: { gap: SPACING.sm },
+  purchase: { gap: SPACING.md },
   title: { fontSize: 26 },
 });

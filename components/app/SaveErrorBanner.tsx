@@ -35,7 +35,7 @@ export function SaveErrorBanner(): ReactElement | null {
             {saveError}
           </AppText>
         </View>
-        <Button variant="link" label="Retry" isBusy={isRetrying} onPress={retrySave} />
+        <Button variant="link" label="Try again" isBusy={isRetrying} onPress={retrySave} />
       </View>
     </View>
   );

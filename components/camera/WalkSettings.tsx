@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
 import { useStore } from 'zustand';
 
+import { AppText } from '@/components/ui/AppText';
 import { Slider } from '@/components/ui/Slider';
-import { SwitchRow } from '@/components/ui/SwitchRow';
-import { COLORS, FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/theme';
+import { COLORS, FLOATING_SHADOW, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { formatEstimate } from '@/core/walk/formatEstimate';
 import type { CameraSession } from '@/hooks/camera/useCameraSession';
 import type { Units } from '@/types/units';
@@ -29,7 +30,7 @@ function HeightSlider({
 }: HeightSliderProps): ReactElement {
   const reportValue = (value: number): void => onChange(value / STEPS_PER_METER);
   return (
-    <View style={styles.sliderRow}>
+    <View style={styles.row}>
       <Slider
         label={label}
         caption={label}
@@ -76,11 +77,17 @@ export function WalkSettings({
         units={units}
         onChange={onWallHeightChange}
       />
-      <SwitchRow
-        label="Follow my steps"
-        value={isFollowingSteps}
-        onChange={(value) => tracking.setState({ isFollowingSteps: value })}
-      />
+      <View style={styles.row}>
+        <AppText aria-hidden variant="caption" color="textMuted">
+          Follow my steps
+        </AppText>
+        <Switch
+          aria-label="Follow my steps"
+          color={COLORS.link}
+          value={isFollowingSteps}
+          onValueChange={(value) => tracking.setState({ isFollowingSteps: value })}
+        />
+      </View>
     </ScrollView>
   );
 }
@@ -95,5 +102,10 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.surface,
   },
   content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
-  sliderRow: { flexDirection: 'row', alignItems: 'center' },
+  row: {
+    minHeight: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

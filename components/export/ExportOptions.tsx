@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { SPACING } from '@/constants/theme';
 import { getPaperLabel } from '@/core/document/papers';
 import { formatRatio } from '@/core/units/formatScale';
 import { EXPORT_FORMATS } from '@/formats/export/exportFormats';
@@ -49,11 +50,18 @@ function describeUnits({ page }: ExportLogic): { value?: string; description?: s
     : { value: `Real size, in ${page.source.units}` };
 }
 
-export function ExportOptions({ logic }: { logic: ExportLogic }): ReactElement {
+interface ExportOptionsProps {
+  logic: ExportLogic;
+  /** Puts the page's switches beside the other rows. */
+  hasTwoColumns: boolean;
+}
+
+export function ExportOptions({ logic, hasTwoColumns }: ExportOptionsProps): ReactElement {
   const { format, pageOptions, changePageOptions } = logic;
   const { isLocked } = useFeatureGate();
   const [dialogName, setDialogName] = useState<keyof typeof DIALOGS | null>(null);
   const Dialog = dialogName && DIALOGS[dialogName];
+  const columnStyle = hasTwoColumns && styles.column;
   const hasScaledSheet = logic.sheets.some(
     ({ id, scaleRatio }) => scaleRatio !== null && logic.selectedIds.includes(id),
   );
@@ -70,66 +78,79 @@ export function ExportOptions({ logic }: { logic: ExportLogic }): ReactElement {
         value={format}
         onChange={logic.selectFormat}
       />
-      <ListRow
-        label="Sheets"
-        value={describeSheets(logic)}
-        onPress={() => setDialogName('sheets')}
-      />
-      {logic.canFilterMarked && (
-        <SwitchRow
-          label="Only marked pages"
-          description={
-            logic.markedCount === undefined
-              ? 'Counting…'
-              : `${logic.markedCount} of ${logic.selectedIds.length} marked`
-          }
-          value={logic.isMarkedOnly}
-          onChange={logic.setIsMarkedOnly}
-        />
-      )}
-      {format.isModelSpace ? (
-        <ListRow label="Units" {...describeUnits(logic)} />
-      ) : (
-        <>
+      <View style={hasTwoColumns && styles.columns}>
+        <View style={columnStyle}>
           <ListRow
-            label="Paper"
-            value={describePaper(logic)}
-            onPress={() => setDialogName('paper')}
+            label="Sheets"
+            value={describeSheets(logic)}
+            onPress={() => setDialogName('sheets')}
           />
-          <ListRow
-            label="Scale"
-            value={hasScaledSheet ? describeScale(logic) : 'Not to scale'}
-            onPress={hasScaledSheet ? () => setDialogName('scale') : undefined}
-          />
-          {format.raster && (
-            <ListRow
-              label="Resolution"
-              value={`${logic.dpi} dpi`}
-              onPress={() => setDialogName('resolution')}
-            />
-          )}
-          <SwitchRow
-            label="Title block"
-            value={pageOptions.hasTitleBlock}
-            onChange={(hasTitleBlock) => changePageOptions({ hasTitleBlock })}
-          />
-          {hasScaledSheet && (
+          {logic.canFilterMarked && (
             <SwitchRow
-              label="Scale bar"
-              value={pageOptions.hasScaleBar}
-              onChange={(hasScaleBar) => changePageOptions({ hasScaleBar })}
+              label="Only marked pages"
+              description={
+                logic.markedCount === undefined
+                  ? 'Counting…'
+                  : `${logic.markedCount} of ${logic.selectedIds.length} marked`
+              }
+              value={logic.isMarkedOnly}
+              onChange={logic.setIsMarkedOnly}
             />
           )}
-          {format.raster?.hasAlpha && (
+          {format.isModelSpace ? (
+            <ListRow label="Units" {...describeUnits(logic)} />
+          ) : (
+            <>
+              <ListRow
+                label="Paper"
+                value={describePaper(logic)}
+                onPress={() => setDialogName('paper')}
+              />
+              <ListRow
+                label="Scale"
+                value={hasScaledSheet ? describeScale(logic) : 'Not to scale'}
+                onPress={hasScaledSheet ? () => setDialogName('scale') : undefined}
+              />
+              {format.raster && (
+                <ListRow
+                  label="Resolution"
+                  value={`${logic.dpi} dpi`}
+                  onPress={() => setDialogName('resolution')}
+                />
+              )}
+            </>
+          )}
+        </View>
+        {!format.isModelSpace && (
+          <View style={columnStyle}>
             <SwitchRow
-              label="Transparent background"
-              value={logic.isTransparent}
-              onChange={logic.setIsTransparent}
+              label="Title block"
+              value={pageOptions.hasTitleBlock}
+              onChange={(hasTitleBlock) => changePageOptions({ hasTitleBlock })}
             />
-          )}
-        </>
-      )}
+            {hasScaledSheet && (
+              <SwitchRow
+                label="Scale bar"
+                value={pageOptions.hasScaleBar}
+                onChange={(hasScaleBar) => changePageOptions({ hasScaleBar })}
+              />
+            )}
+            {format.raster?.hasAlpha && (
+              <SwitchRow
+                label="Transparent background"
+                value={logic.isTransparent}
+                onChange={logic.setIsTransparent}
+              />
+            )}
+          </View>
+        )}
+      </View>
       {Dialog && <Dialog logic={logic} onClose={() => setDialogName(null)} />}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: SPACING.xxl },
+  column: { flex: 1 },
+});

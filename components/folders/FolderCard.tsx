@@ -31,7 +31,7 @@ function FolderCover({ projects, width }: { projects: Project[]; width: number }
   return (
     <View style={[styles.cover, styles.grid, { height: width }]}>
       {Array.from({ length: PREVIEW_COUNT }, (_, index) => (
-        <View key={index} style={[styles.cell, cellStyle]}>
+        <View key={index} style={cellStyle}>
           {index < projects.length && <ProjectCover projectId={projects[index].id} />}
         </View>
       ))}
@@ -64,6 +64,5 @@ export function FolderCard({ folder, width }: { folder: Folder; width: number })
 const styles = StyleSheet.create({
   cover: { padding: SPACING.sm, borderRadius: RADIUS.md, backgroundColor: COLORS.selection },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  cell: { borderRadius: RADIUS.md, backgroundColor: COLORS.background },
   centered: { alignItems: 'center', justifyContent: 'center' },
 });

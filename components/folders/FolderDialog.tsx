@@ -7,36 +7,44 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
-import type { Folder } from '@/hooks/folders/useFolders';
+import { useFolderActions } from '@/hooks/folders/useFolderActions';
+import { useFolders, type Folder } from '@/hooks/folders/useFolders';
+import type { Project } from '@/types/document';
 
 interface FolderDialogProps {
-  folders: readonly Folder[];
-  onSelect: (folder: Folder) => void;
-  onCreate: () => void;
-  onDismiss: () => void;
+  project: Project;
+  onClose: () => void;
 }
 
-export function FolderDialog({
-  folders,
-  onSelect,
-  onCreate,
-  onDismiss,
-}: FolderDialogProps): ReactElement {
+export function FolderDialog({ project, onClose }: FolderDialogProps): ReactElement {
+  const { createFolder, moveProject } = useFolderActions();
+  const otherFolders = useFolders().filter((folder) => folder.id !== project.folderId);
+
+  function moveToFolder(folder: Folder): void {
+    onClose();
+    void moveProject(project, folder);
+  }
+
+  function moveToNewFolder(): void {
+    onClose();
+    createFolder(project);
+  }
+
   const actions = (
     <>
-      <Button variant="link" label="Cancel" onPress={onDismiss} />
-      <Button variant="link" label="New folder" onPress={onCreate} />
+      <Button variant="link" label="Cancel" onPress={onClose} />
+      <Button variant="link" label="New folder" onPress={moveToNewFolder} />
     </>
   );
   return (
-    <AppDialog title="Move to folder" actions={actions} onDismiss={onDismiss}>
+    <AppDialog title="Move to folder" actions={actions} onDismiss={onClose}>
       <View>
-        {folders.map((folder) => (
+        {otherFolders.map((folder) => (
           <Touchable
             key={folder.id}
             aria-label={folder.name}
             style={styles.row}
-            onPress={() => onSelect(folder)}
+            onPress={() => moveToFolder(folder)}
           >
             <Icon name="folder-outline" color="link" />
             <AppText numberOfLines={2} style={styles.name}>

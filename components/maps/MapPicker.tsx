@@ -50,7 +50,7 @@ export function MapPicker(props: { projectId: string; mapTiles: MapTiles }): Rea
     <Button
       label={isTooLarge ? 'Zoom in to capture' : 'Capture map'}
       icon="crop-free"
-      isDisabled={isTooLarge}
+      isDisabled={isTooLarge || logic.hasFailedTiles}
       onPress={logic.addMapSheet}
     />
   );

@@ -18,11 +18,9 @@ import { TileView } from './TileView';
 
 export function MapSurface(props: { mapTiles: MapTiles; logic: MapPickerLogic }): ReactElement {
   const { mapTiles, logic } = props;
-  const { camera, sampledCamera, viewportSize } = logic;
+  const { camera, sampledCamera, viewportSize, hasFailedTiles } = logic;
   const { network } = useApp().services;
-  const [failureCount, setFailureCount] = useState(0);
   const [retryCount, setRetryCount] = useState(0);
-  const addFailures = useCallback((change: number) => setFailureCount((sum) => sum + change), []);
   const retryTiles = useCallback(() => setRetryCount((count) => count + 1), []);
   useEffect(() => network.watchConnections(retryTiles), [network, retryTiles]);
 
@@ -49,7 +47,7 @@ export function MapSurface(props: { mapTiles: MapTiles; logic: MapPickerLogic })
           style={styles.map}
         >
           {/* The tiles cover this as they arrive. */}
-          {failureCount === 0 && (
+          {!hasFailedTiles && (
             <AppText variant="caption" color="ink" style={styles.loading}>
               Loading the map…
             </AppText>
@@ -61,7 +59,7 @@ export function MapSurface(props: { mapTiles: MapTiles; logic: MapPickerLogic })
               mapTiles={mapTiles}
               camera={camera}
               retryCount={retryCount}
-              onFailureChange={addFailures}
+              onFailureChange={logic.addFailedTiles}
             />
           ))}
         </View>
@@ -70,14 +68,14 @@ export function MapSurface(props: { mapTiles: MapTiles; logic: MapPickerLogic })
       <AppText variant="caption" color="ink" numberOfLines={2} style={styles.attribution}>
         {mapTiles.attribution}
       </AppText>
-      {failureCount > 0 && (
+      {hasFailedTiles && (
         <View style={styles.center}>
           <FloatingBar role="alert" style={styles.failure}>
             <Icon name="cloud-off-outline" size={20} color="warning" />
             <AppText variant="caption" style={styles.failureText}>
               The map didn’t load. You may be offline.
             </AppText>
-            <Button variant="link" label="Retry" onPress={retryTiles} />
+            <Button variant="link" label="Try again" onPress={retryTiles} />
           </FloatingBar>
         </View>
       )}

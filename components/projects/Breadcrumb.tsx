@@ -16,7 +16,7 @@ export function Breadcrumb(props: { folderName?: string; children: ReactNode }):
       <Touchable aria-label="Back" style={styles.path} onPress={navigation.goBack}>
         <Icon name="chevron-left" />
         <AppText color="textMuted" numberOfLines={1} style={styles.text}>
-          {folderName === undefined ? 'Projects' : `Projects / ${folderName}`}
+          {folderName === undefined ? 'Projects' : `Projects › ${folderName}`}
         </AppText>
       </Touchable>
       {children}

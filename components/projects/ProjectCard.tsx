@@ -12,7 +12,13 @@ import { GridCard } from './GridCard';
 import { ProjectCover } from './ProjectCover';
 import { ProjectMenu } from './ProjectMenu';
 
-export function ProjectCard({ project, width }: { project: Project; width: number }): ReactElement {
+interface ProjectCardProps {
+  project: Project;
+  width: number;
+  onChooseFolder: () => void;
+}
+
+export function ProjectCard({ project, width, onChooseFolder }: ProjectCardProps): ReactElement {
   const navigation = useAppNavigation();
   const status = useProjectSyncStatus(project.id);
   const updatedDate = (
@@ -26,7 +32,13 @@ export function ProjectCard({ project, width }: { project: Project; width: numbe
       openLabel={`Open ${project.name}`}
       width={width}
       cover={<ProjectCover projectId={project.id} />}
-      menu={<ProjectMenu project={project} label={`Actions for ${project.name}`} />}
+      menu={
+        <ProjectMenu
+          project={project}
+          label={`Actions for ${project.name}`}
+          onChooseFolder={onChooseFolder}
+        />
+      }
       onOpen={() => navigation.navigate('Project', { projectId: project.id })}
     >
       {status === 'synced' ? (

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FolderCard } from '@/components/folders/FolderCard';
+import { FolderDialog } from '@/components/folders/FolderDialog';
 import { ACTION_BUTTON_CLEARANCE } from '@/components/ui/ActionButton';
 import { SPACING } from '@/constants/theme';
 import { useIsShortScreen } from '@/hooks/app/useIsShortScreen';
@@ -28,26 +29,38 @@ export function ProjectGrid({ folders = [], projects, footer }: ProjectGridProps
   const minColumnWidth = useIsShortScreen() ? MIN_SHORT_COLUMN_WIDTH : MIN_COLUMN_WIDTH;
   const columnCount = Math.max(2, Math.floor(width / minColumnWidth));
   const cardWidth = (width - (columnCount - 1) * SPACING.md) / columnCount;
+  const [movingProjectId, setMovingProjectId] = useState<string | null>(null);
+  const movingProject = projects.find(({ id }) => id === movingProjectId);
   return (
-    <FlatList
-      // FlatList cannot change its column count while it is mounted.
-      key={columnCount}
-      data={[...folders, ...projects]}
-      numColumns={columnCount}
-      initialNumToRender={4}
-      windowSize={3}
-      keyboardShouldPersistTaps="handled"
-      columnWrapperStyle={styles.row}
-      contentContainerStyle={styles.content}
-      renderItem={({ item }) =>
-        'sheetIds' in item ? (
-          <ProjectCard key={item.id} project={item} width={cardWidth} />
-        ) : (
-          <FolderCard key={item.id} folder={item} width={cardWidth} />
-        )
-      }
-      ListFooterComponent={footer}
-    />
+    <>
+      <FlatList
+        // FlatList cannot change its column count while it is mounted.
+        key={columnCount}
+        data={[...folders, ...projects]}
+        numColumns={columnCount}
+        initialNumToRender={4}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+        columnWrapperStyle={styles.row}
+        contentContainerStyle={styles.content}
+        renderItem={({ item }) =>
+          'sheetIds' in item ? (
+            <ProjectCard
+              key={item.id}
+              project={item}
+              width={cardWidth}
+              onChooseFolder={() => setMovingProjectId(item.id)}
+            />
+          ) : (
+            <FolderCard key={item.id} folder={item} width={cardWidth} />
+          )
+        }
+        ListFooterComponent={footer}
+      />
+      {movingProject && (
+        <FolderDialog project={movingProject} onClose={() => setMovingProjectId(null)} />
+      )}
+    </>
   );
 }
 

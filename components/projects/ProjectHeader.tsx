@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FolderDialog } from '@/components/folders/FolderDialog';
 import { SyncStatusButton } from '@/components/sync/SyncStatusButton';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
@@ -22,6 +23,7 @@ interface ProjectHeaderProps {
 export function ProjectHeader({ project, onExport }: ProjectHeaderProps): ReactElement {
   const folder = findFolder(useFolders(), project);
   const status = useProjectSyncStatus(project.id);
+  const [isChoosingFolder, setIsChoosingFolder] = useState(false);
   const sheetCount = project.sheetIds.length;
   return (
     <>
@@ -32,7 +34,12 @@ export function ProjectHeader({ project, onExport }: ProjectHeaderProps): ReactE
           isDisabled={sheetCount === 0}
           onPress={onExport}
         />
-        <ProjectMenu project={project} icon="dots-horizontal" label="Project actions" />
+        <ProjectMenu
+          project={project}
+          icon="dots-horizontal"
+          label="Project actions"
+          onChooseFolder={() => setIsChoosingFolder(true)}
+        />
       </Breadcrumb>
       <View style={styles.labels}>
         <ScreenTitle name={project.name} />
@@ -43,6 +50,9 @@ export function ProjectHeader({ project, onExport }: ProjectHeaderProps): ReactE
           <SyncStatusButton status={status} name="Sync status" style={styles.detail} />
         </View>
       </View>
+      {isChoosingFolder && (
+        <FolderDialog project={project} onClose={() => setIsChoosingFolder(false)} />
+      )}
     </>
   );
 }

@@ -1,6 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { FolderDialog } from '@/components/folders/FolderDialog';
 import { ActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
 import type { IconName } from '@/components/ui/Icon';
 import { useFolderActions } from '@/hooks/folders/useFolderActions';
@@ -12,19 +11,25 @@ interface ProjectMenuProps {
   project: Project;
   label: string;
   icon?: IconName;
+  /** The caller shows FolderDialog, which must outlast a card that its list remounts. */
+  onChooseFolder: () => void;
 }
 
-export function ProjectMenu({ project, label, icon }: ProjectMenuProps): ReactElement {
+export function ProjectMenu({
+  project,
+  label,
+  icon,
+  onChooseFolder,
+}: ProjectMenuProps): ReactElement {
   const { renameProject, duplicateProject, deleteProject } = useProjectActions();
   const { isLocked, createFolder, moveProject } = useFolderActions();
   const folders = useFolders();
-  const [isChoosingFolder, setIsChoosingFolder] = useState(false);
-  const otherFolders = folders.filter((folder) => folder.id !== project.folderId);
+  const hasOtherFolder = folders.some((folder) => folder.id !== project.folderId);
 
   function chooseFolder(): void {
     // Without Pro, `createFolder` opens Upgrade.
-    if (isLocked || otherFolders.length === 0) createFolder(project);
-    else setIsChoosingFolder(true);
+    if (isLocked || !hasOtherFolder) createFolder(project);
+    else onChooseFolder();
   }
 
   const removeAction: MenuAction = {
@@ -45,23 +50,5 @@ export function ProjectMenu({ project, label, icon }: ProjectMenuProps): ReactEl
     },
   ];
 
-  return (
-    <>
-      <ActionMenu label={label} icon={icon} actions={actions} />
-      {isChoosingFolder && (
-        <FolderDialog
-          folders={otherFolders}
-          onSelect={(folder) => {
-            setIsChoosingFolder(false);
-            void moveProject(project, folder);
-          }}
-          onCreate={() => {
-            setIsChoosingFolder(false);
-            createFolder(project);
-          }}
-          onDismiss={() => setIsChoosingFolder(false)}
-        />
-      )}
-    </>
-  );
+  return <ActionMenu label={label} icon={icon} actions={actions} />;
 }

@@ -42,14 +42,14 @@ export const SheetRow = memo(function SheetRow(props: SheetRowProps): ReactEleme
       onPress: () => actions.saveTemplate(sheet),
     },
     {
-      label: 'Move up',
-      icon: 'arrow-up',
+      label: 'Move earlier',
+      icon: 'page-previous-outline',
       isDisabled: index === 0,
       onPress: () => actions.moveSheet(index, index - 1),
     },
     {
-      label: 'Move down',
-      icon: 'arrow-down',
+      label: 'Move later',
+      icon: 'page-next-outline',
       isDisabled: isLast,
       onPress: () => actions.moveSheet(index, index + 1),
     },

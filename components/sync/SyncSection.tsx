@@ -6,20 +6,22 @@ import { Button } from '@/components/ui/Button';
 import { FormSection } from '@/components/ui/FormScrollView';
 import { COLORS, RADIUS, SPACING } from '@/constants/theme';
 import { formatUpdatedDate } from '@/core/document/projectList';
-import { useApp } from '@/hooks/app/useApp';
-import { summarizeStatuses, SYNC_STATUS_TEXT } from '@/hooks/sync/syncStatusText';
+import { useApp, useAppNavigation } from '@/hooks/app/useApp';
+import { summarizeStatuses, SYNC_STATUS_TEXT, UPGRADE_REASONS } from '@/hooks/sync/syncStatusText';
 import { useSyncState } from '@/hooks/sync/useSyncState';
 
 import { SyncLabel } from './SyncLabel';
 
 export function SyncSection(): ReactElement {
   const { user, sync } = useApp();
+  const navigation = useAppNavigation();
   const { statuses, failure, completedAt } = useSyncState((state) => state);
   const [isRequested, setIsRequested] = useState(false);
   // Until the server has answered, other devices may have changes that this one lacks.
   const connectionStatus =
     failure !== null ? 'waiting' : completedAt === null ? 'syncing' : 'synced';
   const status = user ? summarizeStatuses([connectionStatus, ...Object.values(statuses)]) : 'local';
+  const upgradeReason = UPGRADE_REASONS[status];
 
   async function syncNow(): Promise<void> {
     setIsRequested(true);
@@ -44,7 +46,15 @@ export function SyncSection(): ReactElement {
           )}
         </View>
         {user && (
-          <Button variant="secondary" label="Sync now" isBusy={isRequested} onPress={syncNow} />
+          <View style={styles.actions}>
+            {upgradeReason !== undefined && (
+              <Button
+                label="Upgrade"
+                onPress={() => navigation.navigate('Upgrade', { reason: upgradeReason })}
+              />
+            )}
+            <Button variant="secondary" label="Sync now" isBusy={isRequested} onPress={syncNow} />
+          </View>
         )}
       </View>
     </FormSection>
@@ -59,5 +69,6 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.surface,
   },
   labels: { gap: SPACING.sm },
+  actions: { gap: SPACING.sm },
   text: { lineHeight: 18 },
 });

@@ -18,7 +18,7 @@ const TIERS = ['free', 'plus', 'pro'] as const;
 const FEATURE_ROWS: readonly { label: string; feature?: Feature }[] = [
   { label: 'Layers, scale pen, export' },
   { label: 'All pens, lasso, stencils', feature: 'allPens' },
-  { label: 'Triangle and protractor', feature: 'triangle' },
+  { label: 'Super ruler, triangle, protractor', feature: 'triangle' },
   { label: 'PDF markup', feature: 'pdfImport' },
   { label: 'Smart fill, perspective', feature: 'smartFill' },
   { label: 'Maps, 3D and AR', feature: 'maps' },

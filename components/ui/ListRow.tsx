@@ -14,6 +14,8 @@ interface ListRowProps {
   icon?: IconName;
   value?: string;
   isLocked?: boolean;
+  /** Omits the divider below the row. */
+  isLast?: boolean;
   /** Makes the row a button with a chevron. */
   onPress?: () => void;
   /** A control at the end of the row. */
@@ -21,7 +23,8 @@ interface ListRowProps {
 }
 
 export function ListRow(props: ListRowProps): ReactElement {
-  const { label, description, icon, value, isLocked, onPress, children } = props;
+  const { label, description, icon, value, isLocked, isLast, onPress, children } = props;
+  const rowStyle = [styles.row, !isLast && styles.divided];
   const content = (
     <>
       {icon && <Icon name={icon} color="textMuted" />}
@@ -42,9 +45,9 @@ export function ListRow(props: ListRowProps): ReactElement {
       {children}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
-    <Touchable aria-label={label} aria-valuetext={value} onPress={onPress} style={styles.row}>
+    <Touchable aria-label={label} aria-valuetext={value} onPress={onPress} style={rowStyle}>
       {content}
       <Icon name="chevron-right" size={20} color="textMuted" />
     </Touchable>
@@ -58,9 +61,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: COLORS.divider,
   },
+  divided: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: COLORS.divider },
   labels: { flexGrow: 1, flexShrink: 1, gap: 2 },
   value: { flexShrink: 1, maxWidth: '60%', textAlign: 'right' },
 });

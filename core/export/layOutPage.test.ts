@@ -65,6 +65,13 @@ describe('a sheet with paper', () => {
     expect(getTexts(layout)).toContain('1:50 at A3');
   });
 
+  it('states the dimensions of a paper that has no standard name', () => {
+    const source = createSource([500, 500, 3000, 2000], { paper: { widthMm: 500, heightMm: 320 } });
+    expect(getTexts(layOutPage(source, FRAMED, CONTEXT)).join(' ')).toContain(
+      '1:50 at 500 × 320 mm',
+    );
+  });
+
   it('keeps its paper and scale, without the title block, when the drawing fills it', () => {
     const source = createSource([0, 0, 4200, 2970], { paper: A3 });
     expect(layOutPage(source, FRAMED, CONTEXT)).toMatchObject({

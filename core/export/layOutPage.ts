@@ -1,4 +1,4 @@
-import { findPaperSize, getPaperName } from '@/core/document/papers';
+import { getPaperName } from '@/core/document/papers';
 import { getContentBounds, getPaperBounds } from '@/core/document/sheetBounds';
 import { getElementBounds } from '@/core/elements/elements';
 import {
@@ -95,8 +95,7 @@ export function fitDrawing(source: PageSource, options: PageOptions): ScaledDraw
 
 function formatPrintedScale(printedRatio: number | null, units: Units, paper: Paper): string {
   if (printedRatio === null) return 'Not to scale';
-  const paperText = findPaperSize(paper) ? getPaperName(paper) : 'full size';
-  return `${formatRatio(printedRatio, units)} at ${paperText}`;
+  return `${formatRatio(printedRatio, units)} at ${getPaperName(paper)}`;
 }
 
 function getFramePrimitives(

@@ -13,7 +13,8 @@ const METRIC_RATIOS = [1, 2, 5, 10, 20, 25, 50, 100, 200, 250, 500, 1000, 1250, 
 /** Paper inches per real foot. */
 const ARCHITECTURAL_INCHES = [
   ['3', 3],
-  ['1 1/2', 3 / 2],
+  // Inter kerns a space between two 1s so tightly that `1 1/2` reads as `11/2`.
+  ['1½', 3 / 2],
   ['1', 1],
   ['3/4', 3 / 4],
   ['1/2', 1 / 2],

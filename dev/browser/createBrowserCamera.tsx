@@ -29,7 +29,7 @@ export function createBrowserCamera(motion: Motion, controls: PreviewControls): 
     }
   }
 
-  function Viewfinder({ ref, onReady }: ViewfinderProps): ReactElement {
+  function Viewfinder({ ref, onReady, onError }: ViewfinderProps): ReactElement {
     const canvasRef = useRef<HTMLCanvasElement>(null);
     const { width, height } = useWindowDimensions();
     useImperativeHandle(ref, () => ({
@@ -49,6 +49,9 @@ export function createBrowserCamera(motion: Motion, controls: PreviewControls): 
         });
       });
     }, [onReady, width, height]);
+    useEffect(() => {
+      if (controls.isCameraBusy) onError();
+    }, [onError]);
     if (controls.isCameraCrashing) throw new Error('isCameraCrashing is set');
     return (
       <canvas

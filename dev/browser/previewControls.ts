@@ -30,6 +30,8 @@ export interface PreviewControls
   unreadableStore: StoreName | null;
   /** Delays reads, exports, map tiles and the media worker's input until it is false again. */
   isStalled: boolean;
+  /** Makes the camera fail to start, as when another app is using it. */
+  isCameraBusy: boolean;
   /** Makes the camera's view throw while it renders. */
   isCameraCrashing: boolean;
   /** The stand-ins append what a phone would have done, such as "haptics:snap". */
@@ -56,6 +58,7 @@ export function installPreviewControls(billingState: FakeBillingState): PreviewC
     isStorageFull: false,
     unreadableStore: null,
     isStalled: false,
+    isCameraBusy: false,
     isCameraCrashing: false,
     isMediaFailing: false,
     mediaDelayMs: 0,

@@ -52,7 +52,7 @@ test('sketch walk', async ({ page, touch, openApp }) => {
   await setPreviewControls(page, { refusedPermissions: [] });
   await tapButton(page, 'Try again');
   await saveScreenshots(page, 'ar-walk-empty');
-  await tapButton(page, 'Back to the sheet');
+  await tapButton(page, 'Back to sheet');
   await waitForCanvas(page);
 
   await drawRoom(touch);

@@ -25,7 +25,10 @@ test.describe('a stored sheet', () => {
     await setPreviewControls(page, { unreadableStore: 'files' });
     await tapButton(page, 'Try again');
     await waitForCanvas(page);
-    await saveScreenshots(page, 'canvas-underlay-unreadable');
+    // Each attempt fails again, which renews the message.
+    await saveScreenshots(page, 'canvas-underlay-unreadable', {
+      enterState: () => tapButton(page, 'Try again'),
+    });
   });
 
   test('in an export', async ({ page }) => {
@@ -46,6 +49,13 @@ test.describe('a stored sheet', () => {
 test('failed launch', async ({ page, openApp }) => {
   await openApp({ unreadableStore: 'files' });
   await saveScreenshots(page, 'startup-failure');
+});
+
+test('failed camera start', async ({ page, openApp }) => {
+  await openApp({ tier: 'pro', isCameraBusy: true });
+  await openPerspectiveFinder(page);
+  await page.getByText("Couldn't start the camera").waitFor();
+  await saveScreenshots(page, 'ar-camera-failed');
 });
 
 test('error boundary', async ({ page, openApp }) => {

@@ -43,6 +43,12 @@ test('a drawing set', async ({ page, touch, openApp }) => {
   await getPageCard(page, 2).tap();
   await page.getByRole('img', { name: 'Preview of Page 6' }).waitFor();
   await saveScreenshots(page, 'pdf-manager');
+  await setPreviewControls(page, { isStalled: true });
+  await page.getByRole('button', { name: /^Import / }).tap();
+  await page.getByText('Importing PDF').waitFor();
+  await saveScreenshots(page, 'pdf-progress');
+  await tapButton(page, 'Cancel');
+  await setPreviewControls(page, { isStalled: false });
   await importAllPages(page, 12);
   await page.getByRole('button', { name: /^Open Page 2 / }).tap();
   await getScaleChip(page).tap();

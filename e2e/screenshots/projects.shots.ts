@@ -97,6 +97,6 @@ test('failed save', async ({ page, openApp, touch }) => {
   await getButton(page, 'Undo').waitFor();
   await setPreviewControls(page, { isStorageFull: true });
   await touch.drag({ x: 100, y: 300 }, { x: 300, y: 420 });
-  await expect(getButton(page, 'Retry')).toBeVisible();
+  await expect(getButton(page, 'Try again')).toBeVisible();
   await saveScreenshots(page, 'save-error');
 });

@@ -28,7 +28,7 @@ test('map picker', async ({ page, touch, openApp }) => {
   await page.getByText('You may be offline').waitFor();
   await saveScreenshots(page, 'map-offline');
   await setPreviewControls(page, { isMapOffline: false });
-  await tapButton(page, 'Retry');
+  await tapButton(page, 'Try again');
   await touch.pinch({ center: { x: 195, y: 400 }, startDistance: 60, endDistance: 300 });
   await setPreviewControls(page, { isStalled: true });
   await tapButton(page, 'Capture map');

@@ -1,6 +1,9 @@
+import type { Page } from '@playwright/test';
+
 import { createLogin, EMULATOR_URLS } from '@/testing/server/logins';
 
 import { signIn } from '../support/account';
+import { waitForCanvas } from '../support/canvas';
 import { expect, test } from '../support/fixtures';
 import { createPlanImage } from '../support/planImage';
 import {
@@ -14,6 +17,16 @@ import {
 } from '../support/projects';
 import { saveScreenshots } from '../support/screenshots';
 import { reportConnection, submitFolderName, waitForSyncStatus } from '../support/sync';
+import { createTouchDriver, type TouchDriver } from '../support/touchDriver';
+
+/** Starts and ends on the Project screen. */
+async function drawLine(page: Page, touch: TouchDriver, y: number) {
+  await tapButton(page, 'Open Sheet 1');
+  await waitForCanvas(page);
+  await touch.drag({ x: 60, y }, { x: 300, y });
+  await expect(getButton(page, 'Undo')).toBeEnabled();
+  await tapButton(page, 'Back');
+}
 
 test('folders and sync states', async ({ page, openApp }) => {
   await openApp({ tier: 'pro' });
@@ -57,6 +70,33 @@ test('folders and sync states', async ({ page, openApp }) => {
   await page.getByRole('textbox', { name: 'Project name' }).press('Enter');
   await expect(getButton(page, 'Library: Waiting to sync')).toBeVisible();
   await saveScreenshots(page, 'projects-sync');
+});
+
+test('two devices draw on one sheet', async ({ page, browser, openApp, touch }) => {
+  const email = await createLogin();
+  await openApp();
+  await signIn(page, email);
+  await createProject(page, 'Barn');
+  await createBlankSheet(page);
+  await tapButton(page, 'Back');
+  await waitForSyncStatus(page, 'Synced');
+  await page.route(`${EMULATOR_URLS.functions}/**`, (route) => route.abort());
+  await drawLine(page, touch, 300);
+
+  const tablet = await (await browser.newContext()).newPage();
+  await tablet.goto('/');
+  await signIn(tablet, email);
+  await tapButton(tablet, 'Open Barn');
+  await drawLine(tablet, await createTouchDriver(tablet), 400);
+  await waitForSyncStatus(tablet, 'Synced');
+  await tablet.context().close();
+
+  await page.unrouteAll();
+  await reportConnection(page);
+  await waitForSyncStatus(page, 'Conflict copy');
+  await saveScreenshots(page, 'sync-conflict');
+  await tapButton(page, 'Sync status: Conflict copy');
+  await saveScreenshots(page, 'sync-conflict-explained');
 });
 
 test('export while another device deletes the last sheet', async ({ page, browser, openApp }) => {

@@ -26,6 +26,6 @@ export function findResolutionRefusal(
       : `${maxPixelCount / 1e6} megapixels`;
   return {
     maxDpi,
-    message: `A ${label} can be ${limit}. The largest resolution that fits is ${maxDpi} dpi.`,
+    message: `A ${label} can be at most ${limit}. The largest resolution that fits is ${maxDpi} dpi.`,
   };
 }

@@ -49,7 +49,7 @@ export class CanvasPresenter {
         resources: app.inkResources,
         getUnderlaySource: (underlay) => app.getUnderlaySource(underlay),
         onTileLoaded: () => this.requestFrame(),
-        onError: (error) => showUnderlayError(app, editor.sheet.underlay, error),
+        onError: (error, retry) => showUnderlayError(app, editor.sheet.underlay, error, retry),
       },
       activeLayerId,
     );

@@ -5,7 +5,7 @@ import type { ExportFormat } from '@/formats/export/exportFormats';
 import { ResolutionError } from '@/formats/export/ResolutionError';
 import { writeExportFile } from '@/formats/export/writeExportFile';
 import { useApp } from '@/hooks/app/useApp';
-import { toSaveError } from '@/storage/records/storageErrors';
+import { getFileErrorMessage } from '@/storage/records/storageErrors';
 
 /** Each step renders the Export screen, and a set reports hundreds of fractions. */
 const PROGRESS_STEP_COUNT = 25;
@@ -40,7 +40,7 @@ export function useExportRun(): ExportRun {
       await services.sharing.shareFile(path, mimeType);
     } catch (error) {
       if (controller.signal.aborted) return;
-      const { message } = toSaveError(error);
+      const message = getFileErrorMessage(error);
       const dpi = error instanceof ResolutionError ? error.maxDpi : request.dpi;
       const confirmLabel = dpi === request.dpi ? 'Try again' : `Use ${dpi} dpi`;
       void feedback

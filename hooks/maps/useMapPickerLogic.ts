@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { getSeriesName } from '@/core/document/defaultNames';
 import { createMapCamera, zoomMap } from '@/core/maps/mercator';
@@ -31,6 +31,9 @@ export interface MapPickerLogic extends MapCameraControl, Omit<CancellableTask, 
   readonly aspectRatio: number;
   readonly units: Units;
   readonly isLocating: boolean;
+  readonly hasFailedTiles: boolean;
+  /** Adds `change` to the number of tiles in view that failed to load. */
+  addFailedTiles(change: number): void;
   setViewportSize(size: Size): void;
   setAspectRatio(aspectRatio: number): void;
   showPoint(point: GeoPoint, extent: keyof typeof ZOOMS): void;
@@ -60,6 +63,11 @@ export function useMapPickerLogic(projectId: string, mapTiles: MapTiles): MapPic
   const [viewportSize, setViewportSize] = useState({ width: 0, height: 0 });
   const [aspectRatio, setAspectRatio] = useState(1);
   const [isLocating, setIsLocating] = useState(false);
+  const [failedTileCount, setFailedTileCount] = useState(0);
+  const addFailedTiles = useCallback(
+    (change: number) => setFailedTileCount((count) => count + change),
+    [],
+  );
   const getSheets = (): readonly SheetSummary[] => library.store.getState().sheets[projectId] ?? [];
   // One step beyond the sharpest tiles, to frame a small plot.
   const maxZoom = mapTiles.maxZoom + 1;
@@ -107,6 +115,8 @@ export function useMapPickerLogic(projectId: string, mapTiles: MapTiles): MapPic
     aspectRatio,
     units,
     isLocating,
+    hasFailedTiles: failedTileCount > 0,
+    addFailedTiles,
     progress,
     cancelTask,
     setViewportSize,

@@ -53,7 +53,7 @@ export function useSharedScale(): SharedScale {
       .then(
         () =>
           showMessage({
-            text: `${scaleText} set on ${formatCount(pages.length, 'more page')}`,
+            text: `${scaleText} set on ${formatCount(pages.length, 'more page')}.`,
             action: { label: 'Undo', onPress: restoreScales },
           }),
         showError,
@@ -66,7 +66,7 @@ export function useSharedScale(): SharedScale {
     offerToOtherPages() {
       if (getOtherPages().length === 0) return;
       showMessage({
-        text: `This page is at ${formatScale(editor.sheet)}`,
+        text: `This page is at ${formatScale(editor.sheet)}.`,
         action: { label: 'Use on all pages', onPress: applyToOtherPages },
       });
     },

@@ -9,7 +9,7 @@ import { useAsyncValue } from '@/hooks/app/useAsyncValue';
 import { useCancellableTask, type CancellableTask } from '@/hooks/app/useCancellableTask';
 import { useExportContent } from '@/hooks/export/useExportContent';
 import type { FilePath } from '@/services/files/FileStore';
-import { toSaveError } from '@/storage/records/storageErrors';
+import { getFileErrorMessage } from '@/storage/records/storageErrors';
 import type { RootStackParams } from '@/types/navigation';
 import { runInSlices } from '@/utils/runInSlices';
 
@@ -56,7 +56,7 @@ export function usePlaybackLogic(params: RootStackParams['Playback']): PlaybackL
     } catch (error) {
       const isConfirmed = await feedback.requestConfirmation({
         title: "Couldn't make the video",
-        message: toSaveError(error).message,
+        message: getFileErrorMessage(error),
         confirmLabel: 'Try again',
       });
       if (isConfirmed) await shareVideo(player);

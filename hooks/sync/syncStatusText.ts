@@ -53,6 +53,12 @@ export const SYNC_STATUS_TEXT: Readonly<
   synced: { label: 'Synced', explanation: 'Everything is backed up to your account.' },
 };
 
+/** The Upgrade screen's `reason` for each status that a higher tier resolves. */
+export const UPGRADE_REASONS: Readonly<Partial<Record<SyncStatus, string>>> = {
+  projectLimit: 'projectLimit',
+  folderTier: 'folders',
+};
+
 export function summarizeStatuses(statuses: readonly SyncStatus[]): SyncStatus {
   const orderedStatuses = Object.keys(SYNC_STATUS_TEXT) as SyncStatus[];
   return orderedStatuses.find((status) => statuses.includes(status)) ?? 'synced';

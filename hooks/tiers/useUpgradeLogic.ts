@@ -67,12 +67,14 @@ export function useUpgradeLogic(reason: string | undefined): UpgradeLogic {
     return null;
   }
 
-  function sendRequest(request: BillingRequest): Promise<string | null> {
-    const outcome =
-      request === 'restore'
-        ? billing.restore()
-        : billing.purchase(request.tier, request.trialDayCount > 0);
-    return outcome.then(applyOutcome);
+  async function sendRequest(request: BillingRequest): Promise<string | null> {
+    if (request === 'restore') return applyOutcome(await billing.restore());
+    const isTrial = request.trialDayCount > 0;
+    const outcome = await billing.purchase(request.tier, isTrial);
+    if (!isTrial || outcome !== 'refused') return applyOutcome(outcome);
+    // A trial involves no payment. Another device may have used it since the offers loaded.
+    offersState.retry();
+    return 'The free trial was declined. This account may have used it already.';
   }
 
   /** The offer was chosen while signed out, and the account may own it or have used its trial. */

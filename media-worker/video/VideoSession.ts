@@ -62,7 +62,7 @@ export async function openSession({ videoId, width, height }: StartVideoParams):
   );
   if (!canEncode) {
     throw new UserFacingError(
-      "This device can't make MP4 videos. Update its system software, or on Android its System WebView. The recording still plays here.",
+      "This device can't make MP4 videos. Install its system and app updates, then try again. The recording still plays here.",
     );
   }
   const session = new VideoSession(width, height);

@@ -30,8 +30,11 @@ interface UnderlayTile {
 
 export interface UnderlayListener {
   onTileLoaded(): void;
-  /** Called once for a run of failures. Loading is retried, since an asset may yet arrive. */
-  onError(error: unknown): void;
+  /**
+   * Called once for a run of failures. Loading is retried after a delay, since an asset may yet
+   * arrive. `retry` ends that delay and starts a new run.
+   */
+  onError(error: unknown, retry: () => void): void;
 }
 
 /** The decoded tiles of one underlay. They load one at a time, the preview first. */
@@ -40,6 +43,7 @@ export class UnderlayCache {
   private requested: TileAddress[] = [];
   private state: 'idle' | 'loading' | 'disposed' = 'idle';
   private hasFailed = false;
+  private endRetryDelay: (() => void) | null = null;
 
   constructor(
     private readonly source: UnderlaySource,
@@ -105,12 +109,22 @@ export class UnderlayCache {
         await this.source.loadTile(address.level, address.column, address.row),
       );
     } catch (error) {
-      if (!this.hasFailed && this.state === 'loading') this.listener.onError(error);
+      if (!this.hasFailed && this.state === 'loading') {
+        this.listener.onError(error, () => this.retryNow());
+      }
       this.hasFailed = true;
-      await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
+      await new Promise<void>((resolve) => {
+        this.endRetryDelay = resolve;
+        setTimeout(resolve, RETRY_DELAY_MS);
+      });
     }
     if (this.state === 'loading') this.state = 'idle';
     return this.loadRequestedTiles();
+  }
+
+  private retryNow(): void {
+    this.hasFailed = false;
+    this.endRetryDelay?.();
   }
 
   private storeTile(address: TileAddress, image: SkImage): void {

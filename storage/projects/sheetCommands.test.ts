@@ -71,7 +71,7 @@ describe.each(['chunkKey', 'manifestKey'])('with a bad value at %s', (keyName) =
 
   it('reports the sheet as damaged', async () => {
     const { reloadSheet } = await createCorruptFixture();
-    await expect(reloadSheet()).rejects.toThrow(/"Plan".*damaged/);
+    await expect(reloadSheet()).rejects.toThrow(/“Plan” is damaged/);
   });
 
   it('still loads the other sheet', async () => {

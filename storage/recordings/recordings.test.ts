@@ -177,7 +177,7 @@ it('reports a damaged log', async () => {
   const { values, listRecordings, reloadRecording } = await createStoppedRecording();
   const key = `local/blobs/${listRecordings()[0].logBlobHashes[0]}`;
   values.set(key, values.get(key).replace('timeMs', 'timeXx'));
-  await expect(reloadRecording()).rejects.toThrow('its saved data is damaged');
+  await expect(reloadRecording()).rejects.toThrow('is damaged');
 });
 
 it('syncs to another device', async () => {

@@ -21,11 +21,18 @@ export function toSaveError(error: unknown): UserFacingError {
   return new UserFacingError(message, { cause: error });
 }
 
+/** For a dialog whose title already says which file could not be written. */
+export function getFileErrorMessage(error: unknown): string {
+  return isStorageFull(error) && !(error instanceof UserFacingError)
+    ? "This device's storage is full. Free up some space."
+    : getErrorMessage(error, 'Your project has not changed.');
+}
+
 export function toLoadError(error: unknown, sheetName: string): UserFacingError {
   const message =
     error instanceof NewerVersionError
-      ? `"${sheetName}" was saved by a newer version of Plumbleaf. Update the app to open it.`
-      : `Couldn't open "${sheetName}": its saved data is damaged or can't be read. It has been left as it is.`;
+      ? `“${sheetName}” was saved by a newer version of Plumbleaf. Update the app to open it.`
+      : `The saved data of “${sheetName}” is damaged or can't be read. It has been left as it is.`;
   return new UserFacingError(message, { cause: error });
 }
 

@@ -33,6 +33,7 @@ export function PickerTab(): ReactElement {
         <HueSlider accessibilityLabel="Hue" style={styles.hue} />
       </ColorPicker>
       <ListRow
+        isLast
         label="Hex code"
         value={color.toUpperCase()}
         onPress={() =>

@@ -87,6 +87,7 @@ export function ReadingList({ editor }: { editor: RoomEditor }): ReactElement {
       )}
       <ListRow label="Name" value={room.name} onPress={editor.requestName} />
       <ListRow
+        isLast
         label="Wall thickness"
         value={formatPx(room.wallThicknessPx)}
         onPress={() => editor.setView('thickness')}
