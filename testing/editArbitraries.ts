@@ -69,8 +69,8 @@ const defineGestures = (options, createTool) => [
 
 const defineCommand = (options, getOperations) => [
   options,
-  (option, { editor, activeLayerId }) =>
-    editor.apply(getOperations(editor.sheet, activeLayerId, option)),
+  async (option, { editor, activeLayerId }) =>
+    editor.apply(await getOperations(editor.sheet, activeLayerId, option)),
 ];
 
 const getActiveElements = ({ editor, activeLayerId }) =>
@@ -180,8 +180,8 @@ export const editSequences = fc.array(
   { minLength: 1, maxLength: 12, size: 'max' },
 );
 
-/** Returns `editor` after `edits`, a value of `editSequences`. A refused edit is skipped. */
-export function applyEdits(editor: SheetEditor, edits) {
+/** Resolves to `editor` after `edits`, a value of `editSequences`. A refused edit is skipped. */
+export async function applyEdits(editor: SheetEditor, edits) {
   const selectionEditor = new SelectionEditor(editor);
   selectionEditor.connect();
   const snapping = { isGridVisible: false, onSnap: ignore };
@@ -189,7 +189,14 @@ export function applyEdits(editor: SheetEditor, edits) {
     const { layers } = editor.sheet;
     const activeLayerId = layers[layerIndex % layers.length].id;
     try {
-      EDITS[name][1](option, { editor, selectionEditor, activeLayerId, zoom, penStyle, snapping });
+      await EDITS[name][1](option, {
+        editor,
+        selectionEditor,
+        activeLayerId,
+        zoom,
+        penStyle,
+        snapping,
+      });
     } catch (error) {
       if (!(error instanceof UserFacingError)) throw error;
     }

@@ -26,7 +26,7 @@ describe('any sequence of edits', () => {
   it('is saved and loaded unchanged', async () => {
     const property = fc.asyncProperty(sheets, editSequences, async (original, edits) => {
       const { library, projectId, reloadSheet } = await createLibraryFixture(original);
-      const { sheet } = applyEdits(new SheetEditor(original), edits);
+      const { sheet } = await applyEdits(new SheetEditor(original), edits);
       library.scheduleSave(projectId, sheet);
       await library.flushPendingSaves();
       await library.collectGarbage();
@@ -40,7 +40,7 @@ describe('any sequence of edits', () => {
     const property = fc.asyncProperty(sheets, editSequences, async (original, edits) => {
       const { library, projectId } = await createLibraryFixture(original);
       const { editor, recordingId } = startRecording(library, projectId, original);
-      fc.pre(applyEdits(editor, edits).canUndo);
+      fc.pre((await applyEdits(editor, edits)).canUndo);
       const { startSheet, steps } = await library.loadRecording(
         projectId,
         original.id,
@@ -52,29 +52,29 @@ describe('any sequence of edits', () => {
     await assertProperty(property, RUN_COUNT);
   });
 
-  it('is undone to the original sheet', () => {
-    const property = fc.property(sheets, editSequences, (original, edits) => {
-      const editor = applyEdits(new SheetEditor(original), edits);
+  it('is undone to the original sheet', async () => {
+    const property = fc.asyncProperty(sheets, editSequences, async (original, edits) => {
+      const editor = await applyEdits(new SheetEditor(original), edits);
       undoAll(editor);
       expect(getContent(editor.sheet)).toEqual(getContent(original));
     });
-    assertProperty(property, RUN_COUNT);
+    await assertProperty(property, RUN_COUNT);
   });
 
-  it('is redone to the edited sheet', () => {
-    const property = fc.property(sheets, editSequences, (original, edits) => {
-      const editor = applyEdits(new SheetEditor(original), edits);
+  it('is redone to the edited sheet', async () => {
+    const property = fc.asyncProperty(sheets, editSequences, async (original, edits) => {
+      const editor = await applyEdits(new SheetEditor(original), edits);
       const expected = getContent(editor.sheet);
       for (let stepCount = undoAll(editor); stepCount > 0; stepCount--) editor.redo();
       expect(getContent(editor.sheet)).toEqual(expected);
     });
-    assertProperty(property, RUN_COUNT);
+    await assertProperty(property, RUN_COUNT);
   });
 
-  it('leaves every element, and no other, in the spatial index at its bounds', () => {
+  it('leaves every element, and no other, in the spatial index at its bounds', async () => {
     const everywhere = { minX: -1e12, minY: -1e12, maxX: 1e12, maxY: 1e12 };
-    const property = fc.property(sheets, editSequences, (original, edits) => {
-      const editor = applyEdits(new SheetEditor(original), edits);
+    const property = fc.asyncProperty(sheets, editSequences, async (original, edits) => {
+      const editor = await applyEdits(new SheetEditor(original), edits);
       for (const { id, elements } of editor.sheet.layers) {
         const actual = elements
           .flat()
@@ -85,16 +85,15 @@ describe('any sequence of edits', () => {
         expect(actual).toHaveLength(elements.flat().length);
       }
     });
-    assertProperty(property, RUN_COUNT);
+    await assertProperty(property, RUN_COUNT);
   });
 
-  it('leaves element ids unique', () => {
-    const property = fc.property(sheets, editSequences, (original, edits) => {
-      const ids = getElements(applyEdits(new SheetEditor(original), edits).sheet).map(
-        ({ id }) => id,
-      );
+  it('leaves element ids unique', async () => {
+    const property = fc.asyncProperty(sheets, editSequences, async (original, edits) => {
+      const { sheet } = await applyEdits(new SheetEditor(original), edits);
+      const ids = getElements(sheet).map(({ id }) => id);
       expect(new Set(ids).size).toBe(ids.length);
     });
-    assertProperty(property, RUN_COUNT);
+    await assertProperty(property, RUN_COUNT);
   });
 });
