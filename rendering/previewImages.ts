@@ -1,4 +1,4 @@
-import type { SkCanvas } from '@shopify/react-native-skia';
+import { MipmapMode, type SkCanvas } from '@shopify/react-native-skia';
 
 import { getUnderlayBounds } from '@/core/document/sheetBounds';
 import { getElementBounds } from '@/core/elements/elements';
@@ -17,9 +17,8 @@ import type { InkResources } from './InkResources';
 import { renderImage } from './renderImage';
 import type { UnderlaySource } from './UnderlaySource';
 import { drawUnderlayTile } from './underlayTiles';
+import { MIN_LINE_WIDTH_PIXELS, widenHairlines } from './widenHairlines';
 
-/** A thinner line would fade out of a small picture. */
-const MIN_LINE_WIDTH_PIXELS = 1.5;
 const CONTENT_FRACTION = 0.88;
 
 export interface PreviewOptions {
@@ -46,15 +45,6 @@ async function renderFitted(
   const uri = `data:image/png;base64,${image.encodeToBase64()}`;
   image.dispose();
   return uri;
-}
-
-function widenHairlines(primitives: readonly Primitive[], pixelScale: number): Primitive[] {
-  const minWidthPx = MIN_LINE_WIDTH_PIXELS / pixelScale;
-  return primitives.map((primitive) =>
-    primitive.type === 'line' && primitive.widthPx < minWidthPx
-      ? { ...primitive, widthPx: minWidthPx }
-      : primitive,
-  );
 }
 
 /** Null when there is nothing to draw. */
@@ -102,6 +92,7 @@ export function renderUnderlayPreview(
       { ...underlay, opacity: 100 },
       { level: source.minLevel, column: 0, row: 0 },
       image,
+      MipmapMode.Linear,
     );
     image.dispose();
   });

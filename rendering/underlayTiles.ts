@@ -32,12 +32,16 @@ export function getUnderlayTileAddresses(
   return getTileAddresses(clipped, level, UNDERLAY_TILE_SIZE / 2 ** level);
 }
 
-/** Draws one tile on a canvas in sheet coordinates, at the underlay's opacity. */
+/**
+ * Draws one tile on a canvas in sheet coordinates, at the underlay's opacity. A tile that is
+ * reduced to less than half its size needs a `mipmapMode`, or its thin lines are skipped.
+ */
 export function drawUnderlayTile(
   canvas: SkCanvas,
   underlay: Underlay,
   { level, column, row }: TileAddress,
   image: SkImage,
+  mipmapMode = MipmapMode.None,
 ): void {
   const paint = Skia.Paint();
   // Anti-aliased edges would show as seams between tiles.
@@ -47,7 +51,7 @@ export function drawUnderlayTile(
   concatMatrix(canvas, getPlacementMatrix(underlay.placement));
   canvas.scale(2 ** -level, 2 ** -level);
   const [x, y] = [column * UNDERLAY_TILE_SIZE, row * UNDERLAY_TILE_SIZE];
-  canvas.drawImageOptions(image, x, y, FilterMode.Linear, MipmapMode.None, paint);
+  canvas.drawImageOptions(image, x, y, FilterMode.Linear, mipmapMode, paint);
   canvas.restore();
   paint.dispose();
 }
