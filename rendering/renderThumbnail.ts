@@ -1,13 +1,13 @@
 import { ImageFormat, Skia } from '@shopify/react-native-skia';
 
 import { PX_PER_MM } from '@/constants/sheet';
-import { COLORS } from '@/constants/theme';
 import { getContentBounds } from '@/core/document/sheetBounds';
 import type { Layer, Sheet } from '@/types/document';
 import type { Bounds } from '@/types/geometry';
 import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import { drawSheet, type DrawSheetOptions } from './drawSheet';
+import { getPaperColor } from './getPaperColor';
 import { renderImage } from './renderImage';
 
 const THUMBNAIL_SIDE_PX = 512;
@@ -49,7 +49,7 @@ export async function renderThumbnail(
   const minWidthMm = MIN_STROKE_WIDTH_PX / pixelScale / PX_PER_MM;
   const layers = sheet.layers.map((layer) => widenStrokes(layer, minWidthMm));
   const image = await renderImage(size, async (canvas) => {
-    canvas.clear(Skia.Color(COLORS.paper));
+    canvas.clear(Skia.Color(getPaperColor(sheet)));
     canvas.scale(pixelScale, pixelScale);
     canvas.translate(-bounds.minX, -bounds.minY);
     await drawSheet(canvas, { ...sheet, layers: [] }, { ...options, bounds, pixelScale });

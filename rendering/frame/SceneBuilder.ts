@@ -4,6 +4,7 @@ import type { Operation } from '@/core/document/operations';
 import type { SheetEditor } from '@/core/document/SheetEditor';
 import { getPaperBounds } from '@/core/document/sheetBounds';
 import { expandBounds } from '@/core/geometry/bounds';
+import { getPaperColor } from '@/rendering/getPaperColor';
 import type { InkResources } from '@/rendering/InkResources';
 import { saveLayerGroup, type LayerAppearance } from '@/rendering/saveLayerGroup';
 import { recordPicture } from '@/rendering/skiaGeometry';
@@ -34,6 +35,7 @@ export interface Scene {
   readonly above: SkPicture;
   readonly activeAppearance: LayerAppearance;
   readonly paperBounds: Bounds | null;
+  readonly paperColor: string;
   readonly scale: SheetScale;
 }
 
@@ -167,6 +169,7 @@ export class SceneBuilder {
       above: recordPlane(this.planes.above),
       activeAppearance: this.planes.activeAppearance,
       paperBounds: paper && getPaperBounds(paper),
+      paperColor: getPaperColor(this.options.editor.sheet),
       scale: { scaleRatio, units },
     };
   }

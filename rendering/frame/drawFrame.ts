@@ -30,7 +30,7 @@ export function drawFrame(canvas: SkCanvas, frame: Frame): void {
   const { viewport, scene, preview } = frame;
   canvas.save();
   concatMatrix(canvas, getPlacementMatrix(viewport));
-  drawPaper(canvas, scene.paperBounds);
+  drawPaper(canvas, scene.paperBounds, scene.paperColor);
   canvas.drawPicture(scene.underlay);
   if (frame.isGridVisible) {
     drawGrid(canvas, getVisibleBounds(viewport, frame.size), viewport.scale, scene);

@@ -17,9 +17,9 @@ export function fillBounds(canvas: SkCanvas, bounds: Bounds, color: string, opac
 }
 
 /** Fills the canvas, which is in sheet coordinates. Null bounds are unbounded paper. */
-export function drawPaper(canvas: SkCanvas, paperBounds: Bounds | null): void {
-  canvas.drawColor(Skia.Color(paperBounds ? COLORS.pasteboard : COLORS.paper));
-  if (paperBounds) fillBounds(canvas, paperBounds, COLORS.paper);
+export function drawPaper(canvas: SkCanvas, paperBounds: Bounds | null, color: string): void {
+  canvas.drawColor(Skia.Color(paperBounds ? COLORS.pasteboard : color));
+  if (paperBounds) fillBounds(canvas, paperBounds, color);
 }
 
 function drawGridLines(canvas: SkCanvas, area: Bounds, stepPx: number, opacity: number): void {

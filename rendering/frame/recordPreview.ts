@@ -7,6 +7,7 @@ import type { ToolPreview } from '@/core/tools/Tool';
 import { getScreenPoint } from '@/core/viewport/viewport';
 import { drawLayers } from '@/rendering/drawLayers';
 import { drawPrimitives } from '@/rendering/drawPrimitives';
+import { getPaperColor } from '@/rendering/getPaperColor';
 import type { InkResources } from '@/rendering/InkResources';
 import { concatMatrix, recordPicture } from '@/rendering/skiaGeometry';
 import type { SheetView } from '@/rendering/tiles/UnderlayCache';
@@ -42,7 +43,7 @@ export interface PreviewOptions {
 function drawSharpSheet(canvas: SkCanvas, view: SheetView, options: PreviewOptions): void {
   const { editor, sceneBuilder, resources } = options;
   const { sheet } = editor;
-  drawPaper(canvas, sheet.paper && getPaperBounds(sheet.paper));
+  drawPaper(canvas, sheet.paper && getPaperBounds(sheet.paper), getPaperColor(sheet));
   sceneBuilder.drawUnderlay(canvas, view);
   const layers = sheet.layers
     .filter((layer) => layer.visible)
