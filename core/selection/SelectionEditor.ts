@@ -1,4 +1,5 @@
 import { getNextOrder } from '@/core/document/elementList';
+import { addLayer } from '@/core/document/layerCommands';
 import { createElementEdit, getLayer } from '@/core/document/operations';
 import type { SheetEditor } from '@/core/document/SheetEditor';
 import { transformElement } from '@/core/elements/elements';
@@ -106,6 +107,18 @@ export class SelectionEditor {
     this.editor.apply([
       createElementEdit(selection.layer.id, selection.elements, []),
       createElementEdit(layerId, [], this.orderAbove(layerId, selection.elements)),
+    ]);
+  }
+
+  /** The new layer is directly above the selection's. */
+  moveToNewLayer(): void {
+    const selection = this.getSelection();
+    if (!selection) return;
+    const { layerId, operations } = addLayer(this.editor.sheet, selection.layer.id);
+    this.editor.apply([
+      ...operations,
+      createElementEdit(selection.layer.id, selection.elements, []),
+      createElementEdit(layerId, [], selection.elements),
     ]);
   }
 

@@ -184,6 +184,14 @@ describe('editing', () => {
     expect(driver.getElements(0)).toHaveLength(1);
   });
 
+  it('moves the selection to a new layer', () => {
+    const driver = createDriverWithSelection();
+    const expected = driver.getSelected();
+    driver.selectionEditor.moveToNewLayer();
+    expect(driver.getElements(1)).toEqual(expected);
+    expect(driver.getElements(0)).toHaveLength(1);
+  });
+
   it.each([
     ['move', (driver) => driver.drag([200, 150], [220, 160], [240, 120])],
     ['rotation', ({ selectionEditor }) => selectionEditor.rotate(1)],
@@ -191,6 +199,7 @@ describe('editing', () => {
     ['duplicate', ({ selectionEditor }) => selectionEditor.duplicate(20)],
     ['recolor', ({ selectionEditor }) => selectionEditor.recolor('#d9342b')],
     ['deletion', ({ selectionEditor }) => selectionEditor.delete()],
+    ['move to a new layer', ({ selectionEditor }) => selectionEditor.moveToNewLayer()],
     ['move to a layer', ({ selectionEditor }, layerId) => selectionEditor.moveToLayer(layerId)],
   ])('reverts a %s with one undo', (_name, edit) => {
     const driver = createDriverWithSelection();

@@ -14,6 +14,7 @@ import type { Layer } from '@/types/document';
 interface MoveToLayerDialogProps {
   currentLayerId: string;
   onChoose: (layerId: string) => void;
+  onChooseNew: () => void;
   onClose: () => void;
 }
 
@@ -25,7 +26,7 @@ function getRefusal(layer: Layer, currentLayerId: string): string | null {
 }
 
 export function MoveToLayerDialog(props: MoveToLayerDialogProps): ReactElement {
-  const { currentLayerId, onChoose, onClose } = props;
+  const { currentLayerId, onChoose, onChooseNew, onClose } = props;
   const layers = useCanvasState((state) => state.sheet.layers);
   const offerUndo = useUndoOffer();
 
@@ -35,12 +36,22 @@ export function MoveToLayerDialog(props: MoveToLayerDialogProps): ReactElement {
     offerUndo(`Moved to “${name}”.`);
   }
 
+  function chooseNewLayer(): void {
+    onClose();
+    onChooseNew();
+    offerUndo('Moved to a new layer.');
+  }
+
   return (
     <AppDialog
       title="Move to layer"
       onDismiss={onClose}
       actions={<Button variant="link" label="Cancel" onPress={onClose} />}
     >
+      <Touchable aria-label="New layer" onPress={chooseNewLayer} style={styles.row}>
+        <Icon name="plus" color="link" />
+        <AppText color="link">New layer</AppText>
+      </Touchable>
       {[...layers].reverse().map((layer) => {
         const refusal = getRefusal(layer, currentLayerId);
         return (
@@ -59,9 +70,6 @@ export function MoveToLayerDialog(props: MoveToLayerDialogProps): ReactElement {
           </Touchable>
         );
       })}
-      {layers.length === 1 && (
-        <AppText color="textMuted">This sheet has one layer. Add another in Layers.</AppText>
-      )}
     </AppDialog>
   );
 }

@@ -95,6 +95,7 @@ export function SelectionBar(props: SelectionBarProps): ReactElement {
         <MoveToLayerDialog
           currentLayerId={selection.layer.id}
           onChoose={(layerId) => selectionEditor.moveToLayer(layerId)}
+          onChooseNew={() => selectionEditor.moveToNewLayer()}
           onClose={() => setIsChoosingLayer(false)}
         />
       )}
