@@ -2,7 +2,12 @@ import { COLORS } from '@/constants/theme';
 import { transformPoint } from '@/core/geometry/matrix';
 import { flattenPoints, getDistance, interpolatePoint, offsetPoint } from '@/core/geometry/points';
 import { getCircleContour } from '@/core/geometry/polygon';
-import { createOverlayFill, createOverlayLine, HANDLE_TOUCH_RADIUS } from '@/core/tools/overlays';
+import {
+  createOverlayFill,
+  createOverlayLine,
+  getRotationHandle,
+  HANDLE_TOUCH_RADIUS,
+} from '@/core/tools/overlays';
 import type { Matrix, SheetPoint } from '@/types/geometry';
 import type { Primitive } from '@/types/primitives';
 
@@ -14,7 +19,6 @@ const FRAME_PADDING = 6;
 const MIN_FRAME_SIZE = 48;
 const ROTATION_STEM_LENGTH = 32;
 const CORNER_RADIUS = 6;
-const ROTATION_RADIUS = 11;
 
 export type SelectionHandle =
   | { readonly mode: 'move' | 'rotate' }
@@ -60,17 +64,6 @@ export function transformFrame(frame: SelectionFrame, matrix: Matrix): Selection
   };
 }
 
-/** A disc with a circular arrow. */
-function getRotationHandle(center: SheetPoint, zoom: number): Primitive[] {
-  const arc = getCircleContour(center, 5 / zoom, 16).slice(0, 26);
-  const tip = { x: center.x + 2 / zoom, y: center.y - 5 / zoom };
-  const head = [offsetPoint(tip, 2.4, 3.5 / zoom), tip, offsetPoint(tip, -2.4, 3.5 / zoom)];
-  return [
-    createOverlayFill(getCircleContour(center, ROTATION_RADIUS / zoom), COLORS.primary, 1),
-    createOverlayLine([[...arc, tip.x, tip.y], flattenPoints(head)], 1.5 / zoom, COLORS.onPrimary),
-  ];
-}
-
 export function getFrameOverlay(
   frame: SelectionFrame,
   zoom: number,
@@ -85,7 +78,7 @@ export function getFrameOverlay(
   return [
     createOverlayFill(flattenPoints(corners), COLORS.primary, 0.05),
     createOverlayLine(lines, 1.25 / zoom, COLORS.primary),
-    ...getRotationHandle(rotationPoint, zoom),
+    ...getRotationHandle(rotationPoint, zoom, COLORS.primary),
     ...(canResize ? rings : []).flatMap((ring) => [
       createOverlayFill(ring, COLORS.onPrimary, 1),
       { ...createOverlayLine([ring], 1.75 / zoom, COLORS.primary), isClosed: true },

@@ -1,5 +1,5 @@
 import { COLORS } from '@/constants/theme';
-import { flattenPoints } from '@/core/geometry/points';
+import { flattenPoints, offsetPoint } from '@/core/geometry/points';
 import { getCircleContour } from '@/core/geometry/polygon';
 import type { SheetPoint } from '@/types/geometry';
 import type { Coordinates, FillPrimitive, LinePrimitive, Primitive } from '@/types/primitives';
@@ -33,6 +33,17 @@ export function createOverlayFill(
     opacity,
     blend: 'normal',
   };
+}
+
+/** A disc with a circular arrow. */
+export function getRotationHandle(center: SheetPoint, zoom: number, color: string): Primitive[] {
+  const arc = getCircleContour(center, 5 / zoom, 16).slice(0, 26);
+  const tip = { x: center.x + 2 / zoom, y: center.y - 5 / zoom };
+  const head = [offsetPoint(tip, 2.4, 3.5 / zoom), tip, offsetPoint(tip, -2.4, 3.5 / zoom)];
+  return [
+    createOverlayFill(getCircleContour(center, HANDLE_RADIUS / zoom), color, 1),
+    createOverlayLine([[...arc, tip.x, tip.y], flattenPoints(head)], 1.5 / zoom, COLORS.onPrimary),
+  ];
 }
 
 /** A draggable point, of constant size on screen. */

@@ -1,3 +1,4 @@
+import { COLORS } from '@/constants/theme';
 import { createSheetUpdate, type Operation } from '@/core/document/operations';
 import { getBoundsCorners } from '@/core/geometry/bounds';
 import {
@@ -11,7 +12,12 @@ import { transformPerspectiveGuide } from '@/core/guides/perspectiveGuide';
 import type { Sheet, Underlay } from '@/types/document';
 import type { Placement, SheetPoint } from '@/types/geometry';
 
-import { createOverlayLine, getHandlePrimitives, HANDLE_TOUCH_RADIUS } from './overlays';
+import {
+  createOverlayLine,
+  getHandlePrimitives,
+  getRotationHandle,
+  HANDLE_TOUCH_RADIUS,
+} from './overlays';
 import type { Tool, ToolContext } from './Tool';
 
 const RIGHT_ANGLE = Math.PI / 2;
@@ -123,7 +129,11 @@ export function createUnderlayTool(): Tool {
       return {
         overlay: [
           { ...outline, isClosed: true },
-          ...handles.flatMap(({ point }) => getHandlePrimitives(point, zoom)),
+          ...handles.flatMap(({ mode, point }) =>
+            mode === 'rotate'
+              ? getRotationHandle(point, zoom, COLORS.measurementOnPaper)
+              : getHandlePrimitives(point, zoom),
+          ),
         ],
         readout: drag?.mode === 'rotate' ? { text, point: handles[0].point } : undefined,
       };
