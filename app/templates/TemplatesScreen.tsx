@@ -2,7 +2,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TemplateCard } from '@/components/templates/TemplateCard';
+import { TEMPLATE_PREVIEW_SIZE, TemplateCard } from '@/components/templates/TemplateCard';
 import {
   BuiltInTemplatePreview,
   SavedTemplatePreview,
@@ -13,14 +13,25 @@ import { Screen, ScreenHeader } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/theme';
 import { TEMPLATE_KINDS, TEMPLATES } from '@/core/templates/templates';
 import { formatScale } from '@/core/units/formatScale';
+import { useLayoutSize } from '@/hooks/app/useLayoutSize';
 import { useTemplatesLogic } from '@/hooks/templates/useTemplatesLogic';
 import type { RootStackParams } from '@/types/navigation';
+
+const MIN_CARD_WIDTH = TEMPLATE_PREVIEW_SIZE.width + 2 * SPACING.sm;
+
+function getCardWidth(gridWidth: number): number {
+  const availableWidth = gridWidth + SPACING.md;
+  const columnCount = Math.max(2, Math.floor(availableWidth / (MIN_CARD_WIDTH + SPACING.md)));
+  return Math.floor(availableWidth / columnCount) - SPACING.md;
+}
 
 export function TemplatesScreen({
   route,
 }: StackScreenProps<RootStackParams, 'Templates'>): ReactElement {
   const { savedTemplates, openBuiltInTemplate, addSavedTemplate, renameTemplate, deleteTemplate } =
     useTemplatesLogic(route.params.projectId);
+  const { size, onLayout } = useLayoutSize();
+  const cardWidth = size.width > 0 ? getCardWidth(size.width) : MIN_CARD_WIDTH;
   return (
     <Screen>
       <ScreenHeader title="Templates" />
@@ -37,6 +48,7 @@ export function TemplatesScreen({
                 key={template.id}
                 name={template.name}
                 description={formatScale(template.sheets[0])}
+                width={cardWidth}
                 onPress={() => addSavedTemplate(template)}
                 actions={[
                   {
@@ -58,12 +70,13 @@ export function TemplatesScreen({
           </View>
         </FormSection>
         <FormSection title="Built in">
-          <View style={styles.grid}>
+          <View onLayout={onLayout} style={styles.grid}>
             {TEMPLATE_KINDS.map((template) => (
               <TemplateCard
                 key={template}
                 name={TEMPLATES[template].label}
                 description={TEMPLATES[template].description}
+                width={cardWidth}
                 onPress={() => openBuiltInTemplate(template)}
               >
                 <BuiltInTemplatePreview template={template} />

@@ -17,10 +17,10 @@ const HINTS = [
   { icon: 'gesture-two-double-tap', text: 'Tap two to undo, three to redo' },
 ] as const;
 
-/** Shown on first use until the first edit. Touches pass through it to the drawing. */
+/** Shown on first use until the first edit or readout. Touches pass through it to the drawing. */
 export function GestureHints(): ReactElement | null {
   const { settingsStore } = useApp();
-  const { editor } = useCanvasSession();
+  const { editor, store } = useCanvasSession();
   const hasSeenHints = useSettings((settings) => settings.hasSeenGestureHints);
   const isPanelOpen = useControlsState((state) => state.panel !== null);
   const isShort = useIsShortScreen();
@@ -30,8 +30,16 @@ export function GestureHints(): ReactElement | null {
   );
 
   useEffect(() => {
-    if (!hasSeenHints) return editor.subscribeToCommits(dismissHints);
-  }, [editor, hasSeenHints, dismissHints]);
+    if (hasSeenHints) return;
+    const subscriptions = [
+      editor.subscribeToCommits(dismissHints),
+      // The canvas draws a readout below the card, before the edit is committed.
+      store.subscribe(({ readout }, previous) => {
+        if (readout !== null && readout !== previous.readout) dismissHints();
+      }),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }, [editor, store, hasSeenHints, dismissHints]);
 
   if (hasSeenHints || isPanelOpen) return null;
   return (

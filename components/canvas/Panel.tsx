@@ -17,7 +17,8 @@ import { useCanvasControls } from '@/hooks/canvas/CanvasControls';
 import { useBottomBarsTop } from '@/hooks/canvas/useBottomBarsTop';
 import { useCanvasLayout } from '@/hooks/canvas/useCanvasLayout';
 
-const DOCKED_WIDTH = 368;
+/** That of the action bar above it. */
+const DOCKED_WIDTH = 360;
 /** A sheet slides in over this distance, and closes when its handle is dragged down as far. */
 const SLIDE_DISTANCE = 80;
 const SLIDE_TIMING = { duration: 160 };
@@ -65,7 +66,7 @@ export function Panel({ title, header, actions, scrollRef, children }: PanelProp
     const panelInsets = isSheet
       ? { bottom: layout.height }
       : { [handSide]: margins[handSide] + layout.width };
-    store.setState({ panelInsets });
+    store.setState({ panelInsets, panelHeight: layout.height });
   }
 
   const barsTop = useBottomBarsTop();

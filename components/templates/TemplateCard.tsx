@@ -12,6 +12,7 @@ export const TEMPLATE_PREVIEW_SIZE = { width: 140, height: 140 };
 interface TemplateCardProps {
   name: string;
   description: string;
+  width: number;
   actions?: readonly MenuAction[];
   onPress: () => void;
   /** The preview. */
@@ -19,9 +20,9 @@ interface TemplateCardProps {
 }
 
 export function TemplateCard(props: TemplateCardProps): ReactElement {
-  const { name, description, actions, onPress, children } = props;
+  const { name, description, width, actions, onPress, children } = props;
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, { width }]}>
       <Touchable aria-label={name} onPress={onPress} style={styles.body}>
         <View style={styles.preview}>{children}</View>
         <View style={actions && styles.labelsBesideMenu}>
@@ -43,12 +44,7 @@ export function TemplateCard(props: TemplateCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    width: '48%',
-    maxWidth: 180,
-    borderRadius: RADIUS.md,
-    backgroundColor: COLORS.surface,
-  },
+  card: { borderRadius: RADIUS.md, backgroundColor: COLORS.surface },
   body: { padding: SPACING.sm, gap: SPACING.sm },
   preview: { alignItems: 'center', borderRadius: RADIUS.sm, backgroundColor: COLORS.paper },
   labelsBesideMenu: { paddingRight: TOUCH_TARGET_SIZE - SPACING.md },

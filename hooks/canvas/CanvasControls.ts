@@ -14,6 +14,8 @@ interface ControlsState {
   readonly panel: ReactElement | null;
   /** The one edge that the open panel covers, once it has been measured. */
   readonly panelInsets: Partial<EdgeInsets> | null;
+  /** Valid while `panelInsets` is not null. */
+  readonly panelHeight: number;
   /** Describes what the open panel holds and has not saved, for the question before it closes. */
   readonly discardWarning: string | null;
   /** Null until it has been measured. */
@@ -43,6 +45,7 @@ export function createCanvasControls(feedback: Feedback): CanvasControls {
     areOptionsVisible: true,
     panel: null,
     panelInsets: null,
+    panelHeight: 0,
     discardWarning: null,
     bottomBarsHeight: null,
   }));

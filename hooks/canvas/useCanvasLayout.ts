@@ -22,18 +22,24 @@ const MIN_SIDE_BY_SIDE_WIDTH = 716;
 /** On a narrower tablet, the scale bar would reach under the tool options. */
 const MIN_SCALE_BAR_BESIDE_WIDTH = 900;
 
+/** On a narrower tablet, the top bar has room for the sheet's name but not for more. */
+const MIN_WIDE_TABLET_WIDTH = 1000;
+
 export interface CanvasLayout {
   /** "portrait" and "landscape" are a phone's. */
   readonly form: 'portrait' | 'landscape' | 'tablet';
   /** The side of the drawing hand, which docked panels take. The tool rail takes the other. */
   readonly handSide: 'left' | 'right';
   readonly isNarrow: boolean;
+  readonly isNarrowTablet: boolean;
   /** Whether a phone's tool options are above its tool bar, and not beside it. */
   readonly areBarsStacked: boolean;
   /** From the screen's edges to the bars, safe area included. */
   readonly margins: EdgeInsets;
   /** The area that the bars cover. */
   readonly barInsets: EdgeInsets;
+  /** `barInsets`, and the second rail in which a tablet shows a group's tools. */
+  readonly groupRailInsets: EdgeInsets;
   readonly scaleBarPosition: { readonly left: number; readonly bottom: number };
 }
 
@@ -59,18 +65,21 @@ export function useCanvasLayout(): CanvasLayout {
       form === 'portrait' ||
       (form === 'landscape' && width - margins.left - margins.right < MIN_SIDE_BY_SIDE_WIDTH);
     const bottom = margins.bottom + (areBarsStacked ? 2 : 1) * BAR_PITCH;
+    const getInsets = (railCount: number): EdgeInsets => ({
+      top: margins.top + BAR_PITCH,
+      right: margins.right + (isLeftHanded ? railCount * railWidth : 0),
+      bottom,
+      left: margins.left + (isLeftHanded ? 0 : railCount * railWidth),
+    });
     return {
       form,
       handSide: isLeftHanded ? 'left' : 'right',
       isNarrow,
+      isNarrowTablet: isTablet && width < MIN_WIDE_TABLET_WIDTH,
       areBarsStacked,
       margins,
-      barInsets: {
-        top: margins.top + BAR_PITCH,
-        right: margins.right + (isLeftHanded ? railWidth : 0),
-        bottom,
-        left: margins.left + (isLeftHanded ? 0 : railWidth),
-      },
+      barInsets: getInsets(1),
+      groupRailInsets: getInsets(2),
       scaleBarPosition: {
         left: margins.left + SPACING.sm + (isLeftHanded && form === 'portrait' ? BAR_PITCH : 0),
         bottom:

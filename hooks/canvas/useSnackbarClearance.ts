@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { useApp } from '@/hooks/app/useApp';
@@ -9,26 +10,35 @@ import { useBarFrame } from './useBarFrame';
 import { useBottomBarsTop } from './useBottomBarsTop';
 import { BAR_PITCH, useCanvasLayout } from './useCanvasLayout';
 
-/** Keeps the snackbar off the bars and the open panel. */
+/** With three lines of text. */
+const MAX_SNACKBAR_HEIGHT = 88;
+/** With its label. */
+const SCALE_BAR_HEIGHT = 24;
+
+/** Keeps the snackbar off the bars, the scale bar and the open panel. */
 export function useSnackbarClearance(): void {
   const { store } = useApp().feedback;
-  const { form, handSide } = useCanvasLayout();
+  const { form, handSide, barInsets, scaleBarPosition } = useCanvasLayout();
+  const { height } = useWindowDimensions();
   const { insets } = useBarFrame();
   const barsTop = useBottomBarsTop();
   const panelInsets = useControlsState((state) => state.panelInsets);
+  const panelHeight = useControlsState((state) => state.panelHeight);
+
+  const viewBarInset = form === 'portrait' && panelInsets === null ? BAR_PITCH : 0;
+  const scaleBarTop = form === 'tablet' ? scaleBarPosition.bottom + SCALE_BAR_HEIGHT : 0;
+  const bottom =
+    Math.max(barsTop + viewBarInset, scaleBarTop, panelInsets?.bottom ?? 0) + SPACING.sm;
+  const isBelowPanel =
+    form === 'tablet' && barInsets.top + panelHeight < height - bottom - MAX_SNACKBAR_HEIGHT;
+  const panelInset = isBelowPanel ? 0 : (panelInsets?.[handSide] ?? 0);
+  const handInset = Math.max(insets[handSide] + viewBarInset, panelInset);
 
   useFocusEffect(
     useCallback(() => {
-      const viewBarInset = form === 'portrait' && panelInsets === null ? BAR_PITCH : 0;
-      store.setState({
-        snackbarInsets: {
-          left: insets.left,
-          right: insets.right,
-          [handSide]: Math.max(insets[handSide] + viewBarInset, panelInsets?.[handSide] ?? 0),
-          bottom: Math.max(barsTop + viewBarInset, panelInsets?.bottom ?? 0) + SPACING.sm,
-        },
-      });
+      const { left, right } = insets;
+      store.setState({ snackbarInsets: { left, right, [handSide]: handInset, bottom } });
       return () => store.setState({ snackbarInsets: null });
-    }, [store, form, handSide, insets, panelInsets, barsTop]),
+    }, [store, insets, handSide, handInset, bottom]),
   );
 }

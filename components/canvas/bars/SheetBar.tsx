@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ScalePanel } from '@/components/canvas/scale/ScalePanel';
 import { AppText } from '@/components/ui/AppText';
@@ -17,17 +17,14 @@ import { useCanvasLayout } from '@/hooks/canvas/useCanvasLayout';
 
 import { SheetPager } from './SheetPager';
 
-/** On a narrower tablet, two names would both be cut to a few letters. */
-const MIN_WIDTH_WITH_PROJECT_NAME = 1000;
-
 function SheetPath(): ReactElement {
-  const { width } = useWindowDimensions();
+  const { isNarrowTablet } = useCanvasLayout();
   const { projectId } = useCanvasSession();
   const projectName = useLibraryState(({ projects }) => projects[projectId]?.name);
   const sheetName = useCanvasState(({ sheet }) => sheet.name);
   return (
     <>
-      {width >= MIN_WIDTH_WITH_PROJECT_NAME && (
+      {!isNarrowTablet && (
         <>
           <AppText variant="compactLabel" color="textMuted" numberOfLines={1} style={styles.name}>
             {projectName}
@@ -46,7 +43,7 @@ function SheetPath(): ReactElement {
 export function SheetBar(): ReactElement {
   const navigation = useAppNavigation();
   const isTablet = useIsTablet();
-  const { form } = useCanvasLayout();
+  const { form, isNarrowTablet } = useCanvasLayout();
   const { togglePanel } = useCanvasControls();
   const scaleText = useCanvasState(({ sheet }) => formatScale(sheet));
   const hasScale = useCanvasState(({ sheet }) => sheet.scaleRatio !== null);
@@ -69,14 +66,14 @@ export function SheetBar(): ReactElement {
           {scaleText}
         </AppText>
       </Touchable>
-      {form !== 'portrait' && <SheetPager />}
+      {form !== 'portrait' && !isNarrowTablet && <SheetPager />}
     </FloatingBar>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { flexShrink: 1 },
-  name: { flexShrink: 1, maxWidth: 220 },
+  name: { flexShrink: 1, maxWidth: 260 },
   chip: { minWidth: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE, justifyContent: 'center' },
   phoneChip: { flexShrink: 1, paddingRight: SPACING.sm },
   tabletChip: {

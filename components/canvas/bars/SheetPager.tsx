@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { FloatingBar } from '@/components/ui/FloatingBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { useSheetPager } from '@/hooks/canvas/useSheetPager';
 
@@ -32,6 +33,17 @@ export function SheetPager(): ReactElement | null {
         onPress={() => showSheet(sheetNumber + 1)}
       />
     </>
+  );
+}
+
+/** The pager in a bar of its own, where the top bar has no room for it. */
+export function PagerBar({ style }: Pick<ViewProps, 'style'>): ReactElement | null {
+  const { sheetCount } = useSheetPager();
+  if (sheetCount < 2) return null;
+  return (
+    <FloatingBar style={style}>
+      <SheetPager />
+    </FloatingBar>
   );
 }
 

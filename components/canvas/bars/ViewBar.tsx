@@ -5,15 +5,13 @@ import { FloatingBar } from '@/components/ui/FloatingBar';
 import { SPACING } from '@/constants/theme';
 import { useControlsState } from '@/hooks/canvas/CanvasControls';
 import { useCanvasLayout } from '@/hooks/canvas/useCanvasLayout';
-import { useSheetPager } from '@/hooks/canvas/useSheetPager';
 
-import { SheetPager } from './SheetPager';
+import { PagerBar } from './SheetPager';
 import { ViewButtons } from './ViewButtons';
 
 /** On an upright phone, within reach of the thumb. A bottom sheet would half cover it. */
 export function ViewBar(): ReactElement | null {
   const { handSide } = useCanvasLayout();
-  const { sheetCount } = useSheetPager();
   const isPanelOpen = useControlsState((state) => state.panel !== null);
   if (isPanelOpen) return null;
   return (
@@ -21,11 +19,7 @@ export function ViewBar(): ReactElement | null {
       <FloatingBar isVertical>
         <ViewButtons />
       </FloatingBar>
-      {sheetCount > 1 && (
-        <FloatingBar>
-          <SheetPager />
-        </FloatingBar>
-      )}
+      <PagerBar />
     </View>
   );
 }

@@ -23,6 +23,7 @@ const LINE_HEIGHT = FONT_SIZE * LINE_HEIGHT_EM;
 const FIELD_PADDING = SPACING.xs;
 const BORDER_WIDTH = 1.5;
 const MAX_FIELD_WIDTH = 330;
+const MAX_BAR_WIDTH = 420;
 const MAX_TEXT_LENGTH = 2000;
 
 /**
@@ -46,6 +47,7 @@ export function NoteEditor({ original }: { original: Note }): ReactElement {
   useCanvasTool(useMemo(() => createNotePreviewTool(note), [note]));
   useBackButton(closePanel);
 
+  const barWidth = Math.min(MAX_BAR_WIDTH, screenWidth - margins.left - margins.right);
   const fieldStyle = {
     left,
     top,
@@ -64,9 +66,7 @@ export function NoteEditor({ original }: { original: Note }): ReactElement {
     >
       <GestureBarrier />
       <Pressable accessible={false} onPress={closePanel} style={StyleSheet.absoluteFill} />
-      <FloatingBar
-        style={[styles.bar, { top: margins.top, left: margins.left, right: margins.right }]}
-      >
+      <FloatingBar style={[styles.bar, { top: margins.top, width: barWidth }]}>
         <IconButton icon="trash-can-outline" label="Delete note" onPress={editor.deleteNote} />
         {note.leaderTip && (
           <IconButton
@@ -113,7 +113,7 @@ export function NoteEditor({ original }: { original: Note }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { position: 'absolute' },
+  bar: { position: 'absolute', alignSelf: 'center' },
   sizes: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   field: {
     position: 'absolute',

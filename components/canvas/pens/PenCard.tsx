@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
   },
   selected: { borderColor: COLORS.link },
   sample: { alignItems: 'center' },
-  label: { marginTop: -SPACING.xs, paddingBottom: 2, paddingHorizontal: SPACING.sm },
+  label: { marginTop: -SPACING.xs, paddingBottom: 5, paddingHorizontal: SPACING.sm },
   badge: { position: 'absolute', right: SPACING.xs, bottom: SPACING.xs },
 });

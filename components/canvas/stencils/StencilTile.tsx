@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
-import { SPACING } from '@/constants/theme';
+import { COLORS, SPACING } from '@/constants/theme';
 import type { Stencil } from '@/types/stencils';
 
 import { PREVIEW_SIZE, StencilPreview } from './StencilPreview';
+
+const DISC_SIZE = 30;
 
 interface StencilTileProps {
   name: string;
@@ -14,7 +16,7 @@ interface StencilTileProps {
   /** Null while it loads, which disables the tile. */
   stencil: Stencil | null;
   onPress: (stencil: Stencil) => void;
-  /** Controls below the caption. */
+  /** An icon button on the picture's corner. */
   children?: ReactNode;
 }
 
@@ -37,7 +39,12 @@ export function StencilTile(props: StencilTileProps): ReactElement {
           {caption}
         </AppText>
       </Touchable>
-      {children}
+      {children && (
+        <View style={styles.corner}>
+          <View style={styles.disc} />
+          {children}
+        </View>
+      )}
     </View>
   );
 }
@@ -50,6 +57,20 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   button: { width: '100%', alignItems: 'center' },
+  corner: {
+    position: 'absolute',
+    top: -SPACING.md,
+    right: -SPACING.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  disc: {
+    position: 'absolute',
+    width: DISC_SIZE,
+    height: DISC_SIZE,
+    borderRadius: DISC_SIZE / 2,
+    backgroundColor: COLORS.control,
+  },
   name: { marginTop: SPACING.xs, paddingHorizontal: 2, textAlign: 'center' },
   caption: { fontSize: 11, textAlign: 'center' },
 });

@@ -1,8 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ToggleChip } from '@/components/canvas/guides/ToggleChip';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { Touchable } from '@/components/ui/Touchable';
+import { COLORS, RADIUS, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { useCanvasControls } from '@/hooks/canvas/CanvasControls';
 import { useCanvasSession, useCanvasState } from '@/hooks/canvas/CanvasSession';
 
@@ -37,20 +40,21 @@ function PerspectiveOptions(): ReactElement {
     };
   }, [guides, editor, resetTool]);
 
+  const currentPointCount = perspective?.vanishingPoints.length;
   return (
     <ToolOptions>
       {MODES.map(({ pointCount, label, caption }) => (
-        <IconButton
+        <Touchable
           key={label}
-          icon={
-            <AppText variant="compactLabel" maxFontSizeMultiplier={1.15}>
-              {caption}
-            </AppText>
-          }
-          label={label}
-          isSelected={perspective?.vanishingPoints.length === pointCount}
+          aria-label={label}
+          aria-selected={pointCount === currentPointCount}
           onPress={() => guides.setVanishingPointCount(pointCount)}
-        />
+          style={[styles.mode, pointCount === currentPointCount && styles.selected]}
+        >
+          <AppText variant="compactLabel" maxFontSizeMultiplier={1.15}>
+            {caption}
+          </AppText>
+        </Touchable>
       ))}
       <ToggleChip
         label="Assist"
@@ -74,3 +78,15 @@ export const perspectiveTool: CanvasTool = {
   feature: 'perspective',
   Component: PerspectiveOptions,
 };
+
+const styles = StyleSheet.create({
+  mode: {
+    flexGrow: 1,
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.md,
+  },
+  selected: { backgroundColor: COLORS.primary },
+});

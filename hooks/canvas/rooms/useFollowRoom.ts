@@ -6,7 +6,7 @@ import { interpolatePoint } from '@/core/geometry/points';
 import { getRoomOutline } from '@/core/rooms/outline';
 import { useControlsState } from '@/hooks/canvas/CanvasControls';
 import { useCanvasSession } from '@/hooks/canvas/CanvasSession';
-import { BAR_PITCH, useCanvasLayout } from '@/hooks/canvas/useCanvasLayout';
+import { useCanvasLayout } from '@/hooks/canvas/useCanvasLayout';
 import type { Room } from '@/types/drafting';
 
 // In ems of the room's text: the space for its dimensions, and half of the least area shown.
@@ -17,7 +17,7 @@ const MIN_HALF_EXTENT_EM = 11;
 export function useFollowRoom(room: Room): void {
   const session = useCanvasSession();
   const panelInsets = useControlsState((state) => state.panelInsets);
-  const { barInsets, margins, form, handSide } = useCanvasLayout();
+  const { groupRailInsets, margins, form } = useCanvasLayout();
 
   // Not run for new bar insets: until the panel is measured again, its insets belong to the old ones.
   const showRoom = useEffectEvent(() => {
@@ -30,11 +30,8 @@ export function useFollowRoom(room: Room): void {
       expandBounds(bounds, room.wallThicknessPx + MARGIN_EM * emPx),
       expandBounds(getPointBounds([center]), MIN_HALF_EXTENT_EM * emPx),
     );
-    const insets = form === 'portrait' ? { ...margins, top: barInsets.top } : barInsets;
-    // A tablet shows the measuring tools in a second rail.
-    const railSide = handSide === 'right' ? 'left' : 'right';
-    const railInset = insets[railSide] + (form === 'tablet' ? BAR_PITCH : 0);
-    session.showBounds(shown, { ...insets, [railSide]: railInset, ...panelInsets });
+    const insets = form === 'portrait' ? { ...margins, top: groupRailInsets.top } : groupRailInsets;
+    session.showBounds(shown, { ...insets, ...panelInsets });
   });
   useEffect(() => showRoom(), [room, panelInsets]);
 }
