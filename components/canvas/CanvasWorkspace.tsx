@@ -127,7 +127,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     pointerEvents: 'box-none',
   },
-  tabletTopBars: { gap: SPACING.md },
+  tabletTopBars: { gap: SPACING.sm },
   invisible: { opacity: 0 },
   cornerPager: { position: 'absolute', right: 0, bottom: 0 },
   endAligned: { justifyContent: 'flex-end' },

@@ -13,13 +13,15 @@ import { TEMPLATE_PREVIEW_SIZE } from './TemplateCard';
 
 /** Square like the card, and small enough for the ruling to show. */
 const PREVIEW_PAPER = { widthMm: 148, heightMm: 148 };
+/** Three sets of lines need a closer view to be told apart. */
+const ISOMETRIC_PREVIEW_PAPER = { widthMm: 60, heightMm: 60 };
 
 export function BuiltInTemplatePreview({ template }: { template: TemplateKind }): ReactElement {
   const units = useSettings((settings) => settings.defaultUnits);
+  const paper = template === 'isometric' ? ISOMETRIC_PREVIEW_PAPER : PREVIEW_PAPER;
   const primitives = useMemo(
-    () =>
-      getTemplatePrimitives(template, PREVIEW_PAPER, { units, scaleRatio: getDefaultRatio(units) }),
-    [template, units],
+    () => getTemplatePrimitives(template, paper, { units, scaleRatio: getDefaultRatio(units) }),
+    [template, paper, units],
   );
   return <PrimitivesPreview primitives={primitives} {...TEMPLATE_PREVIEW_SIZE} />;
 }

@@ -21,9 +21,10 @@ test('perspective finder and rectification', async ({ page, touch, openApp }) =>
   await captureSheet(page, 'Capture');
   await saveScreenshots(page, 'ar-finder-sheet');
 
-  await openRectifyPanel(page);
-  await saveScreenshots(page, 'rectify-corners');
-  await closePanel(page);
+  await saveScreenshots(page, 'rectify-corners', {
+    enterState: () => openRectifyPanel(page),
+    leaveState: () => closePanel(page),
+  });
   await openRectifyPanel(page);
   await touch.drag({ x: 126, y: 242 }, { x: 320, y: 400 });
   await saveScreenshots(page, 'rectify-crossed');

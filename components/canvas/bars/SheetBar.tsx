@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
   chip: { minWidth: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE, justifyContent: 'center' },
   phoneChip: { flexShrink: 1, paddingRight: SPACING.sm },
   tabletChip: {
-    marginLeft: SPACING.md,
+    marginLeft: SPACING.sm,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.md,
     backgroundColor: COLORS.control,

@@ -5,7 +5,7 @@ import { ToggleChip } from '@/components/canvas/guides/ToggleChip';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
-import { COLORS, RADIUS, TOUCH_TARGET_SIZE } from '@/constants/theme';
+import { COLORS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
 import { useCanvasControls } from '@/hooks/canvas/CanvasControls';
 import { useCanvasSession, useCanvasState } from '@/hooks/canvas/CanvasSession';
 
@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     width: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,
+    marginRight: SPACING.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.md,
