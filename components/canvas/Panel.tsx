@@ -17,8 +17,8 @@ import { useCanvasControls } from '@/hooks/canvas/CanvasControls';
 import { useBottomBarsTop } from '@/hooks/canvas/useBottomBarsTop';
 import { useCanvasLayout } from '@/hooks/canvas/useCanvasLayout';
 
-/** That of the action bar above it. */
-const DOCKED_WIDTH = 360;
+/** A tablet's panel is as wide as the bar above it. A phone's holds seven keys in a row. */
+const DOCKED_WIDTHS = { tablet: 360, landscape: 368 };
 /** A sheet slides in over this distance, and closes when its handle is dragged down as far. */
 const SLIDE_DISTANCE = 80;
 const SLIDE_TIMING = { duration: 160 };
@@ -78,7 +78,12 @@ export function Panel({ title, header, actions, scrollRef, children }: PanelProp
         maxHeight: height - barInsets.top - MIN_DRAWING_HEIGHT,
         paddingBottom: margins.bottom - SPACING.sm,
       }
-    : { top, maxHeight: height - top - bottom, [handSide]: margins[handSide] };
+    : {
+        top,
+        width: DOCKED_WIDTHS[form],
+        maxHeight: height - top - bottom,
+        [handSide]: margins[handSide],
+      };
 
   return (
     <Animated.View
@@ -117,7 +122,7 @@ export function Panel({ title, header, actions, scrollRef, children }: PanelProp
 
 const styles = StyleSheet.create({
   panel: { ...FLOATING_SHADOW, position: 'absolute', backgroundColor: COLORS.surface },
-  docked: { width: DOCKED_WIDTH, paddingTop: SPACING.sm, borderRadius: RADIUS.lg },
+  docked: { paddingTop: SPACING.sm, borderRadius: RADIUS.lg },
   dockedScroll: { borderBottomLeftRadius: RADIUS.lg, borderBottomRightRadius: RADIUS.lg },
   sheet: {
     left: 0,
