@@ -65,9 +65,10 @@ test('video on a device without an encoder', async ({ page, touch, openApp }) =>
   await saveScreenshots(page, 'recording-no-encoder');
 });
 
-test('PSD and DXF options', async ({ page, openApp }) => {
+test('PSD and DXF options', async ({ page, touch, openApp }) => {
   await openApp({ tier: 'pro' });
   await openImageCanvas(page, createPlanImage());
+  await touch.drag({ x: 80, y: 330 }, { x: 300, y: 450 });
   await openExport(page);
   await selectFormat(page, 'PSD');
   await chooseExportOption(page, 'Paper', 'A1');
