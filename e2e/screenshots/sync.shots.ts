@@ -19,6 +19,14 @@ import { saveScreenshots } from '../support/screenshots';
 import { reportConnection, submitFolderName, waitForSyncStatus } from '../support/sync';
 import { createTouchDriver, type TouchDriver } from '../support/touchDriver';
 
+async function createSyncedProject(page: Page, email: string) {
+  await signIn(page, email);
+  await createProject(page, 'Barn');
+  await createBlankSheet(page);
+  await tapButton(page, 'Back');
+  await waitForSyncStatus(page, 'Synced');
+}
+
 /** Starts and ends on the Project screen. */
 async function drawLine(page: Page, touch: TouchDriver, y: number) {
   await tapButton(page, 'Open Sheet 1');
@@ -75,11 +83,7 @@ test('folders and sync states', async ({ page, openApp }) => {
 test('two devices draw on one sheet', async ({ page, browser, openApp, touch }) => {
   const email = await createLogin();
   await openApp();
-  await signIn(page, email);
-  await createProject(page, 'Barn');
-  await createBlankSheet(page);
-  await tapButton(page, 'Back');
-  await waitForSyncStatus(page, 'Synced');
+  await createSyncedProject(page, email);
   await page.route(`${EMULATOR_URLS.functions}/**`, (route) => route.abort());
   await drawLine(page, touch, 300);
 
@@ -103,11 +107,7 @@ test('two devices draw on one sheet', async ({ page, browser, openApp, touch }) 
 test('export while another device deletes the last sheet', async ({ page, browser, openApp }) => {
   const email = await createLogin();
   await openApp();
-  await signIn(page, email);
-  await createProject(page, 'Barn');
-  await createBlankSheet(page);
-  await tapButton(page, 'Back');
-  await waitForSyncStatus(page, 'Synced');
+  await createSyncedProject(page, email);
   await tapButton(page, 'Export set');
 
   const tablet = await (await browser.newContext()).newPage();
