@@ -24,6 +24,8 @@ export function chooseOption(page: Page, name: string) {
 
 export async function chooseMenuItem(page: Page, menuLabel: string, name: string) {
   await tapButton(page, menuLabel);
+  // Until then the menu is still being placed, and a tap could land on its backdrop.
+  await expect(page.getByTestId('menu-surface')).toHaveCSS('opacity', '1');
   const item = page.getByRole('menuitem', { name, exact: true });
   await item.tap();
   await expect(item).toBeHidden();
