@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { pickFile } from './files';
 
@@ -14,12 +14,24 @@ export function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
 }
 
+/** On a slow machine a sliding screen can rest for two frames, which Playwright takes as stable. */
+async function tapAfterTransition(target: Locator) {
+  await target.evaluate(async (element) => {
+    for (let node = element.parentElement; node; node = node.parentElement) {
+      const isScreenSized = node.offsetWidth === innerWidth && node.offsetHeight >= innerHeight;
+      if (!isScreenSized || node.style.transform === '') continue;
+      while (node.getBoundingClientRect().top > 0.5) await new Promise(requestAnimationFrame);
+    }
+  });
+  await target.tap();
+}
+
 export function tapButton(page: Page, name: string) {
-  return getButton(page, name).tap();
+  return tapAfterTransition(getButton(page, name));
 }
 
 export function chooseOption(page: Page, name: string) {
-  return page.getByRole('radio', { name, exact: true }).tap();
+  return tapAfterTransition(page.getByRole('radio', { name, exact: true }));
 }
 
 export async function chooseMenuItem(page: Page, menuLabel: string, name: string) {
